@@ -1,0 +1,1 @@
+"""Development tooling. The wheel contains none of it."""

@@ -1,0 +1,38 @@
+"""Entry point of the `clearway` command."""
+
+import sys
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+import typer
+from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
+
+from clearway.commands import accounts, prices, regions, server, traffic
+from clearway.errors import ClearwayError
+
+# Typer's own tracebacks print local variables, which include secrets.
+app = typer.Typer(help="The Clearway server.", no_args_is_help=True, pretty_exceptions_enable=False)
+for module in (server, regions, accounts, traffic, prices):
+    app.add_typer(module.commands)
+
+
+@contextmanager
+def exit_on_known_error() -> Iterator[None]:
+    """Replace the traceback of an error that the operator can fix with its message."""
+    try:
+        yield
+    except ClearwayError as error:
+        details = [f"  {problem.location}: {problem.message}" for problem in error.details]
+        sys.exit("\n".join([f"Error: {error.message}", *details]))
+    except ValidationError as error:
+        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        sys.exit(f"Error: invalid settings. {'; '.join(problems)}")
+    except OperationalError as error:
+        reason = str(error.orig).splitlines()[0]
+        sys.exit(f"Error: PostgreSQL at DATABASE_URL is unavailable: {reason}")
+
+
+def main() -> None:
+    with exit_on_known_error():
+        app()

@@ -1,0 +1,5 @@
+"""Commands that manage accounts."""
+
+import typer
+
+commands = typer.Typer()

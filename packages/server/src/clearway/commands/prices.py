@@ -1,0 +1,5 @@
+"""Commands that import prices and tariffs."""
+
+import typer
+
+commands = typer.Typer()

@@ -1,0 +1,5 @@
+"""Commands that import a road region."""
+
+import typer
+
+commands = typer.Typer()

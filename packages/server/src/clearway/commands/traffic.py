@@ -1,0 +1,5 @@
+"""Commands that import recorded trips."""
+
+import typer
+
+commands = typer.Typer()

@@ -1,0 +1,5 @@
+"""Jobs for trips, routes and passes."""
+
+from clearway.jobs.job import Job
+
+JOBS: tuple[Job, ...] = ()

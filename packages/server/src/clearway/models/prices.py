@@ -1,0 +1,1 @@
+"""Fuel and parking prices."""

@@ -1,0 +1,1 @@
+"""The imported region and its map data."""

@@ -1,0 +1,1 @@
+"""Reports, votes, flags and country features."""

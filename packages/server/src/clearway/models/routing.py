@@ -1,0 +1,1 @@
+"""Trips, stored routes, passes and toll tariffs."""

@@ -1,0 +1,5 @@
+"""The WebSocket that streams report events."""
+
+from fastapi import APIRouter
+
+router = APIRouter(tags=["realtime"])

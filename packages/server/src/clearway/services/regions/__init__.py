@@ -1,0 +1,1 @@
+"""Import of an OpenStreetMap extract, and access to the active region."""

@@ -1,0 +1,68 @@
+"""Runs the real application against a temporary PostgreSQL database."""
+
+import pytest
+from fastapi.testclient import TestClient
+
+from clearway.app import create_app
+from clearway.config import Settings
+from clearway.database import create_database_engine, migrate_database
+from clearway.jobs.job import run_job
+from clearway.jobs.scheduler import ALL_JOBS
+from clearway.models.base import Base
+from dev.databases import create_temporary_database
+from tests.support.clock import FakeClock
+
+pytest_plugins = ["tests.support.accounts", "tests.support.regions"]
+
+# Migrations fill these tables, so they keep their rows between tests.
+REFERENCE_TABLES = {"feature_availability"}
+
+
+@pytest.fixture(scope="session")
+def database():
+    with create_temporary_database() as database_url:
+        engine = create_database_engine(database_url)
+        migrate_database(engine)
+        yield engine
+        engine.dispose()
+
+
+@pytest.fixture
+def settings(database, tmp_path):
+    yield Settings(
+        database_url=database.url.render_as_string(hide_password=False),
+        data_directory=tmp_path / "data",
+        jwt_secret="a-test-secret-of-at-least-32-bytes",
+        smtp_host="127.0.0.1",
+        smtp_security="none",
+        smtp_sender="clearway@example.com",
+    )
+    with database.begin() as connection:
+        for table in reversed(Base.metadata.sorted_tables):
+            if table.name not in REFERENCE_TABLES:
+                connection.execute(table.delete())
+
+
+@pytest.fixture
+def clock():
+    return FakeClock()
+
+
+@pytest.fixture
+def client(settings, clock):
+    with TestClient(create_app(settings, clock)) as test_client:
+        yield test_client
+
+
+@pytest.fixture
+def runtime(client):
+    return client.app.state.runtime
+
+
+@pytest.fixture
+def run_jobs(runtime):
+    def run_all_jobs():
+        for job in ALL_JOBS:
+            run_job(job, runtime)
+
+    return run_all_jobs

@@ -1,0 +1,1 @@
+"""Fixtures that create signed-in users."""

@@ -1,0 +1,1 @@
+"""Fixtures that import small ASCII maps."""
