@@ -1,0 +1,1 @@
+"""Live and learned speeds, from probes and reports."""
