@@ -1,0 +1,120 @@
+"""The directed graph edges under a geometry, with their traffic-free attributes."""
+
+from typing import NamedTuple
+
+from clearway.services.engine.routing_engine import JsonObject, RoutingEngine
+from clearway.services.geometry import Line
+
+TRAFFIC_FREE_SPEED_TYPES = ["freeflow", "constrained"]
+# Costing options under which a geometry may start or end on any road, closed ones included.
+ANY_ROAD_COSTING_OPTIONS = {
+    "auto": {"include_hov3": True, "include_hot": True, "speed_types": TRAFFIC_FREE_SPEED_TYPES}
+}
+PATH_EDGE_ATTRIBUTES = [
+    "shape",
+    "edge.id",
+    "edge.way_id",
+    "edge.length",
+    "edge.begin_shape_index",
+    "edge.end_shape_index",
+    "edge.road_class",
+    "edge.use",
+    "edge.speed",
+    "edge.speed_limit",
+    "edge.names",
+    "edge.toll",
+    "edge.tunnel",
+    "edge.roundabout",
+    "edge.traversability",
+    "node.transition_time",
+]
+MIN_DIRECTED_LENGTH_M = 1
+# Appended to a polyline, it repeats the last point.
+_ZERO_DELTA = "??"
+
+
+class PathEdge(NamedTuple):
+    """The part of one directed edge that a path covers."""
+
+    id: int
+    """Valid only for the tiles of one import."""
+    way_id: int
+    start_m: float
+    end_m: float
+    start_fraction: float
+    """Where the path enters the edge; above 0 only at the start of a path."""
+    end_fraction: float
+    road_class: str
+    """Valhalla's class, from `motorway` to `service_other`."""
+    use: str
+    """Valhalla's use, such as `road`, `ramp`, `turn_channel` or `ferry`."""
+    speed_kph: int
+    transition_s: float
+    """The engine's delay at the junction between this edge and the next one."""
+    speed_limit_kph: int | None
+    names: list[str]
+    is_toll: bool
+    is_tunnel: bool
+    is_roundabout: bool
+    is_hov: bool
+
+    @property
+    def length_m(self) -> float:
+        return self.end_m - self.start_m
+
+
+def trace_path_edges(engine: RoutingEngine, polyline: str, start_m: float = 0) -> list[PathEdge]:
+    """Return the edges under `polyline`, a geometry that follows the graph, such as a route leg.
+
+    Offsets count from `start_m`. Raises `EngineError` when no path matches.
+    """
+    # Valhalla refuses a shape in which every segment is longer than 2 km.
+    polyline += _ZERO_DELTA
+    trace = _trace_shape(engine, {"encoded_polyline": polyline})
+    if len(trace["edges"]) == 1:
+        # Within one edge, Valhalla ignores the direction unless the first point has a heading.
+        line = Line.from_polyline(polyline)
+        shape = [{"lon": lng, "lat": lat} for lng, lat in line.coordinates.tolist()]
+        if line.length_m > MIN_DIRECTED_LENGTH_M:
+            shape[0] |= {"heading": round(line.bearings_deg[0]), "heading_tolerance": 89}
+            trace = _trace_shape(engine, {"shape": shape})
+    return parse_path_edges(trace, start_m)
+
+
+def _trace_shape(engine: RoutingEngine, shape_parameters: JsonObject) -> JsonObject:
+    return engine.trace_attributes(
+        {
+            **shape_parameters,
+            "shape_match": "walk_or_snap",
+            "costing": "auto",
+            "costing_options": ANY_ROAD_COSTING_OPTIONS,
+            "filters": {"action": "include", "attributes": PATH_EDGE_ATTRIBUTES},
+        }
+    )
+
+
+def parse_path_edges(trace: JsonObject, start_m: float = 0) -> list[PathEdge]:
+    """Convert a `trace_attributes` response that includes `PATH_EDGE_ATTRIBUTES`."""
+    offsets_m = (Line.from_polyline(trace["shape"]).offsets_m + start_m).tolist()
+    return [
+        PathEdge(
+            id=edge["id"],
+            way_id=edge["way_id"],
+            start_m=offsets_m[edge["begin_shape_index"]],
+            end_m=offsets_m[edge["end_shape_index"]],
+            start_fraction=edge.get("source_percent_along", 0),
+            end_fraction=edge.get("target_percent_along", 1),
+            road_class=edge["road_class"],
+            use=edge["use"],
+            speed_kph=max(edge["speed"], 1),
+            transition_s=edge["end_node"]["transition_time"],
+            speed_limit_kph=None if (limit := edge.get("speed_limit")) == "unlimited" else limit,
+            names=edge.get("names", []),
+            is_toll=edge["toll"],
+            is_tunnel=edge["tunnel"],
+            is_roundabout=edge["roundabout"],
+            # `hov_type` is set on ordinary edges too, but only HOV edges lack general car access.
+            is_hov=edge["traversability"] == "none",
+        )
+        for edge in trace["edges"]
+    ]
