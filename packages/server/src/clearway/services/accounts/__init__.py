@@ -1,0 +1,1 @@
+"""User profiles, data export and account deletion."""

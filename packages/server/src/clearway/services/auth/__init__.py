@@ -1,0 +1,1 @@
+"""Sign-in codes, their delivery, and sessions."""

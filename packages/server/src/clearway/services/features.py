@@ -1,0 +1,62 @@
+"""Features that depend on the country of a position and on the country that a user chose."""
+
+from collections import defaultdict
+from enum import StrEnum, auto
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from clearway.models.reports import FeatureAvailabilityRow
+from clearway.schemas.features import Features
+from clearway.schemas.reports import ReportType
+from clearway.services.countries import find_country
+
+
+class Feature(StrEnum):
+    CAMERA_ALERTS = auto()
+    POLICE_ALERTS = auto()
+
+
+FEATURE_BY_REPORT_TYPE: dict[ReportType, Feature] = {
+    "camera_speed": Feature.CAMERA_ALERTS,
+    "camera_redlight": Feature.CAMERA_ALERTS,
+    "police": Feature.POLICE_ALERTS,
+}
+
+
+class CountryRules:
+    """A snapshot of the countries in which each feature is disabled."""
+
+    def __init__(self, disabled_countries: dict[str, set[str]]) -> None:
+        self._disabled_countries = disabled_countries
+
+    def allows_feature(self, feature: Feature, *countries: str | None) -> bool:
+        return self._disabled_countries.get(feature, set()).isdisjoint(countries)
+
+    def allows_report_type(self, report_type: ReportType, *countries: str | None) -> bool:
+        feature = FEATURE_BY_REPORT_TYPE.get(report_type)
+        return feature is None or self.allows_feature(feature, *countries)
+
+
+def load_country_rules(session: Session) -> CountryRules:
+    disabled_countries = defaultdict(set)
+    for feature, country in session.execute(
+        select(FeatureAvailabilityRow.feature, FeatureAvailabilityRow.country).where(
+            ~FeatureAvailabilityRow.enabled
+        )
+    ):
+        disabled_countries[feature].add(country)
+    return CountryRules(disabled_countries)
+
+
+def resolve_features(
+    session: Session, lat: float, lng: float, chosen_country: str | None
+) -> Features:
+    """Return the features at a position. `chosen_country` can only restrict them."""
+    country = find_country(lat, lng)
+    rules = load_country_rules(session)
+    return Features(
+        country=country,
+        camera_alerts=rules.allows_feature(Feature.CAMERA_ALERTS, country, chosen_country),
+        police_alerts=rules.allows_feature(Feature.POLICE_ALERTS, country, chosen_country),
+    )

@@ -1,0 +1,1 @@
+"""Delivery of report events to the WebSocket clients of one worker."""

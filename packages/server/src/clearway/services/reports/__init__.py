@@ -1,0 +1,1 @@
+"""Community reports, from submission to expiry."""

@@ -1,0 +1,126 @@
+"""Reads the reports that a caller may see."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from geoalchemy2.shape import from_shape
+from shapely import LineString
+from sqlalchemy import Select, exists, func, select
+from sqlalchemy.orm import Session
+
+from clearway.errors import ErrorCode, InvalidInputError, NotFoundError
+from clearway.models.accounts import UserRow
+from clearway.models.reports import FlagRow, ReportRow, VoteRow
+from clearway.schemas.common import BoundingBox
+from clearway.schemas.reports import Report, ReportDetail, ReportList, ReportStatus
+from clearway.services.reports.filters import (
+    convert_to_degrees,
+    is_active,
+    is_allowed,
+    is_inside,
+    is_reported_by,
+    split_at_antimeridian,
+)
+
+MAX_LISTED_REPORTS = 500
+VERTICES_PER_LINE_PART = 16
+
+# Plain rows load several times faster than ORM objects.
+_PUBLIC_COLUMNS = [ReportRow.__table__.columns[name] for name in Report.model_fields]
+
+
+def list_reports(
+    session: Session, now: datetime, bbox: BoundingBox, chosen_country: str | None
+) -> ReportList:
+    """Return the reports nearest to the center of `bbox`, an order that the index provides."""
+    rows = []
+    for part in split_at_antimeridian(bbox):
+        center = func.ST_Point((part.west + part.east) / 2, (part.south + part.north) / 2, 4326)
+        rows += session.execute(
+            select(*_PUBLIC_COLUMNS)
+            .where(is_inside(part), is_active(now), is_allowed(chosen_country))
+            .order_by(ReportRow.position.distance_centroid(center))
+            .limit(MAX_LISTED_REPORTS + 1)
+        ).all()
+    return ReportList(
+        reports=[Report.model_validate(row) for row in rows[:MAX_LISTED_REPORTS]],
+        is_truncated=len(rows) > MAX_LISTED_REPORTS,
+    )
+
+
+def list_reports_near_line(
+    session: Session, now: datetime, line: LineString, distance_m: float, chosen_country: str | None
+) -> Sequence[ReportRow]:
+    """Return the visible reports within `distance_m` of `line` (lng, lat), in any direction."""
+    _, south, _, north = line.bounds
+    margin_deg = convert_to_degrees(distance_m, max(abs(south), abs(north)))
+    # Short parts have small bounding boxes, which keeps the index selective on a long line.
+    part = select(
+        func.ST_Subdivide(from_shape(line, 4326, extended=True), VERTICES_PER_LINE_PART).label(
+            "line"
+        )
+    ).subquery()
+    nearby_ids = (
+        select(ReportRow.id)
+        .join(part, func.ST_DWithin(ReportRow.position, part.c.line, margin_deg))
+        .where(
+            is_active(now), func.ST_DistanceSphere(ReportRow.position, part.c.line) <= distance_m
+        )
+    )
+    return session.scalars(
+        select(ReportRow).where(ReportRow.id.in_(nearby_ids), is_allowed(chosen_country))
+    ).all()
+
+
+def list_own_closures(session: Session, now: datetime, user_id: UUID) -> Sequence[ReportRow]:
+    """Return the closures that the user reported and that are still active at `now`."""
+    return session.scalars(
+        select(ReportRow).where(
+            ReportRow.type == "closure", is_active(now), is_reported_by(user_id)
+        )
+    ).all()
+
+
+def get_report(session: Session, report_id: UUID, chosen_country: str | None) -> ReportRow:
+    return _fetch_report(session, select(ReportRow).where(is_allowed(chosen_country)), report_id)
+
+
+def lock_active_report(
+    session: Session, now: datetime, report_id: UUID, chosen_country: str | None
+) -> ReportRow:
+    query = select(ReportRow).where(is_allowed(chosen_country)).with_for_update()
+    report = _fetch_report(session, query, report_id)
+    status = get_status(report, now)
+    if status in ("expired", "removed"):
+        raise InvalidInputError(ErrorCode.REPORT_ENDED, f"Report {report_id} is {status}.")
+    return report
+
+
+def get_status(report: ReportRow, now: datetime) -> ReportStatus:
+    """Return the status at `now`, which the expiry job may not have stored yet."""
+    is_due = report.expires_at is not None and report.expires_at <= now
+    return "expired" if is_due and report.ended_at is None else report.status
+
+
+def build_report_detail(
+    session: Session, now: datetime, report: ReportRow, user: UserRow | None
+) -> ReportDetail:
+    fields = dict(Report.model_validate(report), status=get_status(report, now))
+    if user is None:
+        return ReportDetail(**fields, is_own=False, own_vote=None, has_flagged=False)
+    is_own, own_vote, has_flagged = session.execute(
+        select(
+            exists().where(ReportRow.id == report.id, is_reported_by(user.id)),
+            select(VoteRow.value).filter_by(report_id=report.id, user_id=user.id).scalar_subquery(),
+            exists().where(FlagRow.report_id == report.id, FlagRow.user_id == user.id),
+        )
+    ).one()
+    return ReportDetail(**fields, is_own=is_own, own_vote=own_vote, has_flagged=has_flagged)
+
+
+def _fetch_report(session: Session, query: Select[ReportRow], report_id: UUID) -> ReportRow:
+    report = session.scalar(query.where(ReportRow.id == report_id))
+    if report is None:
+        raise NotFoundError(ErrorCode.NOT_FOUND, f"Report {report_id} does not exist.")
+    return report
