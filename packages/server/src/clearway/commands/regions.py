@@ -1,5 +1,41 @@
 """Commands that import a road region."""
 
+from pathlib import Path
+from typing import Annotated
+
 import typer
 
+from clearway.config import StorageSettings
+from clearway.runtime import Runtime, open_runtime
+from clearway.services.regions.importer import import_region
+
 commands = typer.Typer()
+
+
+@commands.command("import-region")
+def import_region_file(
+    extract_file: Annotated[
+        Path, typer.Argument(exists=True, dir_okay=False, help="An .osm.pbf extract.")
+    ],
+    name: Annotated[
+        str | None, typer.Option(help="Name that drivers see.", show_default="from the file name")
+    ] = None,
+) -> None:
+    """Replace the road region with an OpenStreetMap extract. Running servers switch to it."""
+    with open_runtime(StorageSettings()) as runtime:
+        import_region_with_progress(runtime, extract_file, name)
+
+
+def import_region_with_progress(runtime: Runtime, extract_path: Path, name: str | None) -> None:
+    typer.echo(f"Importing {extract_path.name}")
+    with runtime.session_factory.begin() as session:
+        region = import_region(
+            session,
+            runtime.data_directory,
+            extract_path,
+            runtime.clock(),
+            name,
+            report_progress=lambda step: typer.echo(f"  {step}"),
+        )
+    runtime.regions.invalidate()
+    typer.echo(f"The active region is {region.name} ({region.country}, {region.time_zone}).")

@@ -1,0 +1,1 @@
+"""The Valhalla routing engine. No other package imports `valhalla`."""

@@ -1,0 +1,78 @@
+"""Thread-safe access to Valhalla through a pool of actors."""
+
+import os
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from pathlib import Path
+from threading import BoundedSemaphore
+from typing import Any
+
+import orjson
+from valhalla import Actor, ValhallaError
+
+from clearway.services.engine.config import TRAFFIC_ARCHIVE_FILE, write_engine_config
+
+# Each actor holds 20 to 35 MB. With at least two, one slow call never blocks all others.
+MAX_ACTOR_COUNT = min(max(os.cpu_count() or 1, 2), 4)
+
+type JsonObject = dict[str, Any]
+
+
+class EngineError(Exception):
+    """Valhalla refused a request. `code` is its error code, such as 442 for no route."""
+
+    def __init__(self, code: int, message: str) -> None:
+        super().__init__(f"Valhalla error {code}: {message}")
+        self.code = code
+
+
+class RoutingEngine:
+    """Runs Valhalla actions on the tiles in `directory`. Calls block and release the GIL."""
+
+    def __init__(self, directory: Path) -> None:
+        self.config_path = write_engine_config(directory)
+        self.traffic_path = directory / TRAFFIC_ARCHIVE_FILE
+        self._idle_actors: list[Actor] = []
+        self._semaphore = BoundedSemaphore(MAX_ACTOR_COUNT)
+
+    def route(self, request: JsonObject) -> JsonObject:
+        response: JsonObject = orjson.loads(self._run_action(Actor.route, request))
+        return response
+
+    def locate(self, request: JsonObject) -> list[JsonObject]:
+        """Return one result for each of the request's locations."""
+        response: list[JsonObject] = orjson.loads(self._run_action(Actor.locate, request))
+        return response
+
+    def matrix(self, request: JsonObject) -> JsonObject:
+        response: JsonObject = orjson.loads(self._run_action(Actor.matrix, request))
+        return response
+
+    def trace_attributes(self, request: JsonObject) -> JsonObject:
+        response: JsonObject = orjson.loads(self._run_action(Actor.trace_attributes, request))
+        return response
+
+    def trace_route(self, request: JsonObject) -> JsonObject:
+        response: JsonObject = orjson.loads(self._run_action(Actor.trace_route, request))
+        return response
+
+    def _run_action(self, action: Callable[[Actor, str], str], request: JsonObject) -> str:
+        request_json = orjson.dumps(request, option=orjson.OPT_SERIALIZE_NUMPY).decode()
+        with self._acquire_actor() as actor:
+            try:
+                return action(actor, request_json)
+            except ValhallaError as error:
+                raise EngineError(error.code, error.message) from error
+
+    @contextmanager
+    def _acquire_actor(self) -> Iterator[Actor]:
+        """Lend an actor to one thread. Concurrent use of an actor crashes the process."""
+        with self._semaphore:
+            try:
+                actor = self._idle_actors.pop()
+            except IndexError:
+                actor = Actor(self.config_path)
+            try:
+                yield actor
+            finally:
+                self._idle_actors.append(actor)
