@@ -1,11 +1,15 @@
 """Commands that import a road region."""
 
+import signal
 from pathlib import Path
 from typing import Annotated
 
 import typer
+from sqlalchemy import inspect
 
 from clearway.config import StorageSettings
+from clearway.errors import ErrorCode, UnavailableError
+from clearway.models.regions import RegionRow
 from clearway.runtime import Runtime, open_runtime
 from clearway.services.regions.importer import import_region
 
@@ -22,8 +26,18 @@ def import_region_file(
     ] = None,
 ) -> None:
     """Replace the road region with an OpenStreetMap extract. Running servers switch to it."""
+    # SIGTERM then unwinds like Ctrl+C, which stops the tile build and removes its files.
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
     with open_runtime(StorageSettings()) as runtime:
-        import_region_with_progress(runtime, extract_file, name)
+        if not inspect(runtime.database).has_table(RegionRow.__tablename__):
+            raise UnavailableError(
+                ErrorCode.SERVICE_UNAVAILABLE, "The database has no schema. Run `clearway migrate`."
+            )
+        try:
+            import_region_with_progress(runtime, extract_file, name)
+        except KeyboardInterrupt:
+            typer.echo("Error: the import was interrupted. The region is unchanged.", err=True)
+            raise
 
 
 def import_region_with_progress(runtime: Runtime, extract_path: Path, name: str | None) -> None:

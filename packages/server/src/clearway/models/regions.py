@@ -8,7 +8,7 @@ from datetime import datetime
 
 from geoalchemy2 import Geography, Geometry, WKBElement
 from sqlalchemy import BigInteger, Computed, Index, Text, text
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from clearway.models.base import Base, UuidPrimaryKey
@@ -65,6 +65,7 @@ class HazardRow(_PointFeature, Base):
     __table_args__ = (Index(None, "position", postgresql_using="gist"),)
 
     id: Mapped[str] = mapped_column(primary_key=True)
+    """The kind and the OpenStreetMap id, such as `speed_bump:n123`."""
     kind: Mapped[HazardKind] = mapped_column(Text)
     heading_deg: Mapped[int | None]
     """The direction of travel that it affects; null for every direction."""
@@ -106,3 +107,51 @@ class TollPointRow(_TollFacts, _PointFeature, Base):
     __table_args__ = (Index(None, "position", postgresql_using="gist"),)
 
     node_id: Mapped[int] = mapped_column(BigInteger, primary_key=True, autoincrement=False)
+
+
+class PlaceRow(Base):
+    """A search result: a street, a locality or a named feature."""
+
+    __tablename__ = "places"
+    __table_args__ = (
+        Index(None, "terms", postgresql_using="gin"),
+        Index(None, "shape", postgresql_using="gist"),
+    )
+
+    id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
+    kind: Mapped[str]
+    """A key of `services.search.place_kinds.PLACE_KINDS`."""
+    name: Mapped[str]
+    address: Mapped[str]
+    lat: Mapped[float]
+    lng: Mapped[float]
+    importance: Mapped[float]
+    """From 0 to 1."""
+    normalized_names: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    normalized_context: Mapped[str]
+    """Other words that may appear in a query, such as the street and the city."""
+    terms: Mapped[str] = mapped_column(TSVECTOR)
+    shape: Mapped[WKBElement | None] = mapped_column(Geography(srid=4326, spatial_index=False))
+    """Only streets have one."""
+
+
+class HouseNumberRow(Base):
+    __tablename__ = "house_numbers"
+
+    street_id: Mapped[int] = mapped_column(primary_key=True)
+    """A `PlaceRow.id`. It has no foreign key, whose check on each row would slow the import."""
+    normalized_number: Mapped[str] = mapped_column(primary_key=True)
+    number: Mapped[str]
+    numeric_part: Mapped[int]
+    locality: Mapped[str]
+    lat: Mapped[float]
+    lng: Mapped[float]
+
+
+class SearchTermRow(Base):
+    """A word or word prefix that occurs in `PlaceRow.terms`."""
+
+    __tablename__ = "search_terms"
+
+    term: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
+    place_count: Mapped[int]

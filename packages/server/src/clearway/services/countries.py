@@ -1,4 +1,4 @@
-"""The country and time zone of any position on Earth, and each country's driving conventions."""
+"""The country and time zone of any position on Earth, and each country's conventions."""
 
 from datetime import UTC, datetime
 from functools import cache
@@ -22,6 +22,10 @@ LEFT_HAND_TRAFFIC_COUNTRIES = frozenset({
 MPH_COUNTRIES = frozenset({
     "AG", "AI", "AS", "BS", "BZ", "DM", "FK", "GB", "GD", "GG", "GU", "IM", "JE", "KN", "KY",
     "LC", "LR", "MP", "MS", "PR", "SH", "TC", "US", "VC", "VG", "VI",
+})
+HOUSE_NUMBER_FIRST_COUNTRIES = frozenset({
+    "AU", "CA", "DZ", "FR", "GB", "GG", "HK", "IE", "IM", "IN", "JE", "LK", "LU", "MA", "MC",
+    "MY", "NG", "NZ", "PH", "PK", "PR", "SA", "SG", "TH", "TN", "US", "VN", "ZA",
 })
 # fmt: on
 
@@ -49,6 +53,12 @@ def get_driving_side(country: str) -> DrivingSide:
 
 def get_speed_unit(country: str) -> SpeedUnit:
     return "mph" if country in MPH_COUNTRIES else "kph"
+
+
+def format_street_address(street: str, house_number: str, country: str) -> str:
+    if country in HOUSE_NUMBER_FIRST_COUNTRIES:
+        return f"{house_number} {street}".strip()
+    return f"{street} {house_number}".strip()
 
 
 def get_canonical_time_zone(time_zone: str, country: str) -> str:

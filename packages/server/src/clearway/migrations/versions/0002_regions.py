@@ -5,7 +5,7 @@ from typing import Any
 import sqlalchemy as sa
 from alembic import op
 from geoalchemy2 import Geography, Geometry
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB, TSVECTOR
 
 revision = "0002"
 down_revision = "0001"
@@ -64,6 +64,41 @@ def upgrade() -> None:
     )
     for table_name in ("pois", "hazards", "toll_points"):
         op.create_index(None, table_name, ["position"], postgresql_using="gist")
+    _create_search_tables()
+
+
+def _create_search_tables() -> None:
+    op.create_table(
+        "places",
+        sa.Column("id", sa.Integer, primary_key=True, autoincrement=False),
+        sa.Column("kind", sa.Text, nullable=False),
+        sa.Column("name", sa.Text, nullable=False),
+        sa.Column("address", sa.Text, nullable=False),
+        sa.Column("lat", sa.Double, nullable=False),
+        sa.Column("lng", sa.Double, nullable=False),
+        sa.Column("importance", sa.Double, nullable=False),
+        sa.Column("normalized_names", ARRAY(sa.Text), nullable=False),
+        sa.Column("normalized_context", sa.Text, nullable=False),
+        sa.Column("terms", TSVECTOR, nullable=False),
+        sa.Column("shape", Geography(srid=4326, spatial_index=False)),
+    )
+    op.create_index(None, "places", ["terms"], postgresql_using="gin")
+    op.create_index(None, "places", ["shape"], postgresql_using="gist")
+    op.create_table(
+        "house_numbers",
+        sa.Column("street_id", sa.Integer, primary_key=True),
+        sa.Column("normalized_number", sa.Text, primary_key=True),
+        sa.Column("number", sa.Text, nullable=False),
+        sa.Column("numeric_part", sa.Integer, nullable=False),
+        sa.Column("locality", sa.Text, nullable=False),
+        sa.Column("lat", sa.Double, nullable=False),
+        sa.Column("lng", sa.Double, nullable=False),
+    )
+    op.create_table(
+        "search_terms",
+        sa.Column("term", sa.Text(collation="C"), primary_key=True),
+        sa.Column("place_count", sa.Integer, nullable=False),
+    )
 
 
 def _create_point_columns() -> list[sa.Column[Any]]:

@@ -2,16 +2,16 @@
 
 from array import array
 from dataclasses import dataclass
-from itertools import groupby
 from pathlib import Path
 
 import numpy as np
 import osmium
 from osmium.filter import EntityFilter, KeyFilter
-from osmium.osm import NodeRef, Way
+from osmium.osm import Way
 
 from clearway.schemas.common import BoundingBox, LatLng
-from clearway.services.regions.road_tags import DRIVABLE_HIGHWAYS, normalize_hov_tags
+from clearway.services.regions.osm.features import get_located_nodes, open_extract
+from clearway.services.regions.osm.road_tags import DRIVABLE_HIGHWAYS, normalize_hov_tags
 
 
 @dataclass(frozen=True)
@@ -26,8 +26,7 @@ def write_road_network(extract_path: Path, output_path: Path) -> RoadExtent | No
     coordinates = array("d")
     with osmium.SimpleWriter(output_path) as writer:
         ways = (
-            osmium.FileProcessor(osmium.io.File(extract_path, "pbf"))
-            .with_locations()
+            open_extract(extract_path)
             .with_filter(EntityFilter(osmium.osm.WAY))
             .with_filter(KeyFilter("highway"))
             .handler_for_filtered(writer)
@@ -38,20 +37,11 @@ def write_road_network(extract_path: Path, output_path: Path) -> RoadExtent | No
             if len(nodes) < 2:
                 continue
             tags = normalize_hov_tags(dict(way.tags))
-            writer.add_way(way.replace(nodes=[node.ref for node in nodes], tags=tags))
+            writer.add_way(way.replace(nodes=[node.id for node in nodes], tags=tags))
             if tags["highway"] in DRIVABLE_HIGHWAYS:
                 for node in nodes:
-                    coordinates.extend((node.lon, node.lat))
+                    coordinates.extend(node.coordinate)
     return _measure_extent(coordinates) if coordinates else None
-
-
-def get_located_nodes(way: Way) -> list[NodeRef]:
-    """Return the longest run of nodes that the extract contains.
-
-    A clipped extract lacks the nodes outside its boundary, and Valhalla drops such a way whole.
-    """
-    runs = groupby(way.nodes, key=lambda node: node.location.valid())
-    return max((list(nodes) for is_located, nodes in runs if is_located), key=len, default=[])
 
 
 def _measure_extent(coordinates: array[float]) -> RoadExtent:

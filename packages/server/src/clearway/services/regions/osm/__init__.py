@@ -1,0 +1,1 @@
+"""Readers of OpenStreetMap extracts, one module for each kind of feature."""

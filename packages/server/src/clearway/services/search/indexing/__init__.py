@@ -1,0 +1,1 @@
+"""Builds the search tables during a region import."""
