@@ -1,0 +1,18 @@
+// The root component. The entry point hands in the adapters and the store.
+
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppProviders, type AppProps } from './src/context/AppProviders';
+import { RootNavigator } from './src/navigation/RootNavigator';
+
+export function App(props: AppProps) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <AppProviders {...props}>
+          <RootNavigator />
+        </AppProviders>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

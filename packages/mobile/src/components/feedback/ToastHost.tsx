@@ -1,0 +1,80 @@
+// Shows the store's toast on the focused screen and dismisses it after a while.
+
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { toastDismissed, type Toast } from '../../store/toastSlice';
+import { icons, radii, shadows, sizes, spacing } from '../../theme';
+import { AppText } from '../base/AppText';
+import { Icon } from '../base/Icon';
+
+const VISIBLE_DURATION_MS = 4000;
+
+const TONE_ICONS = {
+  success: icons.checkCircle,
+  info: icons.information,
+  error: icons.alertCircle,
+};
+
+export function ToastHost() {
+  const isFocused = useIsFocused();
+  const toast = useAppSelector(state => state.toast.current);
+  return isFocused && toast ? <ToastView key={toast.id} toast={toast} /> : null;
+}
+
+function ToastView({ toast }: { toast: Toast }) {
+  const dispatch = useAppDispatch();
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  useAnnouncement(toast.text);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => dispatch(toastDismissed()),
+      VISIBLE_DURATION_MS
+    );
+    return () => clearTimeout(timer);
+  }, [dispatch]);
+
+  return (
+    <View style={[styles.container, { bottom: bottom + spacing.lg }]}>
+      <Animated.View
+        role="status"
+        entering={FadeInDown}
+        style={[styles.toast, { backgroundColor: colors.text }]}
+      >
+        <Icon path={TONE_ICONS[toast.tone]} color={colors.background} />
+        <AppText variant="label" color="background" style={styles.text}>
+          {toast.text}
+        </AppText>
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    ...shadows.floating,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    width: '100%',
+    maxWidth: sizes.contentWidth,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.lg,
+  },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,106 @@
+// The bottom sheet that holds a screen's task. It is as tall as its content,
+// and the content scrolls once it reaches `maxHeight`.
+
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+  type BottomSheetProps,
+} from '@gorhom/bottom-sheet';
+import type { PropsWithChildren, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { useTheme } from '../../context/ThemeContext';
+import { radii, shadows, sizes, spacing } from '../../theme';
+
+export interface SheetProps extends Omit<
+  BottomSheetProps,
+  'children' | 'onChange'
+> {
+  ref?: Ref<BottomSheet>;
+  maxHeight?: number;
+  /** Reports the visible height whenever the sheet settles. */
+  onHeightChange?(height: number): void;
+}
+
+export function Sheet({
+  maxHeight,
+  onHeightChange,
+  children,
+  ...props
+}: PropsWithChildren<SheetProps>) {
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  return (
+    <BottomSheet
+      // By default the sheet is one accessibility element that hides its content.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      topInset={insets.top}
+      maxDynamicContentSize={maxHeight}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onChange={(_, position) =>
+        onHeightChange?.(frame.height - insets.top - position)
+      }
+      {...props}
+    >
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        enableFooterMarginAdjustment={Boolean(props.footerComponent)}
+      >
+        <View
+          style={[
+            styles.content,
+            !props.footerComponent && {
+              paddingBottom: insets.bottom + spacing.lg,
+            },
+          ]}
+        >
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[style, styles.background, { backgroundColor: colors.background }]}
+    />
+  );
+}
+
+function SheetHandle() {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.handleArea}>
+      <View style={[styles.handle, { backgroundColor: colors.strongBorder }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    ...shadows.sheet,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    pointerEvents: 'none',
+  },
+  handleArea: {
+    alignItems: 'center',
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  handle: {
+    width: sizes.sheetHandleWidth,
+    height: spacing.xs,
+    borderRadius: radii.pill,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,5 @@
+// The car's built-in display.
+
+export interface CarDisplayAdapter {
+  watchConnection(onChange: (isConnected: boolean) => void): () => void;
+}

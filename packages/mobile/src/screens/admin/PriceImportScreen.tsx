@@ -1,0 +1,3 @@
+export function PriceImportScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PassEditorScreen() {
+  return null;
+}

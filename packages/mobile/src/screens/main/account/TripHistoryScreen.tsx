@@ -1,0 +1,3 @@
+export function TripHistoryScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RoutePreviewScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AlertSettingsScreen() {
+  return null;
+}

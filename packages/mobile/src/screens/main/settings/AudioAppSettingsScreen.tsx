@@ -1,0 +1,3 @@
+export function AudioAppSettingsScreen() {
+  return null;
+}

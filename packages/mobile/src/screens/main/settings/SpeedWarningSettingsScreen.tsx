@@ -1,0 +1,3 @@
+export function SpeedWarningSettingsScreen() {
+  return null;
+}

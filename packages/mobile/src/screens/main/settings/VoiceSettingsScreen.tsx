@@ -1,0 +1,3 @@
+export function VoiceSettingsScreen() {
+  return null;
+}

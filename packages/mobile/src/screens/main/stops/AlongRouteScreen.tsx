@@ -1,0 +1,3 @@
+export function AlongRouteScreen() {
+  return null;
+}

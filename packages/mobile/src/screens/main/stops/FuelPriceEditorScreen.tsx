@@ -1,0 +1,3 @@
+export function FuelPriceEditorScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ZoneParkingScreen() {
+  return null;
+}

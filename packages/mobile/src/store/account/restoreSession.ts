@@ -1,0 +1,5 @@
+// Reads the session token from the keychain before the first request.
+
+import type { AppThunk } from '../types';
+
+export const restoreSession = (): AppThunk<Promise<void>> => async () => {};

@@ -1,0 +1,5 @@
+// The alerts feature's slices and what each one stores.
+
+import type { PersistSlice } from '../persistence';
+
+export const createAlertsReducers = (persist: PersistSlice) => ({});

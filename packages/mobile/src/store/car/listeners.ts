@@ -1,0 +1,5 @@
+// Registers the car feature's side effects.
+
+import type { StartListening } from '../types';
+
+export function addCarListeners(startListening: StartListening): void {}

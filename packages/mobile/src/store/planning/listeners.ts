@@ -1,0 +1,5 @@
+// Registers the planning feature's side effects.
+
+import type { StartListening } from '../types';
+
+export function addPlanningListeners(startListening: StartListening): void {}
