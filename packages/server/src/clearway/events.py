@@ -21,6 +21,7 @@ logger = structlog.get_logger()
 
 
 class Channel(StrEnum):
+    FEATURES = auto()
     REGIONS = auto()
     REPORTS = auto()
     SESSIONS = auto()

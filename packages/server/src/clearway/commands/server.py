@@ -2,7 +2,7 @@
 
 import json
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Any
 
 import typer
 import uvicorn
@@ -13,6 +13,15 @@ from clearway.config import Settings, StorageSettings
 from clearway.database import migrate_database
 from clearway.openapi import build_openapi_document
 from clearway.runtime import open_runtime
+
+UVICORN_OPTIONS: dict[str, Any] = {
+    # Uvicorn's access log prints query strings, which hold coordinates and search text.
+    "access_log": False,
+    "ws_max_size": 4096,
+    # Compression would cost memory per socket and compress each event once per client.
+    "ws_per_message_deflate": False,
+    "timeout_graceful_shutdown": 15,
+}
 
 commands = typer.Typer()
 
@@ -39,8 +48,7 @@ def serve_api(workers: Annotated[int, typer.Option(min=1, help="Worker processes
         host=settings.api_host,
         port=settings.api_port,
         workers=workers,
-        # Uvicorn's access log prints query strings, which hold coordinates and search text.
-        access_log=False,
+        **UVICORN_OPTIONS,
     )
 
 

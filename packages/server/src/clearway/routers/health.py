@@ -20,3 +20,4 @@ def check_readiness(session: SessionDep, runtime: RuntimeDep) -> None:
     session.execute(select(1))
     if not runtime.events.is_connected:
         raise UnavailableError(ErrorCode.SERVICE_UNAVAILABLE, "The event listener is reconnecting.")
+    runtime.regions.get_active()
