@@ -4,20 +4,19 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from clearway.schemas.common import (
-    HeadingDeg,
-    Latitude,
-    Longitude,
-)
+from clearway.routers.routes import RoutingContextDep
+from clearway.schemas.common import HeadingDeg, Latitude, Longitude
 from clearway.schemas.roads import CurrentRoad
+from clearway.services.routing.road_ahead import find_road_ahead
 
 router = APIRouter(tags=["roads"])
 
 
 @router.get("/roads/current")
 def get_current_road(
+    context: RoutingContextDep,
     lat: Latitude,
     lng: Longitude,
     heading_deg: Annotated[HeadingDeg | None, Query(alias="headingDeg")] = None,
 ) -> CurrentRoad:
-    raise NotImplementedError
+    return CurrentRoad(road=find_road_ahead(context, (lng, lat), heading_deg))

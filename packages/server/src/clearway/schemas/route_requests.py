@@ -1,8 +1,9 @@
 """Request bodies of the routing endpoints."""
 
-from typing import Annotated
+from datetime import datetime
+from typing import Annotated, Self
 
-from pydantic import AwareDatetime, Field
+from pydantic import AwareDatetime, Field, model_validator
 
 from clearway.schemas.common import ApiModel, HeadingDeg, LanguageTag, LatLng
 
@@ -20,6 +21,21 @@ class Itinerary(ApiModel):
     avoid_tolls: bool = False
     avoid_highways: bool = False
     use_hov: bool = True
+
+    @model_validator(mode="after")
+    def check_single_planned_time(self) -> Self:
+        if self.depart_at and self.arrive_by:
+            raise ValueError("departAt and arriveBy are mutually exclusive")
+        return self
+
+    @property
+    def planned_at(self) -> datetime | None:
+        """None for a trip that starts now."""
+        return self.depart_at or self.arrive_by
+
+    @property
+    def waypoints(self) -> list[LatLng]:
+        return [self.origin, *self.stops, self.destination]
 
 
 class RouteRequest(Itinerary):

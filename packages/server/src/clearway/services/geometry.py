@@ -9,6 +9,7 @@ from typing import NamedTuple, Self
 
 import numpy as np
 from numpy.typing import ArrayLike, NDArray
+from shapely import LineString
 
 EARTH_RADIUS_M = 6_371_008.8
 METERS_PER_DEGREE = math.radians(EARTH_RADIUS_M)
@@ -102,6 +103,10 @@ class Line:
         return cls(decode_polyline(polyline))
 
     @cached_property
+    def shape(self) -> LineString:
+        return LineString(self.coordinates)
+
+    @cached_property
     def bearings_deg(self) -> FloatArray:
         """Direction of each segment, clockwise from north."""
         east, north = np.diff(self.coordinates, axis=0).T
@@ -113,6 +118,10 @@ class Line:
         """Return the coordinate at `offset_m`, clamped to the ends of the line."""
         lng, lat = (float(np.interp(offset_m, self.offsets_m, axis)) for axis in self.coordinates.T)
         return lng, lat
+
+    def measure_bearing_deg(self, start_m: float, end_m: float) -> float:
+        """Return the direction of the chord between two offsets."""
+        return measure_bearing_deg(self.interpolate(start_m), self.interpolate(end_m))
 
     def slice(self, start_m: float, end_m: float) -> "Line":
         inner = self.coordinates[(self.offsets_m > start_m) & (self.offsets_m < end_m)]

@@ -1,6 +1,8 @@
 """The directed graph edges under a geometry, with their traffic-free attributes."""
 
-from typing import NamedTuple
+from bisect import bisect_right
+from collections.abc import Sequence
+from typing import NamedTuple, TypedDict
 
 from clearway.services.engine.routing_engine import JsonObject, RoutingEngine
 from clearway.services.geometry import Line
@@ -26,11 +28,38 @@ PATH_EDGE_ATTRIBUTES = [
     "edge.tunnel",
     "edge.roundabout",
     "edge.traversability",
+    "edge.forward",
     "node.transition_time",
+    "node.intersecting_edge.begin_heading",
+    "node.intersecting_edge.driveability",
+    "node.intersecting_edge.road_class",
+    "node.intersecting_edge.use",
 ]
+# From the most important to the least.
+ROAD_CLASSES = (
+    "motorway",
+    "trunk",
+    "primary",
+    "secondary",
+    "tertiary",
+    "unclassified",
+    "residential",
+    "service_other",
+)
+LINK_USES = frozenset({"ramp", "turn_channel"})
 MIN_DIRECTED_LENGTH_M = 1
 # Appended to a polyline, it repeats the last point.
 _ZERO_DELTA = "??"
+
+
+class Branch(TypedDict, total=False):
+    """A road that meets a path at a junction."""
+
+    begin_heading: int
+    driveability: str
+    """`forward` or `both` if a car may enter it."""
+    road_class: str
+    use: str
 
 
 class PathEdge(NamedTuple):
@@ -45,7 +74,7 @@ class PathEdge(NamedTuple):
     """Where the path enters the edge; above 0 only at the start of a path."""
     end_fraction: float
     road_class: str
-    """Valhalla's class, from `motorway` to `service_other`."""
+    """One of `ROAD_CLASSES`."""
     use: str
     """Valhalla's use, such as `road`, `ramp`, `turn_channel` or `ferry`."""
     speed_kph: int
@@ -57,16 +86,29 @@ class PathEdge(NamedTuple):
     is_tunnel: bool
     is_roundabout: bool
     is_hov: bool
+    is_forward: bool
+    """True when the path follows the node order of the OpenStreetMap way."""
+    branches: list[Branch]
+    """The other roads at the end of the edge."""
 
     @property
     def length_m(self) -> float:
         return self.end_m - self.start_m
 
+    @property
+    def is_link(self) -> bool:
+        return self.use in LINK_USES
 
-def trace_path_edges(engine: RoutingEngine, polyline: str, start_m: float = 0) -> list[PathEdge]:
+
+def get_edge_at(edges: Sequence[PathEdge], offset_m: float) -> PathEdge:
+    """Return the edge that contains `offset_m`, or the first or last one beyond the ends."""
+    return edges[max(bisect_right(edges, offset_m, key=lambda edge: edge.start_m) - 1, 0)]
+
+
+def trace_path_edges(engine: RoutingEngine, polyline: str) -> list[PathEdge]:
     """Return the edges under `polyline`, a geometry that follows the graph, such as a route leg.
 
-    Offsets count from `start_m`. Raises `EngineError` when no path matches.
+    Raises `EngineError` when no path matches.
     """
     # Valhalla refuses a shape in which every segment is longer than 2 km.
     polyline += _ZERO_DELTA
@@ -78,7 +120,7 @@ def trace_path_edges(engine: RoutingEngine, polyline: str, start_m: float = 0) -
         if line.length_m > MIN_DIRECTED_LENGTH_M:
             shape[0] |= {"heading": round(line.bearings_deg[0]), "heading_tolerance": 89}
             trace = _trace_shape(engine, {"shape": shape})
-    return parse_path_edges(trace, start_m)
+    return parse_path_edges(trace)
 
 
 def _trace_shape(engine: RoutingEngine, shape_parameters: JsonObject) -> JsonObject:
@@ -93,9 +135,9 @@ def _trace_shape(engine: RoutingEngine, shape_parameters: JsonObject) -> JsonObj
     )
 
 
-def parse_path_edges(trace: JsonObject, start_m: float = 0) -> list[PathEdge]:
+def parse_path_edges(trace: JsonObject) -> list[PathEdge]:
     """Convert a `trace_attributes` response that includes `PATH_EDGE_ATTRIBUTES`."""
-    offsets_m = (Line.from_polyline(trace["shape"]).offsets_m + start_m).tolist()
+    offsets_m = Line.from_polyline(trace["shape"]).offsets_m.tolist()
     return [
         PathEdge(
             id=edge["id"],
@@ -115,6 +157,8 @@ def parse_path_edges(trace: JsonObject, start_m: float = 0) -> list[PathEdge]:
             is_roundabout=edge["roundabout"],
             # `hov_type` is set on ordinary edges too, but only HOV edges lack general car access.
             is_hov=edge["traversability"] == "none",
+            is_forward=edge["forward"],
+            branches=edge["end_node"].get("intersecting_edges", []),
         )
         for edge in trace["edges"]
     ]

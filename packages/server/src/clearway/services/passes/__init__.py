@@ -1,0 +1,1 @@
+"""Passes for HOV roads, vignette roads and restricted zones."""

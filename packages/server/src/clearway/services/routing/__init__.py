@@ -1,0 +1,1 @@
+"""Route options with guidance, their refresh during a drive, and the road ahead."""

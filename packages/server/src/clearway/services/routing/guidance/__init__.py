@@ -1,0 +1,1 @@
+"""Describes a path for the driver: steps, lanes, limits, hazards and traffic."""

@@ -1,0 +1,59 @@
+"""The changing facts along a path: timeline, traffic, delay and reports."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from itertools import accumulate
+
+from clearway.schemas.reports import ReportType
+from clearway.schemas.routes import DelayCause, RouteConditions, TrafficInterval
+from clearway.schemas.traffic import TrafficLevel
+from clearway.services.engine.path_edges import PathEdge
+from clearway.services.routing.context import RoutingContext
+from clearway.services.routing.guidance.path_reports import list_path_reports
+from clearway.services.routing.path import GraphPath, choose_road_name, group_edges
+from clearway.services.routing.schedule import Schedule
+from clearway.services.traffic.snapshot import PathTiming
+
+MIN_EXPLAINED_DELAY_S = 30
+
+
+def build_conditions(
+    context: RoutingContext, path: GraphPath, schedule: Schedule, closed_edges: Sequence[PathEdge]
+) -> RouteConditions:
+    """Describe `path.edges`, which may omit the part of the line that has been driven."""
+    edges, timing = path.edges, schedule.timing
+    offsets_m = [edges[0].start_m, *(edge.end_m for edge in edges)]
+    elapsed_s = accumulate((edge.duration_s for edge in timing.edges), initial=0.0)
+    # Keyed by offset, so that offsets increase strictly even across a zero-length edge.
+    timeline = {round(m, 1): round(s, 1) for m, s in zip(offsets_m, elapsed_s, strict=True)}
+    levels: list[TrafficLevel | None] = [
+        "closed" if edge in closed_edges else edge_timing.level
+        for edge, edge_timing in zip(edges, timing.edges, strict=True)
+    ]
+    delay_s = round(timing.duration_s - timing.clear_duration_s)
+    if closed_edges:
+        cause = DelayCause(
+            type="closure", road_name=choose_road_name(closed_edges[0].names) or None
+        )
+    else:
+        cause = _find_delay_cause(edges, timing) if delay_s >= MIN_EXPLAINED_DELAY_S else None
+    return RouteConditions(
+        timeline=list(timeline.items()),
+        traffic=[
+            TrafficInterval(start_m=run.start_m, end_m=run.end_m, level=run.value)
+            for run in group_edges(edges, levels)
+        ],
+        traffic_delay_s=delay_s,
+        delay_cause=cause,
+        reports=list_path_reports(context, path, schedule.depart_at, edges[0].start_m),
+    )
+
+
+def _find_delay_cause(edges: Sequence[PathEdge], timing: PathTiming) -> DelayCause:
+    """Return the combination of cause and road that loses the most time."""
+    delays_s: dict[tuple[ReportType, str], float] = defaultdict(float)
+    for edge, edge_timing in zip(edges, timing.edges, strict=True):
+        key = (edge_timing.cause or "traffic_jam", choose_road_name(edge.names))
+        delays_s[key] += edge_timing.duration_s - edge_timing.clear_duration_s
+    cause, road_name = max(delays_s, key=delays_s.__getitem__)
+    return DelayCause(type=cause, road_name=road_name or None)

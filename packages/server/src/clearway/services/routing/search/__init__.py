@@ -1,0 +1,1 @@
+"""Finds the paths that suit a driver's preferences, passes and closures."""

@@ -1,0 +1,1 @@
+"""Toll tariffs and the toll of a route."""
