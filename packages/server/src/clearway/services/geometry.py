@@ -47,7 +47,7 @@ def encode_polyline(coordinates: ArrayLike) -> str:
 
 def measure_distances_m(starts: ArrayLike, ends: ArrayLike) -> FloatArray:
     """Return the haversine distance for each pair of rows; a single coordinate broadcasts."""
-    start_radians, end_radians = np.radians(starts), np.radians(ends)
+    start_radians, end_radians = np.radians(np.asarray(starts)), np.radians(np.asarray(ends))
     half_sines = np.sin((end_radians - start_radians) / 2) ** 2
     cosines = np.cos(start_radians[..., 1]) * np.cos(end_radians[..., 1])
     haversines = np.minimum(half_sines[..., 1] + cosines * half_sines[..., 0], 1)

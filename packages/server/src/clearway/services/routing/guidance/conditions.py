@@ -30,27 +30,26 @@ def build_conditions(
         "closed" if edge in closed_edges else edge_timing.level
         for edge, edge_timing in zip(edges, timing.edges, strict=True)
     ]
-    delay_s = round(timing.duration_s - timing.clear_duration_s)
-    if closed_edges:
-        cause = DelayCause(
-            type="closure", road_name=choose_road_name(closed_edges[0].names) or None
-        )
-    else:
-        cause = _find_delay_cause(edges, timing) if delay_s >= MIN_EXPLAINED_DELAY_S else None
     return RouteConditions(
         timeline=list(timeline.items()),
         traffic=[
             TrafficInterval(start_m=run.start_m, end_m=run.end_m, level=run.value)
             for run in group_edges(edges, levels)
         ],
-        traffic_delay_s=delay_s,
-        delay_cause=cause,
+        traffic_delay_s=round(timing.duration_s - timing.clear_duration_s),
+        delay_cause=_find_delay_cause(edges, timing, closed_edges),
         reports=list_path_reports(context, path, schedule.depart_at, edges[0].start_m),
     )
 
 
-def _find_delay_cause(edges: Sequence[PathEdge], timing: PathTiming) -> DelayCause:
-    """Return the combination of cause and road that loses the most time."""
+def _find_delay_cause(
+    edges: Sequence[PathEdge], timing: PathTiming, closed_edges: Sequence[PathEdge]
+) -> DelayCause | None:
+    """Return the first closure, or else the cause and road that lose the most time."""
+    if closed_edges:
+        return DelayCause(type="closure", road_name=choose_road_name(closed_edges[0].names) or None)
+    if timing.duration_s - timing.clear_duration_s < MIN_EXPLAINED_DELAY_S:
+        return None
     delays_s: dict[tuple[ReportType, str], float] = defaultdict(float)
     for edge, edge_timing in zip(edges, timing.edges, strict=True):
         key = (edge_timing.cause or "traffic_jam", choose_road_name(edge.names))

@@ -77,7 +77,7 @@ def _build_step(
     path: GraphPath, engine_maneuver: JsonObject, maneuver: Maneuver, start_m: float
 ) -> Step:
     lanes = parse_engine_lanes(engine_maneuver.get("lanes", []))
-    instruction = engine_maneuver["instruction"]
+    instruction: str = engine_maneuver["instruction"]
     # The engine's other spoken variants include a distance or the following maneuver.
     spoken_text = engine_maneuver.get("verbal_transition_alert_instruction", instruction)
     is_silent = maneuver in FORK_MANEUVERS and _is_minor_fork(path, engine_maneuver, start_m, lanes)
