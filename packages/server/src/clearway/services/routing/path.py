@@ -59,5 +59,5 @@ def group_edges[T](edges: Iterable[PathEdge], values: Iterable[T | None]) -> Ite
 
 
 def choose_road_name(names: Sequence[str]) -> str:
-    """Return the first name, preferring one that is more than a bare route number."""
-    return min(names, key=str.isdigit, default="")
+    """Return the first name, preferring words to a ref such as `A2`, and that to `101`."""
+    return min(names, key=lambda name: (name.isdigit(), name.isupper()), default="")
