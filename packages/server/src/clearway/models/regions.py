@@ -109,6 +109,17 @@ class TollPointRow(_TollFacts, _PointFeature, Base):
     node_id: Mapped[int] = mapped_column(BigInteger, primary_key=True, autoincrement=False)
 
 
+class TurnLaneRow(Base):
+    """The lanes of a road in one direction of travel."""
+
+    __tablename__ = "turn_lanes"
+
+    way_id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
+    is_forward: Mapped[bool] = mapped_column(primary_key=True)
+    turn_lanes: Mapped[str]
+    """The unparsed tag, such as `left|through;right`."""
+
+
 class PlaceRow(Base):
     """A search result: a street, a locality or a named feature."""
 

@@ -62,6 +62,12 @@ def upgrade() -> None:
         *_create_toll_columns(),
         *_create_point_columns(),
     )
+    op.create_table(
+        "turn_lanes",
+        sa.Column("way_id", sa.BigInteger, primary_key=True),
+        sa.Column("is_forward", sa.Boolean, primary_key=True),
+        sa.Column("turn_lanes", sa.Text, nullable=False),
+    )
     for table_name in ("pois", "hazards", "toll_points"):
         op.create_index(None, table_name, ["position"], postgresql_using="gist")
     _create_search_tables()

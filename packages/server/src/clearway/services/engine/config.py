@@ -43,6 +43,8 @@ def write_engine_config(directory: Path, *, is_logging_enabled: bool = False) ->
         max_exclude_polygons_vertices=50_000,
         max_exclude_locations=500,
     )
+    # Every route is traced to find its edges, so a trace can be as long as a route.
+    config["service_limits"]["trace"].update(max_distance=5_000_000, max_shape=200_000)
     temporary_path = directory / f"{CONFIG_FILE}.{uuid4().hex}"
     temporary_path.write_text(json.dumps(config, indent=2))
     return temporary_path.replace(directory / CONFIG_FILE)

@@ -12,8 +12,8 @@ from valhalla import Actor, ValhallaError
 
 from clearway.services.engine.config import TRAFFIC_ARCHIVE_FILE, write_engine_config
 
-# Each actor holds 20 to 35 MB. With at least two, one slow call never blocks all others.
-MAX_ACTOR_COUNT = min(max(os.cpu_count() or 1, 2), 4)
+# Each actor holds 20 to 35 MB. Routes leave the extra one free for reports and probes.
+MAX_ACTOR_COUNT = min(max(os.cpu_count() or 1, 2), 4) + 1
 
 type JsonObject = dict[str, Any]
 

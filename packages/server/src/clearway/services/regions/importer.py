@@ -11,7 +11,15 @@ from sqlalchemy.orm import Session
 
 from clearway.errors import ErrorCode, InvalidInputError, UnavailableError
 from clearway.events import Channel, publish_event
-from clearway.models.regions import HazardRow, PoiRow, RegionRow, TollPointRow, TollWayRow, ZoneRow
+from clearway.models.regions import (
+    HazardRow,
+    PoiRow,
+    RegionRow,
+    TollPointRow,
+    TollWayRow,
+    TurnLaneRow,
+    ZoneRow,
+)
 from clearway.services.countries import find_country, get_time_zone
 from clearway.services.engine.tiles import build_tiles_in_background
 from clearway.services.regions.directories import remove_stale_directories, stage_region_directory
@@ -19,11 +27,12 @@ from clearway.services.regions.osm.hazards import read_hazards
 from clearway.services.regions.osm.pois import read_pois
 from clearway.services.regions.osm.road_network import RoadExtent, write_road_network
 from clearway.services.regions.osm.tolls import read_tolls
+from clearway.services.regions.osm.turn_lanes import read_turn_lanes
 from clearway.services.regions.osm.zones import read_zones
 from clearway.services.search.indexing.address_formatter import AddressFormatter
 from clearway.services.search.indexing.search_index import replace_search_index
 
-FEATURE_TABLES = (PoiRow, HazardRow, ZoneRow, TollWayRow, TollPointRow)
+FEATURE_TABLES = (PoiRow, HazardRow, ZoneRow, TollWayRow, TollPointRow, TurnLaneRow)
 
 
 def import_region(
@@ -113,6 +122,7 @@ def _replace_features(
     session.add_all(read_hazards(extract_path))
     session.add_all(read_zones(extract_path, region.country))
     session.add_all(read_tolls(extract_path))
+    session.add_all(read_turn_lanes(extract_path))
     session.flush()
     for table in FEATURE_TABLES:
         session.execute(text(f"ANALYZE {table.__tablename__}"))

@@ -8,7 +8,7 @@ import math
 
 from clearway.services.geometry import Coordinate
 
-MAX_TERM_LENGTH = 24
+MAX_TERM_LENGTH = 32
 PROMINENT_TERM = "is_prominent"
 # Roughly a district and a metropolitan area.
 CELL_SIZES_DEG = (0.02, 0.2)

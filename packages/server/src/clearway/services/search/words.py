@@ -30,14 +30,11 @@ ABBREVIATIONS = {
     "strasse": "str", "travessa": "tv", "via": "v", "viale": "vle",
 }
 STOP_WORDS = frozenset({
-    "and", "at", "in", "near", "of", "the",
-    "cerca", "de", "del", "el", "en", "la", "las", "los", "y",
+    "and", "at", "in", "me", "near", "nearby", "nearest", "of", "the",
+    "cerca", "de", "del", "el", "en", "la", "las", "los", "mi", "y",
     "da", "das", "della", "den", "der", "des", "di", "do", "dos", "du", "het", "le", "van",
 })
 # fmt: on
-
-# People omit these from a name: "Italia" for "Avenida Italia".
-GENERIC_WORDS = STOP_WORDS | ABBREVIATIONS.keys()
 
 
 def _build_synonyms() -> dict[str, frozenset[str]]:
@@ -60,6 +57,11 @@ def split_words(text: str) -> list[str]:
 
 def normalize_text(text: str) -> str:
     return " ".join(split_words(text))
+
+
+def is_generic_word(word: str) -> bool:
+    """People omit or add such words: `Italia` for Avenida Italia, `Calle Ejido` for Ejido."""
+    return word in STOP_WORDS or word in _SYNONYMS
 
 
 def get_synonyms(word: str) -> frozenset[str]:

@@ -1,0 +1,61 @@
+"""Finds house numbers on the streets that match a query."""
+
+from sqlalchemy import text
+from sqlalchemy.orm import Session
+
+from clearway.schemas.search import SearchResult
+from clearway.services.countries import format_street_address
+from clearway.services.geometry import Coordinate
+from clearway.services.search.house_numbers import AddressQuery
+from clearway.services.search.place_kinds import STREET_KIND
+from clearway.services.search.ranking import Match, find_matches
+
+MAX_STREET_COUNT = 8
+MAX_SUGGESTION_COUNT = 3
+EXACT_NUMBER_BONUS = 0.05
+MISSING_NUMBER_PENALTY = 0.15
+
+_SELECT_HOUSES = text(f"""
+    SELECT house.* FROM unnest(CAST(:street_ids AS integer[])) AS street(id), LATERAL (
+        SELECT street_id, number, locality, lat, lng, normalized_number = :normalized AS is_exact
+        FROM house_numbers
+        WHERE street_id = street.id
+        ORDER BY
+            is_exact DESC,
+            starts_with(normalized_number, :normalized) DESC,
+            abs(numeric_part - :numeric_part),
+            normalized_number
+        LIMIT {MAX_SUGGESTION_COUNT}
+    ) AS house
+""")
+
+
+def find_address_matches(
+    session: Session, query: AddressQuery, focus: Coordinate, country: str
+) -> tuple[list[Match], list[Match]]:
+    """Return the houses with exactly that number, and suggestions in case the map lacks it.
+
+    The suggestions are the best matching street itself and its most similar numbers.
+    """
+    matches = find_matches(session, query.street_words, focus, STREET_KIND)[:MAX_STREET_COUNT]
+    if not matches:
+        return [], []
+    streets = {match.place_id: match for match in matches}
+    suggested_street = matches[0]._replace(score=matches[0].score - MISSING_NUMBER_PENALTY)
+    exact_matches, suggestions = [], [suggested_street]
+    parameters = {"street_ids": list(streets), **query.number._asdict()}
+    for house in session.connection().execute(_SELECT_HOUSES, parameters):
+        street = streets[house.street_id]
+        result = SearchResult(
+            name=format_street_address(street.result.name, house.number, country),
+            address=house.locality,
+            lat=house.lat,
+            lng=house.lng,
+            category="address",
+        )
+        if house.is_exact:
+            score = street.score + EXACT_NUMBER_BONUS
+            exact_matches.append(street._replace(result=result, score=score))
+        elif street.place_id == suggested_street.place_id:
+            suggestions.append(suggested_street._replace(result=result))
+    return exact_matches, suggestions
