@@ -1,0 +1,59 @@
+// Tokens of the map's overlays and of the screens that plan a trip.
+
+import { darkColors, lightColors, palette } from './colors';
+
+export const mapColors = {
+  light: {
+    land: '#F3F2EE',
+    trafficCasing: '#FFFFFF',
+    drivenRoute: '#B9C2D0',
+    alternativeCasing: '#7F9CCB',
+  },
+  dark: {
+    land: '#1B1F27',
+    trafficCasing: '#1B1F27',
+    drivenRoute: '#56627A',
+    alternativeCasing: '#33496E',
+  },
+};
+
+export const mapLabelColors = {
+  light: { background: lightColors.card, text: lightColors.text },
+  dark: { background: darkColors.control, text: darkColors.text },
+  selected: { background: palette.blue, text: palette.white },
+};
+
+/** Line widths at the zoom levels of a city, a district and a street. */
+export type LineWidths = readonly [number, number, number];
+
+export const mapLineWidths = {
+  route: [4.5, 7.5, 17],
+  routeCasing: [7, 10.5, 22],
+  traffic: [1.2, 3.2, 7],
+  trafficCasing: [2, 5, 10],
+  trafficOffset: [0.8, 2.2, 7],
+} satisfies Record<string, LineWidths>;
+
+export const mapTextSizes = { label: 13, count: 11 };
+
+/** Pixels per point in the marker images. */
+export const MARKER_PIXEL_RATIO = 3;
+
+/** A label takes the narrowest of these backgrounds that holds its text. */
+export const mapLabelWidths = [60, 76, 92, 116] as const;
+
+export const mapSizes = {
+  floatingButton: 48,
+  /** Height that controls leave free above a sheet for the attribution. */
+  attribution: 30,
+  /** Space around fitted bounds; the top one holds a pin. */
+  boundsMargin: { top: 52, right: 44, bottom: 32, left: 44 },
+  /** Least width and height that padding leaves for the camera. */
+  minimumViewport: 48,
+  labelCharacterWidth: 7.4,
+  labelPadding: 14,
+  itineraryMarker: 20,
+  originDot: 12,
+  routeCard: 72,
+  chartHeight: 72,
+};
