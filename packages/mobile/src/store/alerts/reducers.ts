@@ -1,5 +1,16 @@
 // The alerts feature's slices and what each one stores.
 
 import type { PersistSlice } from '../persistence';
+import { featuresSlice } from './featuresSlice';
+import { realtimeSlice } from './live/realtimeSlice';
+import { reportsSlice } from './live/reportsSlice';
+import { queueSlice } from './reporting/queueSlice';
 
-export const createAlertsReducers = (persist: PersistSlice) => ({});
+export const createAlertsReducers = (persist: PersistSlice) => ({
+  features: persist(featuresSlice),
+  realtime: realtimeSlice.reducer,
+  reports: reportsSlice.reducer,
+  reportQueue: persist(queueSlice, {
+    fields: ['userId', 'items', 'lastAcceptedAtMs'],
+  }),
+});
