@@ -1,10 +1,10 @@
 """Community reports, votes and moderation."""
 
 from datetime import datetime
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from clearway.schemas.common import ApiModel, HeadingDeg, Latitude, Longitude
 
@@ -66,6 +66,12 @@ class ReportCreate(ApiModel):
     age_s: Annotated[float, Field(ge=0)] = 0
     """Seconds since the driver observed it, for a report that was queued offline."""
     idempotency_key: Annotated[str, Field(pattern=r"^[\x21-\x7e]{1,64}$")] | None = None
+
+    @model_validator(mode="after")
+    def check_subtype(self) -> Self:
+        if self.subtype is not None and self.subtype not in SUBTYPES_BY_TYPE.get(self.type, ()):
+            raise ValueError(f"subtype {self.subtype!r} does not belong to type {self.type!r}")
+        return self
 
 
 class Report(ApiModel):

@@ -6,6 +6,8 @@ from enum import StrEnum, auto
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from clearway.errors import ErrorCode, InvalidInputError
+from clearway.events import Channel, publish_event
 from clearway.models.reports import FeatureAvailabilityRow
 from clearway.schemas.features import Features
 from clearway.schemas.reports import ReportType
@@ -60,3 +62,12 @@ def resolve_features(
         camera_alerts=rules.allows_feature(Feature.CAMERA_ALERTS, country, chosen_country),
         police_alerts=rules.allows_feature(Feature.POLICE_ALERTS, country, chosen_country),
     )
+
+
+def set_feature(session: Session, country: str, feature: Feature, *, enabled: bool) -> None:
+    if country not in list_country_codes():
+        raise InvalidInputError(
+            ErrorCode.INVALID_REQUEST, f"country {country!r} is not an ISO 3166-1 alpha-2 code."
+        )
+    session.merge(FeatureAvailabilityRow(country=country, feature=feature, enabled=enabled))
+    publish_event(session, Channel.FEATURES)

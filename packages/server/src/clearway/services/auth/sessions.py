@@ -1,5 +1,6 @@
 """Revocable sessions: a signed token names a database row."""
 
+from collections.abc import Collection
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -50,6 +51,18 @@ def get_session_user(session: Session, now: datetime, session_id: UUID) -> UserR
     return user
 
 
+def load_chosen_countries(
+    session: Session, now: datetime, session_ids: Collection[UUID]
+) -> dict[UUID, str | None]:
+    """Map each of `session_ids` that is still valid to the country that its user chose."""
+    rows = session.execute(
+        select(SessionRow.id, UserRow.country)
+        .join_from(SessionRow, UserRow)
+        .where(SessionRow.id.in_(session_ids), SessionRow.expires_at > now)
+    )
+    return {row.id: row.country for row in rows}
+
+
 def revoke_session(session: Session, session_id: UUID) -> None:
     _delete_sessions(session, SessionRow.id == session_id)
 
@@ -63,11 +76,12 @@ def delete_expired_sessions(session: Session, now: datetime) -> None:
 
 
 def publish_account_change(session: Session, user_id: UUID) -> None:
-    """Make every worker reload the sessions and the country behind the user's sockets."""
-    publish_event(session, Channel.SESSIONS, str(user_id))
+    """Make every worker reload the account behind the user's sockets."""
+    for session_id in session.scalars(select(SessionRow.id).filter_by(user_id=user_id)).all():
+        publish_event(session, Channel.SESSIONS, str(session_id))
 
 
 def _delete_sessions(session: Session, condition: ColumnElement[bool]) -> None:
-    user_ids = session.scalars(delete(SessionRow).where(condition).returning(SessionRow.user_id))
-    for user_id in set(user_ids):
-        publish_account_change(session, user_id)
+    statement = delete(SessionRow).where(condition).returning(SessionRow.id)
+    for session_id in session.scalars(statement).all():
+        publish_event(session, Channel.SESSIONS, str(session_id))

@@ -34,18 +34,19 @@ def list_reports(
     session: Session, now: datetime, bbox: BoundingBox, chosen_country: str | None
 ) -> ReportList:
     """Return the reports nearest to the center of `bbox`, an order that the index provides."""
-    rows = []
+    reports: list[Report] = []
     for part in split_at_antimeridian(bbox):
         center = func.ST_Point((part.west + part.east) / 2, (part.south + part.north) / 2, 4326)
-        rows += session.execute(
+        rows = session.execute(
             select(*_PUBLIC_COLUMNS)
             .where(is_inside(part), is_active(now), is_allowed(chosen_country))
             .order_by(ReportRow.position.distance_centroid(center))
             .limit(MAX_LISTED_REPORTS + 1)
         ).all()
+        reports += map(Report.model_validate, rows)
     return ReportList(
-        reports=[Report.model_validate(row) for row in rows[:MAX_LISTED_REPORTS]],
-        is_truncated=len(rows) > MAX_LISTED_REPORTS,
+        reports=reports[:MAX_LISTED_REPORTS],
+        is_truncated=len(reports) > MAX_LISTED_REPORTS,
     )
 
 
