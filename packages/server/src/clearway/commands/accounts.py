@@ -1,5 +1,68 @@
-"""Commands that manage accounts."""
+"""Commands that manage roles, country rules and voice packs."""
+
+import asyncio
+from collections.abc import Callable
+from pathlib import Path
+from typing import Annotated, Literal
 
 import typer
+from pydantic import TypeAdapter, ValidationError
+
+from clearway.config import StorageSettings
+from clearway.runtime import open_runtime
+from clearway.schemas.common import Label, LanguageTag
+from clearway.services.accounts.users import set_role
+from clearway.services.features import Feature, set_feature
+from clearway.services.uploads import Upload
+from clearway.services.voice_packs.store import VoicePackStore
+from clearway.services.voice_packs.validation import check_pack_size
 
 commands = typer.Typer()
+
+
+def _create_validator(adapter: TypeAdapter[str]) -> Callable[[str], str]:
+    def validate_option(value: str) -> str:
+        try:
+            return adapter.validate_python(value)
+        except ValidationError as error:
+            raise typer.BadParameter(error.errors()[0]["msg"]) from error
+
+    return validate_option
+
+
+@commands.command("set-role")
+def set_user_role(email: str, role: Literal["driver", "moderator"]) -> None:
+    """Set the ROLE of the account with EMAIL."""
+    with open_runtime(StorageSettings()) as runtime, runtime.session_factory.begin() as session:
+        set_role(session, email, role)
+    typer.echo(f"The account is now a {role}.")
+
+
+@commands.command("set-feature")
+def set_country_feature(country: str, feature: Feature, state: Literal["on", "off"]) -> None:
+    """Turn FEATURE on or off in COUNTRY, an ISO 3166-1 alpha-2 code."""
+    with open_runtime(StorageSettings()) as runtime, runtime.session_factory.begin() as session:
+        set_feature(session, country.upper(), feature, enabled=state == "on")
+    typer.echo(f"{feature} is {state} in {country.upper()}.")
+
+
+@commands.command("import-voice-pack")
+def import_voice_pack(
+    directory: Annotated[Path, typer.Argument(exists=True, file_okay=False)],
+    name: Annotated[
+        str,
+        typer.Option(help="Name that drivers see.", callback=_create_validator(TypeAdapter(Label))),
+    ],
+    language: Annotated[
+        str,
+        typer.Option(help="BCP 47 tag.", callback=_create_validator(TypeAdapter(LanguageTag))),
+    ] = "en",
+) -> None:
+    """Import the clips in DIRECTORY, each named <key>.mp3, .m4a or .wav, as a voice pack."""
+    paths = [path for path in sorted(directory.glob("[!.]*")) if path.is_file()]
+    check_pack_size(sum(path.stat().st_size for path in paths))
+    clips = [Upload(path.name, path.read_bytes()) for path in paths]
+    with open_runtime(StorageSettings()) as runtime:
+        store = VoicePackStore(runtime.session_factory, runtime.data_directory)
+        pack = asyncio.run(store.create_pack(name, language, clips))
+    typer.echo(f"Imported {len(clips)} clips as voice pack {pack.id}.")

@@ -1,6 +1,5 @@
 """Sign-in by emailed code, and sign-out."""
 
-from anyio import from_thread
 from fastapi import APIRouter, Depends, Request
 from fastapi.concurrency import run_in_threadpool
 

@@ -3,31 +3,71 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Form, UploadFile
+from fastapi import APIRouter, Depends, Form, UploadFile
+from fastapi.responses import FileResponse
 
-from clearway.schemas.common import (
-    Label,
-    LanguageTag,
-)
-from clearway.schemas.voice_packs import VoicePack, VoicePackList
+from clearway.models.voice_packs import VoicePackRow
+from clearway.routers.authorization import require_moderator
+from clearway.routers.dependencies import RuntimeDep
+from clearway.schemas.common import Label, LanguageTag
+from clearway.schemas.voice_packs import VoiceClip, VoicePack, VoicePackList
+from clearway.services.uploads import Upload
+from clearway.services.voice_packs.store import VoicePackStore
+from clearway.services.voice_packs.validation import AUDIO_FORMATS, check_pack_size, split_file_name
+
+CLIP_PATH = "/voice-packs/{pack_id}/clips/{file_name}"
 
 router = APIRouter(tags=["voicePacks"])
 
 
+async def get_store(runtime: RuntimeDep) -> VoicePackStore:
+    return VoicePackStore(runtime.session_factory, runtime.data_directory)
+
+
+StoreDep = Annotated[VoicePackStore, Depends(get_store)]
+
+
 @router.get("/voice-packs")
-def list_voice_packs() -> VoicePackList:
-    raise NotImplementedError
+def list_voice_packs(store: StoreDep) -> VoicePackList:
+    return VoicePackList(voice_packs=[_build_voice_pack(pack) for pack in store.list_packs()])
 
 
-@router.post("/voice-packs", status_code=201)
-def create_voice_pack(
+@router.get(CLIP_PATH, response_class=FileResponse, responses={200: {"content": {"audio/*": {}}}})
+def download_voice_clip(pack_id: UUID, file_name: str, store: StoreDep) -> FileResponse:
+    path = store.get_clip_path(pack_id, file_name)
+    _, extension = split_file_name(file_name)
+    return FileResponse(
+        path,
+        media_type=AUDIO_FORMATS[extension].media_type,
+        headers={"Cache-Control": "public, max-age=86400", "X-Content-Type-Options": "nosniff"},
+    )
+
+
+@router.post("/voice-packs", status_code=201, dependencies=[Depends(require_moderator)])
+async def create_voice_pack(
     name: Annotated[Label, Form()],
     language: Annotated[LanguageTag, Form()],
     files: list[UploadFile],
+    store: StoreDep,
 ) -> VoicePack:
-    raise NotImplementedError
+    check_pack_size(sum(file.size or 0 for file in files))
+    clips = [Upload(file.filename or "", await file.read()) for file in files]
+    return _build_voice_pack(await store.create_pack(name, language, clips))
 
 
-@router.delete("/voice-packs/{pack_id}", status_code=204)
-def delete_voice_pack(pack_id: UUID) -> None:
-    raise NotImplementedError
+@router.delete("/voice-packs/{pack_id}", status_code=204, dependencies=[Depends(require_moderator)])
+def delete_voice_pack(pack_id: UUID, store: StoreDep) -> None:
+    store.delete_pack(pack_id)
+
+
+def _build_voice_pack(pack: VoicePackRow) -> VoicePack:
+    clips = [
+        VoiceClip(
+            key=split_file_name(file_name)[0],
+            path=CLIP_PATH.format(pack_id=pack.id, file_name=file_name),
+        )
+        for file_name in pack.file_names
+    ]
+    return VoicePack(
+        id=pack.id, name=pack.name, language=pack.language, size_bytes=pack.size_bytes, clips=clips
+    )

@@ -2,14 +2,18 @@
 
 from collections import defaultdict
 from enum import StrEnum, auto
+from functools import cache
+from importlib.resources import files
 
+from anyascii import anyascii
+from babel import Locale, localedata
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from clearway.errors import ErrorCode, InvalidInputError
 from clearway.events import Channel, publish_event
 from clearway.models.reports import FeatureAvailabilityRow
-from clearway.schemas.features import Features
+from clearway.schemas.features import Country, Features
 from clearway.schemas.reports import ReportType
 from clearway.services.countries import find_country
 
@@ -65,9 +69,23 @@ def resolve_features(
 
 
 def set_feature(session: Session, country: str, feature: Feature, *, enabled: bool) -> None:
-    if country not in list_country_codes():
+    if country not in _list_country_codes():
         raise InvalidInputError(
             ErrorCode.INVALID_REQUEST, f"country {country!r} is not an ISO 3166-1 alpha-2 code."
         )
     session.merge(FeatureAvailabilityRow(country=country, feature=feature, enabled=enabled))
     publish_event(session, Channel.FEATURES)
+
+
+def list_country_names(language: str) -> list[Country]:
+    """Return every country, named and sorted in `language`, or in English if it is unknown."""
+    primary_language = language.partition("-")[0]
+    names = Locale(primary_language if localedata.exists(primary_language) else "en").territories
+    countries = [Country(code=code, name=names.get(code, code)) for code in _list_country_codes()]
+    return sorted(countries, key=lambda country: anyascii(country.name))
+
+
+@cache
+def _list_country_codes() -> list[str]:
+    lines = (files("tzdata.zoneinfo") / "iso3166.tab").read_text(encoding="utf-8").splitlines()
+    return [line.split("\t")[0] for line in lines if not line.startswith("#")]

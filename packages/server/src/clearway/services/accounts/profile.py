@@ -1,7 +1,5 @@
 """Changes a user's profile, privacy settings and preferences."""
 
-from datetime import datetime
-
 from sqlalchemy.orm import Session
 
 from clearway.models.accounts import UserRow

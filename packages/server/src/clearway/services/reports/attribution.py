@@ -1,6 +1,5 @@
 """The link between a report and the user who made it."""
 
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import delete, update

@@ -53,7 +53,9 @@ def add_flag(session: Session, now: datetime, user: UserRow, report_id: UUID) ->
     return report
 
 
-def _lock_for_feedback(session: Session, now: datetime, user: UserRow, report_id: UUID) -> ReportRow:
+def _lock_for_feedback(
+    session: Session, now: datetime, user: UserRow, report_id: UUID
+) -> ReportRow:
     lock_user(session, user)
     consume_rate_limit(session, now, FEEDBACK_LIMIT, str(user.id))
     return lock_active_report(session, now, report_id, user.country)

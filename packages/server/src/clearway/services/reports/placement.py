@@ -6,8 +6,8 @@ from dataclasses import dataclass, replace
 from clearway.models.reports import ReportRow
 from clearway.schemas.reports import ReportCreate
 from clearway.services.engine.routing_engine import RoutingEngine
-from clearway.services.regions.manager import ActiveRegion
 from clearway.services.geometry import measure_bearing_deg, measure_distance_m, measure_turn_deg
+from clearway.services.regions.manager import ActiveRegion
 
 SNAP_DISTANCE_M = 50
 HEADING_TOLERANCE_DEG = 45

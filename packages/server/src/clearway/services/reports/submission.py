@@ -13,9 +13,8 @@ from clearway.models.reports import ObservationRow, ReportRow
 from clearway.schemas.reports import ReportCreate, ReportType
 from clearway.services.accounts.users import lock_user
 from clearway.services.countries import find_country
-from clearway.services.engine.routing_engine import RoutingEngine
-from clearway.services.regions.manager import ActiveRegion
 from clearway.services.features import load_country_rules
+from clearway.services.regions.manager import ActiveRegion
 from clearway.services.reports.attribution import get_public_name
 from clearway.services.reports.changes import publish_report
 from clearway.services.reports.filters import is_active, is_reported_by, is_within_distance
@@ -154,7 +153,9 @@ def _lock_merge_target(
     return next((row for row in candidates if is_same_road_and_direction(row, placement)), None)
 
 
-def _merge_observation(report: ReportRow, observed_at: datetime, expires_at: datetime | None) -> None:
+def _merge_observation(
+    report: ReportRow, observed_at: datetime, expires_at: datetime | None
+) -> None:
     report.reporter_count += 1
     report.confirmed_at = max(report.confirmed_at or report.created_at, observed_at)
     if report.expires_at is not None and expires_at is not None:

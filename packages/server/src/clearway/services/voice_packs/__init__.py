@@ -1,0 +1,1 @@
+"""Recorded voice packs."""
