@@ -9,6 +9,8 @@ from clearway.models.accounts import UserRow
 from clearway.services.accounts.users import get_or_create_user
 from clearway.services.auth.sessions import issue_token
 
+pytest_plugins = ["tests.support.reports"]
+
 
 @dataclass(frozen=True)
 class Account:
