@@ -1,7 +1,6 @@
 """Commands that manage roles, country rules and voice packs."""
 
 import asyncio
-from collections.abc import Callable
 from pathlib import Path
 from typing import Annotated, Literal
 
@@ -18,16 +17,6 @@ from clearway.services.voice_packs.store import VoicePackStore
 from clearway.services.voice_packs.validation import check_pack_size
 
 commands = typer.Typer()
-
-
-def _create_validator(adapter: TypeAdapter[str]) -> Callable[[str], str]:
-    def validate_option(value: str) -> str:
-        try:
-            return adapter.validate_python(value)
-        except ValidationError as error:
-            raise typer.BadParameter(error.errors()[0]["msg"]) from error
-
-    return validate_option
 
 
 @commands.command("set-role")
@@ -49,16 +38,12 @@ def set_country_feature(country: str, feature: Feature, state: Literal["on", "of
 @commands.command("import-voice-pack")
 def import_voice_pack(
     directory: Annotated[Path, typer.Argument(exists=True, file_okay=False)],
-    name: Annotated[
-        str,
-        typer.Option(help="Name that drivers see.", callback=_create_validator(TypeAdapter(Label))),
-    ],
-    language: Annotated[
-        str,
-        typer.Option(help="BCP 47 tag.", callback=_create_validator(TypeAdapter(LanguageTag))),
-    ] = "en",
+    name: Annotated[str | None, typer.Option(help="Defaults to the directory's name.")] = None,
+    language: Annotated[str, typer.Option(help="BCP 47 tag.")] = "en",
 ) -> None:
     """Import the clips in DIRECTORY, each named <key>.mp3, .m4a or .wav, as a voice pack."""
+    name = _validate_option("--name", TypeAdapter(Label), name or directory.resolve().name)
+    language = _validate_option("--language", TypeAdapter(LanguageTag), language)
     paths = [path for path in sorted(directory.glob("[!.]*")) if path.is_file()]
     check_pack_size(sum(path.stat().st_size for path in paths))
     clips = [Upload(path.name, path.read_bytes()) for path in paths]
@@ -66,3 +51,10 @@ def import_voice_pack(
         store = VoicePackStore(runtime.session_factory, runtime.data_directory)
         pack = asyncio.run(store.create_pack(name, language, clips))
     typer.echo(f"Imported {len(clips)} clips as voice pack {pack.id}.")
+
+
+def _validate_option(option: str, adapter: TypeAdapter[str], value: str) -> str:
+    try:
+        return adapter.validate_python(value)
+    except ValidationError as error:
+        raise typer.BadParameter(error.errors()[0]["msg"], param_hint=option) from error

@@ -6,6 +6,7 @@ from clearway.routers.authorization import UserDep
 from clearway.routers.dependencies import NowDep, SessionDep
 from clearway.schemas.accounts import DataExport, DeletionRequest, User, UserUpdate
 from clearway.services.accounts.deletion import request_deletion
+from clearway.services.accounts.export import build_export
 from clearway.services.accounts.profile import update_profile
 
 router = APIRouter(tags=["me"])
@@ -29,4 +30,4 @@ def delete_user(user: UserDep, session: SessionDep, now: NowDep) -> DeletionRequ
 
 @router.get("/me/export")
 def export_user_data(user: UserDep, session: SessionDep, now: NowDep) -> DataExport:
-    raise NotImplementedError
+    return build_export(session, now, user)

@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import EmailStr, Field
+from pydantic import AfterValidator, EmailStr, Field
 
 from clearway.schemas.common import ApiModel, CountryCode, Label, LanguageTag, TextLine, Units
 from clearway.schemas.passes import Pass
@@ -16,13 +16,23 @@ type Role = Literal["driver", "moderator"]
 SpeedOffsetPct = Annotated[int, Field(ge=0, le=20)]
 
 
+def _reject_encoded_word(email: str) -> str:
+    # Mail software decodes an RFC 2047 encoded word into another address, or into a line break.
+    if "=?" in email:
+        raise ValueError("email must not contain '=?'")
+    return email
+
+
+EmailAddress = Annotated[EmailStr, AfterValidator(_reject_encoded_word)]
+
+
 class CodeRequest(ApiModel):
-    email: EmailStr
+    email: EmailAddress
     language: LanguageTag = "en"
 
 
 class SessionCreate(ApiModel):
-    email: EmailStr
+    email: EmailAddress
     code: Annotated[str, Field(pattern=r"^[0-9]{6}$")]
 
 

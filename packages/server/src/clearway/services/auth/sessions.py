@@ -27,13 +27,13 @@ def issue_token(session: Session, now: datetime, secret: SecretStr, user: UserRo
     session.add(session_row)
     session.flush()
     claims = {"jti": str(session_row.id), "exp": session_row.expires_at}
-    return jwt.encode(claims, secret.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, _create_key(secret), TOKEN_ALGORITHM)
 
 
 def decode_session_id(secret: SecretStr, token: str) -> UUID:
     try:
         claims = jwt.decode(
-            token, secret.get_secret_value(), [TOKEN_ALGORITHM], {"require": ["jti", "exp"]}
+            token, _create_key(secret), [TOKEN_ALGORITHM], {"require": ["jti", "exp"]}
         )
     except jwt.InvalidTokenError as error:
         raise SessionExpiredError from error
@@ -79,6 +79,10 @@ def publish_account_change(session: Session, user_id: UUID) -> None:
     """Make every worker reload the account behind the user's sockets."""
     for session_id in session.scalars(select(SessionRow.id).filter_by(user_id=user_id)).all():
         publish_event(session, Channel.SESSIONS, str(session_id))
+
+
+def _create_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.from_secret(secret.get_secret_value(), TOKEN_ALGORITHM)
 
 
 def _delete_sessions(session: Session, condition: ColumnElement[bool]) -> None:

@@ -5,6 +5,7 @@ from dataclasses import dataclass, replace
 
 from clearway.models.reports import ReportRow
 from clearway.schemas.reports import ReportCreate
+from clearway.services.engine.located_edges import locate_edges
 from clearway.services.engine.routing_engine import RoutingEngine
 from clearway.services.geometry import measure_bearing_deg, measure_distance_m, measure_turn_deg
 from clearway.services.regions.manager import ActiveRegion
@@ -54,28 +55,19 @@ def is_same_road_and_direction(report: ReportRow, placement: Placement) -> bool:
 
 
 def _snap_to_road(engine: RoutingEngine, placement: Placement) -> Placement:
-    location = {
-        "lat": placement.lat,
-        "lon": placement.lng,
-        "search_cutoff": SNAP_DISTANCE_M,
-        "node_snap_tolerance": 0,
-        "minimum_reachability": 0,
-    }
-    if not placement.is_bidirectional:
-        location |= {"heading": placement.heading_deg, "heading_tolerance": HEADING_TOLERANCE_DEG}
-    [result] = engine.locate({"locations": [location], "costing": "auto", "verbose": True})
-    if not result["edges"]:
+    heading_deg = None if placement.is_bidirectional else placement.heading_deg
+    edges = locate_edges(engine, (placement.lng, placement.lat), heading_deg, SNAP_DISTANCE_M)
+    if not edges:
         return placement
-    edge = min(result["edges"], key=lambda candidate: candidate["distance"])
+    nearest = edges[0]
+    lng, lat = nearest.coordinate
     return replace(
         placement,
-        lat=edge["correlated_lat"],
-        lng=edge["correlated_lon"],
-        heading_deg=(
-            round(edge["heading"]) % 360 if placement.is_bidirectional else placement.heading_deg
-        ),
-        way_id=edge["edge_info"]["way_id"],
-        road_name=next(iter(edge["edge_info"]["names"]), None),
+        lat=lat,
+        lng=lng,
+        heading_deg=round(nearest.heading_deg) % 360,
+        way_id=nearest.way_id,
+        road_name=next(iter(nearest.names), None),
     )
 
 
