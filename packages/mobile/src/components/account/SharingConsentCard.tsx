@@ -2,7 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../hooks/useStore';
-import { changePrivacySetting } from '../../store/account/changePrivacySetting';
+import { changePrivacySetting } from '../../store/account/privacyThunks';
 import { sharingConsentAnswered } from '../../store/account/sessionSlice';
 import { icons } from '../../theme';
 import { Dialog } from '../feedback/Dialog';

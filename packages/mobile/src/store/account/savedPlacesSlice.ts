@@ -1,11 +1,11 @@
 // The phone's copy of the user's saved places, which is available offline.
 
-import { createSelector, createSlice } from '@reduxjs/toolkit';
 import {
-  api,
-  type PlaceKind,
-  type SavedPlace,
-} from '../../services/api.generated';
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import type { PlaceKind, SavedPlace } from '../../services/api.generated';
 import { signedOut } from '../appEvents';
 
 const KIND_ORDER: PlaceKind[] = ['home', 'work', 'custom'];
@@ -16,16 +16,12 @@ const initialState: { places: SavedPlace[] | null } = { places: null };
 export const savedPlacesSlice = createSlice({
   name: 'savedPlaces',
   initialState,
-  reducers: {},
-  extraReducers: builder =>
-    builder
-      .addCase(signedOut, () => initialState)
-      .addMatcher(
-        api.endpoints.listSavedPlaces.matchFulfilled,
-        (state, action) => {
-          state.places = action.payload.places;
-        }
-      ),
+  reducers: {
+    savedPlacesReceived(state, action: PayloadAction<SavedPlace[]>) {
+      state.places = action.payload;
+    },
+  },
+  extraReducers: builder => builder.addCase(signedOut, () => initialState),
   selectors: {
     selectHasLoadedSavedPlaces: state => state.places !== null,
     /** Home, then work, then the custom places. */
@@ -39,5 +35,6 @@ export const savedPlacesSlice = createSlice({
   },
 });
 
+export const { savedPlacesReceived } = savedPlacesSlice.actions;
 export const { selectHasLoadedSavedPlaces, selectSavedPlaces } =
   savedPlacesSlice.selectors;

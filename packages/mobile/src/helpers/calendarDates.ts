@@ -1,0 +1,36 @@
+// Calendar dates in the API's form (`2027-06-30`), in the phone's time zone.
+
+import { DAY_MS } from './units';
+
+export interface Period {
+  days?: number;
+  months?: number;
+}
+
+export function toCalendarDate(instant: Date | number): string {
+  const date = new Date(instant);
+  const utcMs = Date.UTC(date.getFullYear(), date.getMonth(), date.getDate());
+  return new Date(utcMs).toISOString().slice(0, 10);
+}
+
+/** Returns noon of that day, because a clock change can skip midnight. */
+export function parseCalendarDate(calendarDate: string): Date {
+  return new Date(`${calendarDate}T12:00:00`);
+}
+
+export function countDaysBetween(from: string, to: string): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/** A month after 31 January is the last day of February. */
+export function addPeriod(
+  calendarDate: string,
+  { days = 0, months = 0 }: Period
+): string {
+  const date = parseCalendarDate(calendarDate);
+  const dayOfMonth = date.getDate();
+  // Day 0 is the last day of the month before.
+  date.setMonth(date.getMonth() + months + 1, 0);
+  date.setDate(Math.min(dayOfMonth, date.getDate()) + days);
+  return toCalendarDate(date);
+}

@@ -1,0 +1,36 @@
+// Updates reminders and route options when the user's passes change.
+
+import { isAnyOf } from '@reduxjs/toolkit';
+import { api } from '../../../services/api.generated';
+import { signedOut } from '../../appEvents';
+import type { StartListening } from '../../types';
+import { selectIsSignedIn } from '../sessionSlice';
+import { passesReceived } from './passesSlice';
+import { schedulePassReminders } from './passReminders';
+
+export function addPassListeners(startListening: StartListening): void {
+  startListening({
+    matcher: api.endpoints.listPasses.matchFulfilled,
+    effect({ payload }, { dispatch, getState }) {
+      // A response can arrive after its user has signed out.
+      if (selectIsSignedIn(getState()))
+        dispatch(passesReceived(payload.passes));
+    },
+  });
+
+  startListening({
+    matcher: isAnyOf(passesReceived, signedOut),
+    effect: (_, { dispatch }) => dispatch(schedulePassReminders()),
+  });
+
+  startListening({
+    matcher: isAnyOf(
+      api.endpoints.createPass.matchFulfilled,
+      api.endpoints.updatePass.matchFulfilled,
+      api.endpoints.deletePass.matchFulfilled
+    ),
+    effect(_, { dispatch }) {
+      dispatch(api.util.invalidateTags(['routes']));
+    },
+  });
+}

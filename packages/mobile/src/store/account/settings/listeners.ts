@@ -1,0 +1,56 @@
+// Decides when the settings are synchronized, and retries after a failure.
+
+import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
+import { SECOND_MS } from '../../../helpers/units';
+import { appStarted, appStopped, signedOut } from '../../appEvents';
+import { selectIsForeground, selectIsOnline } from '../../device/deviceSlice';
+import { preferencesChanged } from '../../preferencesSlice';
+import type { RootState, StartListening } from '../../types';
+import { selectIsSignedIn, signedIn } from '../sessionSlice';
+import { mergeUserSettings, syncSettings } from './syncSettings';
+
+export const SYNC_RETRY_DELAY_MS = 30 * SECOND_MS;
+
+const isStartAction = isAnyOf(appStarted, signedIn, preferencesChanged);
+const isStopAction = isAnyOf(appStopped, signedOut);
+
+function affectsSync(
+  action: UnknownAction,
+  state: RootState,
+  previousState: RootState
+): boolean {
+  return (
+    isStartAction(action) ||
+    isStopAction(action) ||
+    (selectIsOnline(state) && !selectIsOnline(previousState)) ||
+    (selectIsForeground(state) && !selectIsForeground(previousState))
+  );
+}
+
+export function addSettingsListeners(startListening: StartListening): void {
+  startListening({
+    actionCreator: signedIn,
+    effect: ({ payload }, { dispatch }) =>
+      dispatch(mergeUserSettings(payload.user)),
+  });
+
+  let latestSync = Promise.resolve({ shouldRetry: false });
+  startListening({
+    predicate: affectsSync,
+    async effect(
+      action,
+      { cancelActiveListeners, delay, dispatch, getState, pause }
+    ) {
+      cancelActiveListeners();
+      if (isStopAction(action) || !selectIsSignedIn(getState())) return;
+      // Overlapping uploads could reach the server out of order.
+      await pause(latestSync);
+      while (selectIsOnline(getState())) {
+        latestSync = dispatch(syncSettings());
+        const { shouldRetry } = await pause(latestSync);
+        if (!shouldRetry) return;
+        await delay(SYNC_RETRY_DELAY_MS);
+      }
+    },
+  });
+}

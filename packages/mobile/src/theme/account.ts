@@ -1,0 +1,19 @@
+// Sizes of the sign-in, onboarding and settings parts.
+
+export const accountSizes = {
+  logoSmall: 28,
+  logoLarge: 72,
+  codeCellHeight: 60,
+  progressDot: 8,
+  activeProgressDot: 24,
+  switchWidth: 50,
+  switchHeight: 30,
+  switchThumb: 26,
+  /** The onboarding picture keeps this height while the text scrolls. */
+  minSceneHeight: 150,
+  gaugeWidth: 240,
+  gaugeHeight: 150,
+};
+
+/** iOS sends no touch to a view whose opacity is below 0.01. */
+export const HIDDEN_INPUT_OPACITY = 0.02;
