@@ -1,0 +1,217 @@
+// The guidance state machine: (state, fix, course) -> (state, events). Time
+// enters only as an argument.
+
+import { SECOND_MS } from '../helpers/units';
+import type { Fix } from '../platform/types';
+import {
+  ALERT_DISTANCE_M,
+  announceAlerts,
+  includesAlert,
+  listAlertsBetween,
+} from './alerts';
+import type { Course } from './course';
+import { measureDistanceM } from './geometry';
+import { findInterval, findNextInterval } from './intervals';
+import { getRoadKind } from './maneuvers';
+import { findDuePrompt } from './prompts';
+import { exceedsLimit, SPEED_WARNING_DELAY_MS } from './speed';
+import type { GuidanceEvent, GuidanceState, Transition } from './state';
+import { GPS_TIMEOUT_MS, STOPPED_SPEED_MPS, trackFix } from './tracking';
+
+const ARRIVAL_DISTANCE_M = 20;
+const PIN_RADIUS_M = 50;
+const PARKING_SPEED_MPS = 5;
+const PARKED_DURATION_MS = 8 * SECOND_MS;
+/** A car that waits further back on the route, as at a light, has not parked. */
+const PARKED_REMAINING_M = 150;
+/** Fixes can stop this far before a tunnel's portal. */
+const TUNNEL_APPROACH_M = 150;
+const PASSED_REPORT_DISTANCE_M = 150;
+/** Covers the stages of the next maneuver and of the one before it. */
+const MAX_PROMPT_MARK_COUNT = 4;
+
+type Rule = (state: GuidanceState) => Transition;
+
+function applyRules(initial: GuidanceState, rules: Rule[]): Transition {
+  const events: GuidanceEvent[] = [];
+  let state = initial;
+  for (const applyRule of rules) {
+    const transition = applyRule(state);
+    state = transition.state;
+    events.push(...transition.events);
+  }
+  return { state, events };
+}
+
+function trackPosition(
+  state: GuidanceState,
+  fix: Fix,
+  course: Course
+): Transition {
+  const waypoint = course.waypoints[state.reachedWaypointCount];
+  let tracking = trackFix(state.tracking, fix, course.path, waypoint?.offsetM);
+  const isParking =
+    waypoint &&
+    tracking.speedMps < PARKING_SPEED_MPS &&
+    measureDistanceM(fix, waypoint.position) <= PIN_RADIUS_M;
+  if (isParking && tracking.status === 'offPath') {
+    tracking = { ...tracking, status: state.tracking.status };
+  }
+  const next = {
+    ...state,
+    tracking,
+    offsetM: tracking.offsetM,
+    isGpsLost: false,
+  };
+  return tracking.status === 'offPath' && state.tracking.status !== 'offPath'
+    ? // The new route may lead back to the missed turn, which is then spoken again.
+      { state: { ...next, promptMarks: [] }, events: [{ type: 'offRoute' }] }
+    : { state: next, events: [] };
+}
+
+function checkWaypoint(
+  state: GuidanceState,
+  fix: Fix,
+  { waypoints }: Course
+): Transition {
+  const waypoint = waypoints[state.reachedWaypointCount];
+  if (!waypoint) return { state, events: [] };
+  const { isSnapped, offsetM, speedMps } = state.tracking;
+  const stoppedSinceMs =
+    speedMps < STOPPED_SPEED_MPS
+      ? (state.stoppedSinceMs ?? fix.timestampMs)
+      : null;
+  const remainingM = waypoint.offsetM - offsetM;
+  const isAtPin = measureDistanceM(fix, waypoint.position) <= PIN_RADIUS_M;
+  const isParked =
+    stoppedSinceMs !== null &&
+    fix.timestampMs - stoppedSinceMs >= PARKED_DURATION_MS;
+  const parkedRemainingM = isAtPin ? PARKED_REMAINING_M : PIN_RADIUS_M;
+  const isReached = isSnapped
+    ? remainingM <= (isParked ? parkedRemainingM : ARRIVAL_DISTANCE_M)
+    : isParked && isAtPin;
+  if (!isReached) return { state: { ...state, stoppedSinceMs }, events: [] };
+
+  const reachedWaypointCount = state.reachedWaypointCount + 1;
+  const isLast = reachedWaypointCount === waypoints.length;
+  return {
+    state: { ...state, reachedWaypointCount, stoppedSinceMs: null },
+    events: [{ type: isLast ? 'arrived' : 'stopReached' }],
+  };
+}
+
+function checkSpeed(
+  state: GuidanceState,
+  { timestampMs }: Fix,
+  course: Course,
+  speedOffsetPct: number
+): Transition {
+  const { isSnapped, speedMps } = state.tracking;
+  const limit = isSnapped && findInterval(course.speedLimits, state.offsetM);
+  const speedingSinceMs =
+    limit && exceedsLimit(speedMps, limit, speedOffsetPct)
+      ? (state.speedingSinceMs ?? timestampMs)
+      : null;
+  const isSpeeding =
+    speedingSinceMs !== null &&
+    timestampMs - speedingSinceMs >= SPEED_WARNING_DELAY_MS;
+  return {
+    state: { ...state, speedingSinceMs, isSpeeding },
+    events: isSpeeding && !state.isSpeeding ? [{ type: 'speeding' }] : [],
+  };
+}
+
+function checkPrompts(state: GuidanceState, course: Course): Transition {
+  const { isSnapped, speedMps } = state.tracking;
+  const due =
+    isSnapped &&
+    findDuePrompt(course, state.offsetM, speedMps, state.promptMarks);
+  if (!due) return { state, events: [] };
+  const promptMarks = [...state.promptMarks, due.mark].slice(
+    -MAX_PROMPT_MARK_COUNT
+  );
+  return {
+    state: { ...state, promptMarks },
+    events: [{ type: 'prompt', prompt: due.prompt }],
+  };
+}
+
+function checkAlerts(
+  state: GuidanceState,
+  course: Course,
+  previousOffsetM: number
+): Transition {
+  if (!state.tracking.isSnapped) return { state, events: [] };
+  const { offsetM } = state;
+  const { due, announced } = announceAlerts(
+    course.alerts,
+    offsetM,
+    ALERT_DISTANCE_M[getRoadKind(course, offsetM)],
+    state.announcedAlerts
+  );
+  const events = due.map((alert): GuidanceEvent => ({ type: 'alert', alert }));
+  const fromM = Math.max(previousOffsetM, offsetM - PASSED_REPORT_DISTANCE_M);
+  for (const alert of listAlertsBetween(course.alerts, fromM, offsetM)) {
+    if (alert.report && includesAlert(announced, alert)) {
+      events.push({ type: 'reportPassed', report: alert.report });
+    }
+  }
+  return { state: { ...state, announcedAlerts: announced }, events };
+}
+
+const hasArrived = (state: GuidanceState, { waypoints }: Course): boolean =>
+  waypoints.length > 0 && state.reachedWaypointCount === waypoints.length;
+
+export function advanceGuidance(
+  initial: GuidanceState,
+  fix: Fix,
+  course: Course,
+  speedOffsetPct: number
+): Transition {
+  if (hasArrived(initial, course)) return { state: initial, events: [] };
+  return applyRules(initial, [
+    state => trackPosition(state, fix, course),
+    state => checkSpeed(state, fix, course, speedOffsetPct),
+    state => checkPrompts(state, course),
+    state => checkAlerts(state, course, initial.offsetM),
+    state => checkWaypoint(state, fix, course),
+  ]);
+}
+
+/** Holds the last speed up to the tunnel's end. Elsewhere the car may turn or stop. */
+function estimateOffsetM(
+  { tracking }: GuidanceState,
+  silenceMs: number,
+  course: Course
+): number {
+  const { isSnapped, offsetM, speedMps } = tracking;
+  const tunnel = isSnapped && findNextInterval(course.tunnels, offsetM);
+  return tunnel && tunnel.startM - offsetM <= TUNNEL_APPROACH_M
+    ? Math.min(tunnel.endM, offsetM + (speedMps * silenceMs) / SECOND_MS)
+    : offsetM;
+}
+
+/** `silenceMs` is the time since the last fix. */
+export function advanceWithoutFix(
+  initial: GuidanceState,
+  silenceMs: number,
+  course: Course
+): Transition {
+  if (silenceMs < GPS_TIMEOUT_MS || hasArrived(initial, course)) {
+    return { state: initial, events: [] };
+  }
+  return applyRules(initial, [
+    state => ({
+      state: {
+        ...state,
+        offsetM: estimateOffsetM(state, silenceMs, course),
+        isGpsLost: true,
+        speedingSinceMs: null,
+        isSpeeding: false,
+      },
+      events: state.isGpsLost ? [] : [{ type: 'gpsLost' }],
+    }),
+    state => checkPrompts(state, course),
+    state => checkAlerts(state, course, initial.offsetM),
+  ]);
+}

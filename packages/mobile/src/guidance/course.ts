@@ -1,0 +1,62 @@
+// A route or the road ahead, decoded and indexed once for all of its fixes.
+
+import type {
+  Interval,
+  LatLng,
+  RoadPath,
+  Route,
+  Step,
+} from '../services/api.generated';
+import type { PathAlert } from './alerts';
+import { decodePath, type Path } from './geometry';
+
+/** A stop or the destination: its pin, and where the route reaches it. */
+export interface Waypoint {
+  position: LatLng;
+  offsetM: number;
+}
+
+export interface Course extends Pick<RoadPath, 'speedLimits' | 'highways'> {
+  path: Path;
+  /** The steps that ask the driver to act. */
+  maneuvers: Step[];
+  laneSteps: Step[];
+  tunnels: Interval[];
+  /** The stops and then the destination. Empty without a route. */
+  waypoints: Waypoint[];
+  alerts: PathAlert[];
+}
+
+export function createRoadCourse(road: RoadPath): Course {
+  return {
+    path: decodePath(road.geometry),
+    speedLimits: road.speedLimits,
+    highways: road.highways,
+    maneuvers: [],
+    laneSteps: [],
+    tunnels: [],
+    waypoints: [],
+    alerts: [],
+  };
+}
+
+/** `pins` holds the stops and then the destination, as they were requested. */
+export function createRouteCourse(route: Route, pins: LatLng[]): Course {
+  const arrivals = route.steps.filter(isArrivalStep);
+  return {
+    ...createRoadCourse(route),
+    maneuvers: route.steps.filter(
+      step => step.spokenText !== null && step.maneuver !== 'depart'
+    ),
+    laneSteps: route.steps.filter(step => step.lanes.length > 1),
+    tunnels: route.tunnels,
+    waypoints: pins.map((position, index) => ({
+      position,
+      offsetM: arrivals[index]?.startM ?? route.distanceM,
+    })),
+  };
+}
+
+export function isArrivalStep({ maneuver }: Step): boolean {
+  return maneuver === 'arrive' || maneuver === 'arrive_stop';
+}

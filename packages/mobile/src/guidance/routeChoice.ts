@@ -1,0 +1,63 @@
+// Decides whether a route from a refresh replaces the active one.
+
+import type { Route, RouteRefresh } from '../services/api.generated';
+import { decodePath, getPointAt, projectOnPath, type Path } from './geometry';
+
+const MIN_SAVING_S = 180;
+const SAMPLE_COUNT = 40;
+const SAME_ROAD_DISTANCE_M = 20;
+
+/** A faster route that the driver did not take, and its saving at that time. */
+export interface DeclinedRoute {
+  geometry: string;
+  savingS: number;
+}
+
+export const isRouteAllowed = (route: Route): boolean =>
+  route.missingPassTypes.length === 0;
+
+export function listDeclinedRoutes(
+  chosen: Route,
+  options: Route[]
+): DeclinedRoute[] {
+  return options
+    .filter(
+      route => isRouteAllowed(route) && route.durationS < chosen.durationS
+    )
+    .map(({ geometry, durationS }) => ({
+      geometry,
+      savingS: chosen.durationS - durationS,
+    }));
+}
+
+/** Whether `candidate`, where it differs from `active`, mostly follows `other`. */
+function followsPath(candidate: Path, active: Path, other: Path): boolean {
+  const detourPoints = Array.from({ length: SAMPLE_COUNT }, (_, index) =>
+    getPointAt(candidate, (candidate.lengthM * (index + 0.5)) / SAMPLE_COUNT)
+  ).filter(
+    point => projectOnPath(active, point).distanceM > SAME_ROAD_DISTANCE_M
+  );
+  const sharedPoints = detourPoints.filter(
+    point => projectOnPath(other, point).distanceM <= SAME_ROAD_DISTANCE_M
+  );
+  return 2 * sharedPoints.length >= detourPoints.length;
+}
+
+export function findFasterRoute(
+  { routes, current }: RouteRefresh,
+  activePath: Path,
+  declinedRoutes: DeclinedRoute[]
+): { route: Route; savingS: number } | null {
+  for (const route of routes.filter(isRouteAllowed)) {
+    const savingS = current.remainingDurationS - route.durationS;
+    if (savingS < MIN_SAVING_S) continue;
+    const path = decodePath(route.geometry);
+    const isDeclined = declinedRoutes.some(
+      declined =>
+        savingS < declined.savingS + MIN_SAVING_S &&
+        followsPath(path, activePath, decodePath(declined.geometry))
+    );
+    if (!isDeclined) return { route, savingS };
+  }
+  return null;
+}
