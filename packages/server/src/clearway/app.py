@@ -1,5 +1,6 @@
 """Builds the FastAPI application."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -9,6 +10,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 
 from clearway.clock import Clock, read_system_clock
 from clearway.config import Settings
+from clearway.database import POOL_SIZE
 from clearway.jobs.scheduler import run_scheduler
 from clearway.routers.api import api_router
 from clearway.routers.error_handlers import register_error_handlers
@@ -22,6 +24,7 @@ def create_app(settings: Settings, clock: Clock = read_system_clock) -> FastAPI:
         with open_runtime(settings, clock) as runtime, run_scheduler(runtime):
             app.state.settings = settings
             app.state.runtime = runtime
+            app.state.transaction_slots = asyncio.Semaphore(POOL_SIZE)
             async with runtime.events.listen():
                 yield
 

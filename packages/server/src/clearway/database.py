@@ -2,9 +2,13 @@
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import Engine, create_engine, make_url
+from sqlalchemy import Engine, create_engine, make_url, text
 
-POOL_SIZE = 10
+from clearway.errors import ErrorCode, UnavailableError
+
+POOL_SIZE = 12
+# Beyond the pool, for jobs and background tasks while requests hold every pooled connection.
+OVERFLOW_SIZE = 6
 CONNECT_TIMEOUT_S = 5
 
 
@@ -12,6 +16,7 @@ def create_database_engine(database_url: str) -> Engine:
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=POOL_SIZE,
+        max_overflow=OVERFLOW_SIZE,
         pool_pre_ping=True,
         # Exception messages reach the log, and parameters hold coordinates and email addresses.
         hide_parameters=True,
@@ -29,4 +34,13 @@ def create_alembic_config(engine: Engine) -> Config:
 
 
 def migrate_database(engine: Engine) -> None:
+    with engine.connect() as connection:
+        has_postgis = connection.scalar(
+            text("SELECT true FROM pg_available_extensions WHERE name = 'postgis'")
+        )
+    if not has_postgis:
+        raise UnavailableError(
+            ErrorCode.SERVICE_UNAVAILABLE,
+            "PostGIS is not installed on the PostgreSQL server at DATABASE_URL.",
+        )
     command.upgrade(create_alembic_config(engine), "head")

@@ -1,6 +1,6 @@
 """Dependencies that endpoints share."""
 
-from collections.abc import Iterator
+from collections.abc import AsyncIterator, Iterator
 from datetime import datetime
 from typing import Annotated
 
@@ -36,7 +36,19 @@ async def get_current_time(runtime: RuntimeDep) -> datetime:
     return runtime.clock()
 
 
-def open_transaction(runtime: RuntimeDep) -> Iterator[Session]:
+async def acquire_transaction_slot(connection: HTTPConnection) -> AsyncIterator[None]:
+    """Wait for a database connection on the event loop.
+
+    Waiting in the thread pool would deadlock: requests that hold a connection need a thread to
+    finish, while every thread waits for a connection.
+    """
+    async with connection.app.state.transaction_slots:
+        yield
+
+
+def open_transaction(
+    runtime: RuntimeDep, _: Annotated[None, Depends(acquire_transaction_slot, scope="function")]
+) -> Iterator[Session]:
     with runtime.session_factory.begin() as session:
         yield session
 

@@ -1,0 +1,11 @@
+// Browser tests: the preview against the real server on its own database.
+
+import { defineConfig } from '@playwright/test';
+import { createBaseConfig } from './support/baseConfig';
+
+export default defineConfig(
+  createBaseConfig({ SIMULATE_DRIVERS: '0', SEED_REPORTS: '0' }),
+  {
+    testMatch: '*.spec.ts',
+  }
+);

@@ -1,0 +1,63 @@
+// Playwright settings that the tests and the screenshot capture share.
+
+import path from 'node:path';
+import type { PlaywrightTestConfig } from '@playwright/test';
+import which from 'which';
+
+const API_PORT = process.env.E2E_API_PORT ?? '8001';
+const PREVIEW_PORT = process.env.E2E_PREVIEW_PORT ?? '5174';
+const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
+const MOBILE_DIRECTORY = path.resolve(__dirname, '../..');
+
+export function createBaseConfig(
+  serverEnvironment: Record<string, string>
+): PlaywrightTestConfig {
+  return {
+    outputDir: path.join(MOBILE_DIRECTORY, 'test-results'),
+    // Tests share the roads of one server, so they cannot run in parallel.
+    workers: 1,
+    timeout: 180_000,
+    expect: { timeout: 20_000 },
+    forbidOnly: Boolean(process.env.CI),
+    reporter: 'list',
+    use: {
+      baseURL: PREVIEW_URL,
+      viewport: { width: 390, height: 844 },
+      locale: 'en-GB',
+      timezoneId: 'America/Montevideo',
+      actionTimeout: 30_000,
+      // Without a GPU, every animated frame of the map is drawn in software.
+      contextOptions: { reducedMotion: 'reduce' },
+      screenshot: 'only-on-failure',
+      launchOptions: {
+        executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+        args: [
+          '--use-angle=swiftshader',
+          '--enable-unsafe-swiftshader',
+          '--disable-gpu-compositing',
+          '--font-render-hinting=none',
+          '--disable-lcd-text',
+        ],
+      },
+    },
+    webServer: [
+      {
+        command: 'poetry run python -m dev --browser-tests',
+        cwd: path.join(MOBILE_DIRECTORY, '../server'),
+        env: { API_PORT, API_HOST: '127.0.0.1', ...serverEnvironment },
+        url: `http://127.0.0.1:${API_PORT}/ready`,
+        timeout: 300_000,
+        gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 },
+      },
+      {
+        command:
+          'vite build --config dev/vite.config.mts --logLevel error && vite preview --config dev/vite.config.mts --logLevel silent',
+        cwd: MOBILE_DIRECTORY,
+        // React reports its warnings only in a development build.
+        env: { API_PORT, PREVIEW_PORT, NODE_ENV: 'development' },
+        url: PREVIEW_URL,
+        timeout: 300_000,
+      },
+    ],
+  };
+}

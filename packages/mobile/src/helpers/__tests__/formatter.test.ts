@@ -1,0 +1,56 @@
+import { createFormatter } from '../formatter';
+
+const metric = createFormatter({
+  locale: 'en-GB',
+  units: 'metric',
+  uses24HourClock: true,
+});
+const imperial = createFormatter({
+  locale: 'en-US',
+  units: 'imperial',
+  uses24HourClock: false,
+});
+const spanish = createFormatter({
+  locale: 'es-UY',
+  units: 'metric',
+  uses24HourClock: true,
+});
+
+test.each([
+  [84, '80 m'],
+  [362, '350 m'],
+  [990, '1 km'],
+  [18_640, '18.6 km'],
+  [123_456, '123 km'],
+])('%d m reads as %s', (meters, expected) => {
+  expect(metric.formatDistance(meters)).toBe(expected);
+});
+
+test.each([
+  [150, '500 ft'],
+  [400, '0.2 mi'],
+  [16_093, '10 mi'],
+])('%d m reads as %s in imperial units', (meters, expected) => {
+  expect(imperial.formatDistance(meters)).toBe(expected);
+});
+
+test('a distance uses the decimal separator of the locale', () => {
+  expect(spanish.formatDistance(18_640)).toBe('18,6 km');
+});
+
+test.each([
+  [5, '1 min'],
+  [1380, '23 min'],
+  [3590, '1 h'],
+  [5400, '1 h 30 min'],
+])('%d s reads as %s', (seconds, expected) => {
+  expect(metric.formatDuration(seconds)).toBe(expected);
+});
+
+test.each([
+  ['3.00', '€3'],
+  ['3.5', '€3.50'],
+  ['1.759', '€1.759'],
+])('EUR %s reads as %s', (amount, expected) => {
+  expect(metric.formatMoney(amount, 'EUR')).toBe(expected);
+});
