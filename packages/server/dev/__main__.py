@@ -16,6 +16,7 @@ from clearway.commands.server import UVICORN_OPTIONS
 from clearway.config import Settings
 from clearway.database import migrate_database
 from clearway.runtime import open_runtime
+from dev import seed_community
 from dev.databases import create_database_if_missing, get_database_url
 from dev.demo_region import import_demo_region_once
 from dev.mail import create_mail_router, run_mail_sink
@@ -56,10 +57,14 @@ def run_dev_server(
 
         def seed_samples() -> None:
             seed_routing(runtime)
+            seed_community.seed_accounts(runtime)
+            if is_enabled("SEED_REPORTS"):
+                seed_community.seed_reports(runtime)
 
         seed_samples()
         app = create_app(settings)
         app.include_router(create_mail_router(mail_sink))
+        app.include_router(seed_community.router)
         if browser_tests:
             app.include_router(create_reset_router(runtime, seed_samples))
 

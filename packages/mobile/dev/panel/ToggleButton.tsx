@@ -6,8 +6,8 @@ import type { Observable } from '../device/Observable';
 interface ToggleButtonProps<Value> {
   label: string;
   observable: Observable<Value>;
-  on: Value;
-  off: Value;
+  on: NoInfer<Value>;
+  off: NoInfer<Value>;
   onChange?(value: Value): void;
 }
 
