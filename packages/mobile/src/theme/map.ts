@@ -52,6 +52,12 @@ export const mapSizes = {
   minimumViewport: 48,
   labelCharacterWidth: 7.4,
   labelPadding: 14,
+  /** From a label's tip to the middle of its text. */
+  labelTextOffset: -24,
+  /** From a cluster's tip to the middle of its count. */
+  countOffset: { x: 15, y: -43 },
+  clusterRadius: 40,
+  alertSheetHeight: 330,
   itineraryMarker: 20,
   originDot: 12,
   routeCard: 72,

@@ -12,7 +12,7 @@ const OVERLAY_FONTS = ['DIN Pro Bold', 'Arial Unicode MS Bold'];
 const toCamelCase = (name: string): string =>
   name.replace(/-(\w)/g, (_, letter: string) => letter.toUpperCase());
 
-function renderLayer({ id, type, filter, layout, paint }: MapLayer) {
+function renderLayer({ id, type, filter, minzoom, layout, paint }: MapLayer) {
   const style = Object.fromEntries(
     Object.entries({ ...layout, ...paint }).map(([name, value]) => [
       toCamelCase(name),
@@ -24,6 +24,7 @@ function renderLayer({ id, type, filter, layout, paint }: MapLayer) {
       key={id}
       id={id}
       filter={filter as Filter}
+      minZoomLevel={minzoom}
       slot="middle"
       // Without emission, the night lighting darkens a line to near black.
       style={{ ...style, lineEmissiveStrength: 1 }}
@@ -33,6 +34,7 @@ function renderLayer({ id, type, filter, layout, paint }: MapLayer) {
       key={id}
       id={id}
       filter={filter as Filter}
+      minZoomLevel={minzoom}
       style={{ ...style, textFont: OVERLAY_FONTS }}
     />
   );

@@ -1,0 +1,99 @@
+// The map of a screen: it shows the live alerts of its viewport, opens Alert
+// Detail, and stops updating while another screen covers it.
+
+import {
+  useNavigation,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
+import { memo, useCallback, useMemo } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { RootRoutes } from '../../navigation/types';
+import type { BoundingBox } from '../../services/api.generated';
+import { viewportChanged } from '../../store/alerts/live/realtimeSlice';
+import {
+  selectIsAlertEnabled,
+  selectVisibleReports,
+} from '../../store/alerts/selectors';
+import { selectIsForeground } from '../../store/device/deviceSlice';
+import { mapSizes } from '../../theme/map';
+import { RoadMap, type RoadMapProps } from './RoadMap';
+
+const SELECTED_REPORT_ZOOM = 16;
+
+/** The routes that leave the screen under them visible. */
+const SHEET_ROUTES: string[] = [
+  'Menu',
+  'DepartureTime',
+  'Report',
+  'AlertDetail',
+] satisfies (keyof RootRoutes)[];
+
+function useIsScreenVisible(): boolean {
+  const { key } = useRoute();
+  const isForeground = useAppSelector(selectIsForeground);
+  const topScreenKey = useNavigationState(
+    state =>
+      state.routes.filter(({ name }) => !SHEET_ROUTES.includes(name)).at(-1)
+        ?.key
+  );
+  return isForeground && topScreenKey === key;
+}
+
+function useOpenReportId(): string | undefined {
+  return useNavigationState(state => {
+    const detail = state.routes.find(({ name }) => name === 'AlertDetail');
+    return (detail?.params as RootRoutes['AlertDetail'] | undefined)?.reportId;
+  });
+}
+
+const PausableRoadMap = memo<RoadMapProps & { isPaused: boolean }>(
+  RoadMap,
+  (previous, next) => previous.isPaused && next.isPaused
+);
+
+/** `reports` defaults to every alert that the driver's settings allow. */
+export function LiveMap(props: RoadMapProps) {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isVisible = useIsScreenVisible();
+  const openReportId = useOpenReportId();
+  const visibleReports = useAppSelector(selectVisibleReports);
+  const isAlertEnabled = useAppSelector(selectIsAlertEnabled);
+
+  const reports = props.reports ?? visibleReports;
+  const openReport = reports.find(({ id }) => id === openReportId);
+  const allHazards = props.hazards ?? props.route?.hazards;
+  const hazards = useMemo(
+    () => allHazards?.filter(({ kind }) => isAlertEnabled(kind)),
+    [allHazards, isAlertEnabled]
+  );
+  const subscribeToArea = useCallback(
+    (bounds: BoundingBox) => dispatch(viewportChanged(bounds)),
+    [dispatch]
+  );
+
+  return (
+    <PausableRoadMap
+      {...props}
+      isPaused={!isVisible}
+      showsTraffic={props.showsTraffic && isVisible}
+      hazards={hazards}
+      reports={reports}
+      selectedReportId={openReportId}
+      onAreaChange={isVisible ? subscribeToArea : undefined}
+      onPressReport={reportId =>
+        navigation.navigate('AlertDetail', { reportId })
+      }
+      {...(openReport && {
+        camera: { center: openReport, zoom: SELECTED_REPORT_ZOOM },
+        padding: {
+          top: insets.top + mapSizes.boundsMargin.top,
+          bottom: insets.bottom + mapSizes.alertSheetHeight,
+        },
+      })}
+    />
+  );
+}

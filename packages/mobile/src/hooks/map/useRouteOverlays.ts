@@ -1,0 +1,94 @@
+// The route lines. The part ahead is split in two, so that a GPS fix rebuilds
+// only a short section, however long the route is.
+
+import { useMemo, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import {
+  buildAlternativesOverlay,
+  buildDrivenOverlay,
+  buildRouteSectionOverlay,
+} from '../../components/map/overlays/routeOverlays';
+import { useTheme } from '../../context/ThemeContext';
+import { decodePath, type Path } from '../../guidance/geometry';
+import type { MapOverlay } from '../../platform/map/types';
+import type { Route, TrafficInterval } from '../../services/api.generated';
+import { usePressableOverlay } from './usePressableOverlay';
+
+const NEAR_SECTION_M = 1000;
+
+export interface RouteLineProps {
+  route?: Route | null;
+  /** The offset up to which `route` is faded. */
+  drivenM?: number;
+  alternatives?: Route[];
+  onPressRoute?(routeId: string): void;
+}
+
+/**
+ * The puck glides from the previous offset to `drivenM`, so the line starts at
+ * the previous one. Otherwise a gap would open in front of the puck.
+ */
+function useLineStartM(path: Path | null, drivenM: number): number {
+  const isMotionReduced = useReducedMotion();
+  const [glide, setGlide] = useState({ path, fromM: drivenM, toM: drivenM });
+  if (glide.path !== path || glide.toM !== drivenM) {
+    const fromM = glide.path === path ? glide.toM : drivenM;
+    setGlide({ path, fromM, toM: drivenM });
+  }
+  return isMotionReduced ? drivenM : glide.fromM;
+}
+
+function useSectionOverlay(
+  id: string,
+  path: Path | null,
+  traffic: TrafficInterval[] | undefined,
+  startM: number,
+  endM: number
+): MapOverlay {
+  const theme = useTheme();
+  return useMemo(() => {
+    const section = { startM, endM };
+    return buildRouteSectionOverlay(id, path, traffic ?? [], section, theme);
+  }, [id, path, traffic, startM, endM, theme]);
+}
+
+export function useRouteOverlays({
+  route,
+  drivenM = 0,
+  alternatives,
+  onPressRoute,
+}: RouteLineProps): MapOverlay[] {
+  const theme = useTheme();
+  const geometry = route?.geometry;
+  const traffic = route?.traffic;
+  const path = useMemo(
+    () => (geometry ? decodePath(geometry) : null),
+    [geometry]
+  );
+
+  const startM = useLineStartM(path, drivenM);
+  const splitM = Math.ceil(startM / NEAR_SECTION_M) * NEAR_SECTION_M;
+  const near = useSectionOverlay('route-near', path, traffic, startM, splitM);
+  const far = useSectionOverlay('route', path, traffic, splitM, Infinity);
+  const drivenPath = startM > 0 ? path : null;
+  const driven = useMemo(
+    () => buildDrivenOverlay(drivenPath, theme),
+    [drivenPath, theme]
+  );
+
+  const alternativeLines = useMemo(() => {
+    const lines = (alternatives ?? []).map(alternative => ({
+      id: alternative.id,
+      path: decodePath(alternative.geometry),
+    }));
+    return buildAlternativesOverlay(lines, theme);
+  }, [alternatives, theme]);
+  const others = usePressableOverlay(alternativeLines, ({ id }) =>
+    onPressRoute?.(id)
+  );
+
+  return useMemo(
+    () => [others, driven, far, near],
+    [others, driven, far, near]
+  );
+}

@@ -1,0 +1,64 @@
+// Builds route requests from the plan, the driver's position and the settings.
+
+import { pickPosition } from '../../helpers/positions';
+import type {
+  LatLng,
+  RouteRequest,
+  SearchResult,
+} from '../../services/api.generated';
+import { selectFix, selectPosition } from '../driving/locationSlice';
+import type { RootState } from '../types';
+import {
+  selectItinerary,
+  selectPlannedTime,
+  type PlannedTime,
+} from './planSlice';
+
+/** Below this speed a heading is noise, and the car can leave either way. */
+const MIN_MOVING_SPEED_MPS = 2;
+
+interface RequestedTrip {
+  /** Null is the driver's position. */
+  origin: SearchResult | null;
+  destination: LatLng | null;
+  stops: LatLng[];
+  plannedTime: PlannedTime | null;
+}
+
+export const selectIsMoving = (state: RootState): boolean =>
+  (selectFix(state)?.speedMps ?? 0) >= MIN_MOVING_SPEED_MPS;
+
+/**
+ * Returns the request for the plan with `overrides` applied, or null while the
+ * origin or the destination is unknown.
+ */
+export function buildRouteRequest(
+  state: RootState,
+  overrides: Partial<RequestedTrip> = {}
+): RouteRequest | null {
+  const { origin, destination, stops, plannedTime } = {
+    ...selectItinerary(state),
+    plannedTime: selectPlannedTime(state),
+    ...overrides,
+  };
+  const start = origin ?? selectPosition(state);
+  if (!start || !destination) return null;
+
+  const { avoidTolls, avoidHighways, useHov, voiceLanguage } =
+    state.preferences;
+  const request: RouteRequest = {
+    origin: pickPosition(start),
+    destination: pickPosition(destination),
+    stops: stops.map(pickPosition),
+    avoidTolls,
+    avoidHighways,
+    useHov,
+    language: voiceLanguage,
+  };
+  if (plannedTime) {
+    request[plannedTime.kind] = new Date(plannedTime.timeMs).toISOString();
+  } else if (!origin && selectIsMoving(state)) {
+    request.headingDeg = selectFix(state)?.headingDeg;
+  }
+  return request;
+}
