@@ -1,5 +1,16 @@
 """Jobs for live and learned speeds."""
 
-from clearway.jobs.job import Job
+from datetime import timedelta
 
-JOBS: tuple[Job, ...] = ()
+from clearway.jobs.job import Job
+from clearway.services.traffic.history.totals import learn_expired_traversals
+from clearway.services.traffic.retention import (
+    delete_ended_incident_records,
+    delete_outdated_history,
+)
+
+JOBS: tuple[Job, ...] = (
+    Job(learn_expired_traversals, timedelta(minutes=5)),
+    Job(delete_ended_incident_records, timedelta(minutes=10)),
+    Job(delete_outdated_history, timedelta(hours=12)),
+)

@@ -1,28 +1,73 @@
 """Probe uploads and the traffic layer."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from hashlib import blake2b
 from typing import Annotated
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter, Depends, FastAPI, Request, Response
 
-from clearway.routers.dependencies import BoundingBoxDep, NowDep
+from clearway.routers.authorization import UserDep
+from clearway.routers.dependencies import (
+    BoundingBoxDep,
+    NowDep,
+    RuntimeDep,
+    SessionDep,
+    SettingsDep,
+)
+from clearway.runtime import Runtime
 from clearway.schemas.traffic import ProbeBatch, TrafficLayer
+from clearway.services.traffic.monitor import TrafficMonitor
+from clearway.services.traffic.probes.ingestion import upload_fixes
 from clearway.services.traffic.snapshot import TrafficSnapshot
 
-router = APIRouter(tags=["traffic"])
+LAYER_MAX_AGE_S = 5
 
 
-def get_traffic_snapshot(now: NowDep) -> TrafficSnapshot:
-    return TrafficSnapshot(now)
+@asynccontextmanager
+async def run_traffic_monitor(app: FastAPI) -> AsyncIterator[None]:
+    runtime: Runtime = app.state.runtime
+    monitor = TrafficMonitor(runtime.session_factory, runtime.regions, runtime.clock)
+    app.state.traffic_monitor = monitor
+    async with monitor.follow_events(runtime.events):
+        yield
+
+
+router = APIRouter(tags=["traffic"], lifespan=run_traffic_monitor)
+
+
+def get_traffic_snapshot(request: Request) -> TrafficSnapshot:
+    monitor: TrafficMonitor = request.app.state.traffic_monitor
+    return monitor.get_snapshot()
 
 
 TrafficDep = Annotated[TrafficSnapshot, Depends(get_traffic_snapshot)]
 
 
 @router.post("/traffic/probes", status_code=202)
-def upload_probes(body: ProbeBatch) -> None:
-    raise NotImplementedError
+def upload_probes(
+    body: ProbeBatch,
+    request: Request,
+    user: UserDep,
+    session: SessionDep,
+    now: NowDep,
+    runtime: RuntimeDep,
+    settings: SettingsDep,
+) -> None:
+    region, traffic = runtime.regions.get_active(), get_traffic_snapshot(request)
+    upload_fixes(session, now, region, traffic, settings.jwt_secret, user, body.fixes)
 
 
-@router.get("/traffic")
-def get_traffic(bbox: BoundingBoxDep) -> TrafficLayer:
-    raise NotImplementedError
+@router.get(
+    "/traffic",
+    response_model=TrafficLayer,
+    responses={304: {"description": "`If-None-Match` holds the current ETag."}},
+)
+def get_traffic(bbox: BoundingBoxDep, request: Request) -> Response:
+    body = get_traffic_snapshot(request).layer.serialize_area(bbox)
+    entity_tag = f'"{blake2b(body, digest_size=12).hexdigest()}"'
+    # The tag is weak because the same one stands for the compressed body.
+    headers = {"ETag": f"W/{entity_tag}", "Cache-Control": f"public, max-age={LAYER_MAX_AGE_S}"}
+    if entity_tag in request.headers.get("If-None-Match", ""):
+        return Response(status_code=304, headers=headers)
+    return Response(body, media_type="application/json", headers=headers)

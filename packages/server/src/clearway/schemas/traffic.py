@@ -7,6 +7,7 @@ from pydantic import AwareDatetime, Field
 from clearway.schemas.common import ApiModel, LatLng
 
 MAX_PROBE_FIX_COUNT = 600
+MAX_SEGMENT_COUNT = 1500
 
 type TrafficLevel = Literal["free", "slow", "heavy", "standstill", "closed"]
 
@@ -27,3 +28,4 @@ class TrafficSegment(ApiModel):
 
 class TrafficLayer(ApiModel):
     segments: list[TrafficSegment]
+    """At most 1,500. In an area with more, the longest and most severe ones."""

@@ -1,27 +1,26 @@
 """An immutable view of a region's traffic, which times paths and lists closures."""
 
-from collections.abc import Sequence
-from dataclasses import dataclass
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, field
 from datetime import datetime
-from typing import NamedTuple, Protocol
+from typing import NamedTuple
 from uuid import UUID
+
+import numpy as np
 
 from clearway.schemas.reports import ReportType
 from clearway.schemas.traffic import TrafficLevel
+from clearway.services.engine.path_edges import PathEdge
 from clearway.services.geometry import Coordinate
+from clearway.services.traffic.history.model import SpeedModel
+from clearway.services.traffic.live.fusion import CLOSED, EdgeCondition
+from clearway.services.traffic.live.incidents import Incident
+from clearway.services.traffic.live.layer import RenderedLayer
+from clearway.services.traffic.probes.matching import compute_duration_s
 
-
-class TimedEdge(Protocol):
-    @property
-    def id(self) -> int: ...
-    @property
-    def road_class(self) -> str: ...
-    @property
-    def length_m(self) -> float: ...
-    @property
-    def speed_kph(self) -> float: ...
-    @property
-    def transition_s(self) -> float: ...
+# A live speed holds for edges reached before the start, and has no effect after the end.
+LIVE_FADE_START_S = 1800
+LIVE_FADE_END_S = 5400
 
 
 class EdgeTiming(NamedTuple):
@@ -38,7 +37,7 @@ class EdgeTiming(NamedTuple):
 class PathTiming(NamedTuple):
     edges: list[EdgeTiming]
     has_history: bool
-    """False when nothing has been learned for the time of travel."""
+    """False when nothing has been learned for the path at the time of travel."""
 
     @property
     def duration_s(self) -> float:
@@ -59,13 +58,70 @@ class Closure(NamedTuple):
 
 @dataclass(frozen=True)
 class TrafficSnapshot:
-    now: datetime
+    taken_at: datetime
+    region_id: UUID | None = None
+    model: SpeedModel = field(default_factory=SpeedModel)
+    conditions: Mapping[int, EdgeCondition] = field(default_factory=dict)
+    closures_by_edge: Mapping[int, Sequence[Incident]] = field(default_factory=dict)
+    layer: RenderedLayer = field(default_factory=RenderedLayer)
 
-    def time_path(self, edges: Sequence[TimedEdge], depart_at: datetime | None) -> PathTiming:
+    def time_path(self, edges: Sequence[PathEdge], depart_at: datetime | None) -> PathTiming:
         """Time a trip that starts now (None), or a planned one, which ignores live speeds."""
-        durations_s = [edge.length_m * 3.6 / edge.speed_kph + edge.transition_s for edge in edges]
-        return PathTiming([EdgeTiming(value, value, None, None) for value in durations_s], False)
+        engine_s = np.array(
+            [
+                compute_duration_s(edge.length_m, edge.speed_kph) + edge.transition_s
+                for edge in edges
+            ]
+        )
+        factors = self.model.predict_factors(
+            edges, depart_at or self.taken_at, engine_s.cumsum() - engine_s
+        )
+        learned_durations_s = (engine_s * factors).tolist()
+        clear_durations_s = (engine_s * self.model.predict_clear_factors(edges)).tolist()
+        conditions = self.conditions if depart_at is None else {}
+        timings = []
+        elapsed_s = 0.0
+        for edge, duration_s, clear_s in zip(
+            edges, learned_durations_s, clear_durations_s, strict=True
+        ):
+            level = cause = None
+            if condition := conditions.get(edge.id):
+                level, cause = condition.level, condition.cause
+                duration_s = _apply_condition(edge, condition, duration_s, elapsed_s)
+            timings.append(EdgeTiming(duration_s, min(clear_s, duration_s), level, cause))
+            elapsed_s += duration_s
+        return PathTiming(timings, has_history=bool(np.any(factors != 1)))
 
     def list_closures(self, at: datetime) -> list[Closure]:
         """Return the closures that still block every driver at `at`."""
-        return []
+        timestamp = at.timestamp()
+        incidents = {
+            incident.report_id: incident
+            for closures in self.closures_by_edge.values()
+            for incident in closures
+            if incident.expiry_timestamp > timestamp
+        }
+        return [
+            Closure(
+                item.report_id,
+                item.coordinate,
+                item.heading_deg,
+                item.is_bidirectional,
+                item.edge_ids,
+            )
+            for item in incidents.values()
+        ]
+
+
+def _apply_condition(
+    edge: PathEdge, condition: EdgeCondition, learned_s: float, elapsed_s: float
+) -> float:
+    """Return the duration of `edge` for a driver who reaches it `elapsed_s` from now."""
+    if condition is CLOSED:
+        return learned_s
+    live_s = compute_duration_s(edge.length_m, condition.speed_kph)
+    if not condition.is_measured:
+        # A report never makes a road faster than it usually is.
+        live_s = max(live_s + edge.transition_s, learned_s)
+    fade = (elapsed_s - LIVE_FADE_START_S) / (LIVE_FADE_END_S - LIVE_FADE_START_S)
+    return live_s + (learned_s - live_s) * min(max(fade, 0), 1)

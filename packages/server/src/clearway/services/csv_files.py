@@ -1,0 +1,93 @@
+"""Reads CSV files as people and spreadsheets save them, and reports problems by line."""
+
+import csv
+import re
+from collections.abc import Callable, Iterable, Iterator, Sequence
+from itertools import islice
+
+from clearway.errors import ErrorCode, InvalidInputError, Problem
+
+CSV_ENCODING = "utf-8-sig"
+SEPARATORS = ",;\t|"
+MAX_HEADER_LINE_NUMBER = 20
+MAX_PROBLEM_COUNT = 20
+
+
+def read_csv_records[Record](
+    lines: Iterable[str],
+    file_name: str,
+    required_columns: Sequence[str],
+    parse_row: Callable[[dict[str, str]], Record],
+    optional_columns: Sequence[str] = (),
+) -> Iterator[Record]:
+    """Yield `parse_row` of each data row, which maps column names to values without padding.
+
+    Open the file with `encoding=CSV_ENCODING, newline=""`. Title lines, blank rows, repeated
+    headers and other columns are skipped. Column names match in any case, order and punctuation.
+
+    `parse_row` raises ValueError for an invalid row. Those are raised together as one
+    InvalidInputError after the last record, so commit nothing before the iterator is exhausted.
+    """
+    problems: list[Problem] = []
+    remaining_lines = iter(lines)
+    try:
+        line_count, separator, header = _find_header(remaining_lines, file_name, required_columns)
+        indices = _index_columns(header, file_name, [*required_columns, *optional_columns])
+        reader = csv.reader(remaining_lines, delimiter=separator, skipinitialspace=True)
+        for cells in reader:
+            if cells == header or not "".join(cells).strip():
+                continue
+            try:
+                if len(cells) <= max(indices.values()) or "".join(cells[len(header) :]).strip():
+                    raise ValueError(f"expected {len(header)} values, found {len(cells)}")
+                yield parse_row({name: cells[index].strip() for name, index in indices.items()})
+            except ValueError as error:
+                problems.append(Problem(f"{file_name}:{line_count + reader.line_num}", str(error)))
+                if len(problems) == MAX_PROBLEM_COUNT:
+                    break
+    except (UnicodeDecodeError, csv.Error) as error:
+        raise InvalidInputError(
+            ErrorCode.FILE_INVALID, f"{file_name} is not a CSV file in UTF-8: {error}"
+        ) from error
+    if problems:
+        raise InvalidInputError(
+            ErrorCode.FILE_INVALID,
+            f"{file_name} has invalid rows (up to {MAX_PROBLEM_COUNT} are listed). "
+            "Nothing was imported.",
+            problems,
+        )
+
+
+def _normalize_name(name: str) -> str:
+    return re.sub(r"[\W_]", "", name).casefold()
+
+
+def _find_header(
+    lines: Iterator[str], file_name: str, required_columns: Sequence[str]
+) -> tuple[int, str, list[str]]:
+    """Consume `lines` through the header, and return its line number, separator and cells."""
+    required_names = set(map(_normalize_name, required_columns))
+    for line_number, line in enumerate(islice(lines, MAX_HEADER_LINE_NUMBER), start=1):
+        for separator in SEPARATORS:
+            cells = next(csv.reader([line], delimiter=separator, skipinitialspace=True), [])
+            if required_names <= set(map(_normalize_name, cells)):
+                return line_number, separator, cells
+    raise InvalidInputError(
+        ErrorCode.FILE_INVALID,
+        f"{file_name} has no header with the columns {', '.join(required_columns)} "
+        f"in its first {MAX_HEADER_LINE_NUMBER} lines.",
+    )
+
+
+def _index_columns(header: list[str], file_name: str, columns: Sequence[str]) -> dict[str, int]:
+    header_names = [_normalize_name(cell) for cell in header]
+    indices = {}
+    for column in columns:
+        name = _normalize_name(column)
+        if header_names.count(name) > 1:
+            raise InvalidInputError(
+                ErrorCode.FILE_INVALID, f"{file_name} has more than one column named {column}."
+            )
+        if name in header_names:
+            indices[column] = header_names.index(name)
+    return indices

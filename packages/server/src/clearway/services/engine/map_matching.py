@@ -1,0 +1,160 @@
+"""Matches a sequence of GPS fixes to the graph, and times each edge that it covers."""
+
+from collections.abc import Iterator, Sequence
+from typing import NamedTuple
+
+import numpy as np
+
+from clearway.services.engine.edge_locator import locate_edges
+from clearway.services.engine.edge_shapes import get_shape_reader
+from clearway.services.engine.path_edges import ANY_ROAD_COSTING_OPTIONS
+from clearway.services.engine.routing_engine import EngineError, JsonObject, RoutingEngine
+from clearway.services.geometry import Coordinate, measure_distances_m
+
+# Over a shorter distance, GPS noise can reverse the apparent direction of travel.
+MIN_DIRECTED_DISTANCE_M = 25
+MATCH_ATTRIBUTES = [
+    "edge.id",
+    "edge.length",
+    "edge.road_class",
+    "edge.speed",
+    "node.transition_time",
+    "matched.edge_index",
+    "matched.distance_along_edge",
+    "matched.begin_route_discontinuity",
+]
+
+
+class Fix(NamedTuple):
+    timestamp: float
+    """Seconds since the Unix epoch."""
+    coordinate: Coordinate
+
+
+class Traversal(NamedTuple):
+    """A vehicle's movement along one directed edge, from `start_m` to `end_m` of that edge."""
+
+    edge_id: int
+    shape: str
+    road_class: str
+    engine_speed_kph: int
+    edge_length_m: float
+    transition_s: float
+    """The engine's delay for the turn that the vehicle took at the end of the edge."""
+    start_m: float
+    end_m: float
+    start_timestamp: float
+    end_timestamp: float
+
+    @property
+    def distance_m(self) -> float:
+        return self.end_m - self.start_m
+
+    @property
+    def duration_s(self) -> float:
+        return self.end_timestamp - self.start_timestamp
+
+
+def match_fixes(engine: RoutingEngine, fixes: Sequence[Fix]) -> list[Traversal]:
+    """Return the traversals of chronological `fixes`; none where they follow no road."""
+    coordinates = [fix.coordinate for fix in fixes]
+    if measure_distances_m(coordinates[0], coordinates).max() < MIN_DIRECTED_DISTANCE_M:
+        return _match_stationary_fixes(engine, fixes)
+    try:
+        trace = engine.trace_attributes(
+            {
+                "shape": [{"lon": lng, "lat": lat} for lng, lat in coordinates],
+                "shape_match": "map_snap",
+                "trace_options": {"interpolation_distance": MIN_DIRECTED_DISTANCE_M},
+                "costing": "auto",
+                "costing_options": ANY_ROAD_COSTING_OPTIONS,
+                "filters": {"action": "include", "attributes": MATCH_ATTRIBUTES},
+            }
+        )
+    except EngineError:
+        return []
+    return [
+        traversal
+        for points in _split_at_discontinuities(trace, fixes)
+        if len(points) > 1
+        for traversal in _time_edges(engine, trace["edges"], points)
+    ]
+
+
+def _match_stationary_fixes(engine: RoutingEngine, fixes: Sequence[Fix]) -> list[Traversal]:
+    """Return a traversal of zero length for each direction of the road.
+
+    Joined with the vehicle's earlier and later traversals, only the true direction gains length.
+    """
+    return [
+        Traversal(
+            edge_id=point.edge_id,
+            shape=get_shape_reader(engine).get_shape(point.edge_id).polyline,
+            road_class=point.road_class,
+            engine_speed_kph=point.engine_speed_kph,
+            edge_length_m=point.edge_length_m,
+            transition_s=0,
+            start_m=point.offset_m,
+            end_m=point.offset_m,
+            start_timestamp=fixes[0].timestamp,
+            end_timestamp=fixes[-1].timestamp,
+        )
+        for point in locate_edges(engine, fixes[-1].coordinate)
+    ]
+
+
+class _MatchedPoint(NamedTuple):
+    edge_index: int
+    edge_fraction: float
+    timestamp: float
+
+
+def _split_at_discontinuities(
+    trace: JsonObject, fixes: Sequence[Fix]
+) -> Iterator[list[_MatchedPoint]]:
+    """Yield each sequence of matched points that one connected path joins."""
+    edge_count = len(trace.get("edges", []))
+    points: list[_MatchedPoint] = []
+    for match, fix in zip(trace["matched_points"], fixes, strict=True):
+        # Valhalla omits the index of an unmatched point, or sets it to the largest integer.
+        edge_index = match.get("edge_index", edge_count)
+        if (points[-1].edge_index if points else 0) <= edge_index < edge_count:
+            points.append(_MatchedPoint(edge_index, match["distance_along_edge"], fix.timestamp))
+        if match.get("begin_route_discontinuity"):
+            yield points
+            points = []
+    yield points
+
+
+def _time_edges(
+    engine: RoutingEngine, trace_edges: list[JsonObject], points: list[_MatchedPoint]
+) -> Iterator[Traversal]:
+    """Assume a constant speed between consecutive `points`."""
+    edge_indices, edge_fractions, timestamps = map(np.array, zip(*points, strict=True))
+    edges = trace_edges[edge_indices[0] : edge_indices[-1] + 1]
+    shape_reader = get_shape_reader(engine)
+    shapes = [shape_reader.get_shape(edge["id"]) for edge in edges]
+    node_offsets_m = np.cumsum([0, *(shape.length_m for shape in shapes)])
+    point_offsets_m = np.maximum.accumulate(
+        np.interp(
+            edge_indices - edge_indices[0] + edge_fractions, range(len(edges) + 1), node_offsets_m
+        )
+    )
+    inner_timestamps = np.interp(node_offsets_m[1:-1], point_offsets_m, timestamps).tolist()
+    node_timestamps = [points[0].timestamp, *inner_timestamps, points[-1].timestamp]
+    covered_offsets_m = node_offsets_m.clip(point_offsets_m[0], point_offsets_m[-1])
+    starts_m = (covered_offsets_m[:-1] - node_offsets_m[:-1]).tolist()
+    ends_m = (covered_offsets_m[1:] - node_offsets_m[:-1]).tolist()
+    for index, (edge, shape) in enumerate(zip(edges, shapes, strict=True)):
+        yield Traversal(
+            edge_id=edge["id"],
+            shape=shape.polyline,
+            road_class=edge["road_class"],
+            engine_speed_kph=max(edge["speed"], 1),
+            edge_length_m=shape.length_m,
+            transition_s=edge["end_node"]["transition_time"],
+            start_m=starts_m[index],
+            end_m=ends_m[index],
+            start_timestamp=node_timestamps[index],
+            end_timestamp=node_timestamps[index + 1],
+        )

@@ -1,0 +1,1 @@
+"""Learns time-of-week speeds from past traversals."""

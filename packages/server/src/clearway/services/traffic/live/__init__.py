@@ -1,0 +1,1 @@
+"""The present condition of each edge, as one worker holds it in memory."""

@@ -1,0 +1,1 @@
+"""Turns drivers' GPS fixes into timed edge traversals and live speeds."""

@@ -1,0 +1,123 @@
+"""Stores each driver's latest traversal of an edge."""
+
+from collections.abc import Collection, Iterable
+from datetime import datetime
+from uuid import UUID
+
+import orjson
+from sqlalchemy import ARRAY, BigInteger, any_, delete, func, literal, select, text
+from sqlalchemy.orm import Session
+
+from clearway.models.traffic import TraversalRow
+from clearway.services.engine.map_matching import Traversal
+from clearway.services.traffic.probes.driver_hashes import ROTATION_INTERVAL, DriverHasher
+from clearway.services.traffic.probes.matching import MAX_FIX_INTERVAL_S, MIN_MEASURED_DISTANCE_M
+
+# In the order of `Traversal`'s fields.
+_TRAVERSAL_COLUMNS = (
+    TraversalRow.edge_id,
+    TraversalRow.shape,
+    TraversalRow.road_class,
+    TraversalRow.engine_speed_kph,
+    TraversalRow.edge_length_m,
+    TraversalRow.transition_s,
+    TraversalRow.start_m,
+    TraversalRow.end_m,
+    func.date_part("epoch", TraversalRow.started_at),
+    func.date_part("epoch", TraversalRow.ended_at),
+)
+
+_UPSERT_TRAVERSALS = text("""
+    -- A row under the driver's hash of an adjacent interval would count as another driver.
+    WITH rotated AS (
+        DELETE FROM edge_traversals
+        WHERE region_id = :region_id
+            AND edge_id = ANY(CAST(:edge_ids AS bigint[]))
+            AND driver_hash IN (:previous_hash, :next_hash)
+    )
+    INSERT INTO edge_traversals AS stored (
+        region_id, driver_hash, edge_id, shape, road_class, engine_speed_kph, edge_length_m,
+        transition_s, start_m, end_m, started_at, ended_at
+    )
+    SELECT
+        :region_id, :driver_hash, edge_id, shape, road_class, engine_speed_kph, edge_length_m,
+        transition_s, start_m, end_m, to_timestamp(start_timestamp), to_timestamp(end_timestamp)
+    FROM json_to_recordset(CAST(:traversals AS json)) AS batch (
+        edge_id bigint, shape text, road_class text, engine_speed_kph smallint,
+        edge_length_m float, transition_s float, start_m float, end_m float,
+        start_timestamp float, end_timestamp float
+    )
+    ON CONFLICT (region_id, edge_id, driver_hash) DO UPDATE SET
+        -- A traversal that resumes where the stored one ended extends it; any other replaces it.
+        (start_m, started_at) = (
+            SELECT
+                CASE WHEN is_resumed THEN stored.start_m ELSE excluded.start_m END,
+                CASE WHEN is_resumed THEN stored.started_at ELSE excluded.started_at END
+            FROM (
+                SELECT excluded.start_m >= stored.end_m - :tolerance_m
+                    AND excluded.started_at <= stored.ended_at + make_interval(secs => :max_gap_s)
+            ) AS comparison (is_resumed)
+        ),
+        end_m = excluded.end_m,
+        ended_at = excluded.ended_at,
+        transition_s = excluded.transition_s
+    WHERE excluded.ended_at > stored.ended_at
+""")
+
+
+def store_traversals(
+    session: Session,
+    now: datetime,
+    region_id: UUID,
+    hasher: DriverHasher,
+    traversals: Iterable[Traversal],
+) -> None:
+    """Store the longest of `traversals` on each edge. Storing them again changes nothing."""
+    by_edge = {item.edge_id: item for item in sorted(traversals, key=lambda item: item.distance_m)}
+    session.execute(
+        _UPSERT_TRAVERSALS,
+        {
+            "region_id": region_id,
+            "edge_ids": list(by_edge),
+            "traversals": orjson.dumps([item._asdict() for item in by_edge.values()]).decode(),
+            "driver_hash": hasher.hash_for_time(now),
+            "previous_hash": hasher.hash_for_time(now - ROTATION_INTERVAL),
+            # The clock of another worker may be ahead of this one.
+            "next_hash": hasher.hash_for_time(now + ROTATION_INTERVAL),
+            "tolerance_m": MIN_MEASURED_DISTANCE_M,
+            "max_gap_s": MAX_FIX_INTERVAL_S,
+        },
+    )
+
+
+def list_traversals(
+    session: Session,
+    region_id: UUID,
+    ended_after: datetime,
+    edge_ids: Collection[int],
+    driver_hash: str | None = None,
+) -> list[Traversal]:
+    query = select(*_TRAVERSAL_COLUMNS).where(
+        TraversalRow.region_id == region_id,
+        TraversalRow.edge_id == any_(literal(list(edge_ids), ARRAY(BigInteger))),
+        TraversalRow.ended_at > ended_after,
+    )
+    if driver_hash is not None:
+        query = query.where(TraversalRow.driver_hash == driver_hash)
+    return [Traversal(*row) for row in session.execute(query)]
+
+
+def list_traversed_edge_ids(session: Session, region_id: UUID) -> Collection[int]:
+    query = select(TraversalRow.edge_id).where(TraversalRow.region_id == region_id).distinct()
+    return session.scalars(query).all()
+
+
+def delete_traversals(session: Session, ended_until: datetime) -> list[tuple[UUID, Traversal]]:
+    """Return each deleted traversal with the id of the region that its edge belongs to."""
+    rows = session.execute(
+        delete(TraversalRow)
+        .where(TraversalRow.ended_at <= ended_until)
+        .returning(TraversalRow.region_id, *_TRAVERSAL_COLUMNS)
+        .execution_options(synchronize_session=False)
+    )
+    return [(row[0], Traversal._make(row[1:])) for row in rows]
