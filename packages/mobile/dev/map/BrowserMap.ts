@@ -1,5 +1,5 @@
 // Applies MapViewProps to a maplibre-gl map. Browser tests read its state from
-// the container's `data-idle` attribute and `browserMap` property.
+// the container's `data-map-idle` attribute and `browserMap` property.
 
 import { Map as MapLibreMap, type GeoJSONSource } from 'maplibre-gl';
 import type {
@@ -85,10 +85,10 @@ export class BrowserMap {
   private addEventListeners(): void {
     const { map, container } = this;
     map.on('style.load', () => this.addOverlays());
-    map.on('dataloading', () => (container.dataset.idle = 'false'));
-    map.on('idle', () => (container.dataset.idle = 'true'));
+    map.on('dataloading', () => (container.dataset.mapIdle = 'false'));
+    map.on('idle', () => (container.dataset.mapIdle = 'true'));
     map.on('movestart', event => {
-      container.dataset.idle = 'false';
+      container.dataset.mapIdle = 'false';
       if (event.originalEvent) this.props.onUserMove?.();
     });
     map.on('move', () => this.reportViewport());

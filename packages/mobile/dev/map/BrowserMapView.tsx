@@ -62,7 +62,7 @@ export function BrowserMapView(props: MapViewProps) {
       <div
         ref={containerRef}
         data-testid="map"
-        data-idle="false"
+        data-map-idle="false"
         style={styles.map}
       />
       <small
