@@ -420,6 +420,15 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['voicePacks'],
       }),
+      downloadVoiceClip: build.query<
+        DownloadVoiceClipApiResponse,
+        DownloadVoiceClipApiArg
+      >({
+        query: queryArg => ({
+          url: `/voice-packs/${queryArg.packId}/clips/${queryArg.fileName}`,
+        }),
+        providesTags: ['voicePacks'],
+      }),
       deleteVoicePack: build.mutation<
         DeleteVoicePackApiResponse,
         DeleteVoicePackApiArg
@@ -648,6 +657,12 @@ export type CreateVoicePackApiResponse =
   /** status 201 Successful Response */ VoicePack;
 export type CreateVoicePackApiArg = {
   bodyCreateVoicePack: BodyCreateVoicePack;
+};
+export type DownloadVoiceClipApiResponse =
+  /** status 200 Successful Response */ Blob;
+export type DownloadVoiceClipApiArg = {
+  packId: string;
+  fileName: string;
 };
 export type DeleteVoicePackApiResponse = unknown;
 export type DeleteVoicePackApiArg = {
@@ -1297,6 +1312,7 @@ export type TrafficSegment = {
   level: TrafficLevel;
 };
 export type TrafficLayer = {
+  /** At most 1,500. In an area with more, the longest and most severe ones. */
   segments: TrafficSegment[];
 };
 export type PoiKind = 'fuel' | 'ev' | 'parking';
@@ -1525,6 +1541,8 @@ export const {
   useListVoicePacksQuery,
   useLazyListVoicePacksQuery,
   useCreateVoicePackMutation,
+  useDownloadVoiceClipQuery,
+  useLazyDownloadVoiceClipQuery,
   useDeleteVoicePackMutation,
   useOpenRealtimeQuery,
   useLazyOpenRealtimeQuery,
