@@ -5,6 +5,8 @@ import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { toApiError, type ApiError } from './apiError';
 import type { ServerConnection } from './serverConnection';
 
+const UPLOAD_TIMEOUT_MS = 120_000;
+
 interface ApiRequest {
   url: string;
   method?: string;
@@ -26,6 +28,7 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   const { httpClient } = (extra as { server: ServerConnection }).server;
   const getToken = () => (getState() as StateWithToken).session.token;
   const token = getToken();
+  const isUpload = body instanceof FormData;
   try {
     const response = await httpClient.request<unknown>({
       url,
@@ -33,7 +36,12 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
       params,
       signal,
       data: body,
-      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      timeout: isUpload ? UPLOAD_TIMEOUT_MS : undefined,
+      headers: {
+        ...(token && { Authorization: `Bearer ${token}` }),
+        // Without it, axios labels a form as URL-encoded on Android.
+        ...(isUpload && { 'Content-Type': 'multipart/form-data' }),
+      },
     });
     return { data: response.data };
   } catch (cause) {
