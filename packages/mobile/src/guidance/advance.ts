@@ -123,16 +123,16 @@ function checkSpeed(
 
 function checkPrompts(state: GuidanceState, course: Course): Transition {
   const { isSnapped, speedMps } = state.tracking;
-  const due =
+  const prompt =
     isSnapped &&
     findDuePrompt(course, state.offsetM, speedMps, state.promptMarks);
-  if (!due) return { state, events: [] };
-  const promptMarks = [...state.promptMarks, due.mark].slice(
+  if (!prompt) return { state, events: [] };
+  const promptMarks = [...state.promptMarks, prompt.mark].slice(
     -MAX_PROMPT_MARK_COUNT
   );
   return {
     state: { ...state, promptMarks },
-    events: [{ type: 'prompt', prompt: due.prompt }],
+    events: [{ type: 'prompt', prompt }],
   };
 }
 

@@ -22,6 +22,7 @@ export interface Prompt {
   stage: Stage['name'];
   /** Spoken after "then". */
   followUp: Step | null;
+  mark: PromptMark;
 }
 
 /** A spoken prompt. Its key does not depend on the route's id or offsets. */
@@ -47,7 +48,7 @@ export function findDuePrompt(
   offsetM: number,
   speedMps: number,
   spokenMarks: PromptMark[]
-): { prompt: Prompt; mark: PromptMark } | null {
+): Prompt | null {
   const index = findManeuverIndex(course, offsetM);
   const step = course.maneuvers[index];
   if (!step) return null;
@@ -65,8 +66,20 @@ export function findDuePrompt(
   );
   if (isSpoken) return null;
   const followUp = stage === 'now' ? findFollowUp(course, index) : null;
-  return {
-    prompt: { step, stage, followUp },
-    mark: { maneuverKey, stageIndex },
-  };
+  return { step, stage, followUp, mark: { maneuverKey, stageIndex } };
+}
+
+/** False once the maneuver is passed or rerouted, or a later stage is due. */
+export function isPromptCurrent(
+  { mark }: Prompt,
+  course: Course,
+  offsetM: number,
+  spokenMarks: PromptMark[]
+): boolean {
+  const step = course.maneuvers[findManeuverIndex(course, offsetM)];
+  return (
+    step !== undefined &&
+    createManeuverKey(course, step) === mark.maneuverKey &&
+    spokenMarks.at(-1) === mark
+  );
 }

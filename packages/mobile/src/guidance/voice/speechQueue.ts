@@ -1,31 +1,20 @@
-// Plays one utterance at a time. Each is worded only when its turn comes, so
-// that its distance is current and a stale one can be dropped.
-
-import type { Utterance } from './utterances';
+// Plays one request at a time, urgent ones first.
 
 export interface SpeechRequest {
-  /** Plays before the waiting requests that are not urgent. */
   isUrgent: boolean;
-  /** Returns null when the request has become stale. */
-  compose(): Utterance | null;
+  /** Resolves when playback ends or `signal` aborts it. */
+  play(signal: AbortSignal): Promise<void>;
 }
 
-export type PlayUtterance = (
-  utterance: Utterance,
-  signal: AbortSignal
-) => Promise<void>;
-
-export function createSpeechQueue(playUtterance: PlayUtterance) {
+export function createSpeechQueue() {
   let waiting: SpeechRequest[] = [];
   let playback: AbortController | null = null;
 
   async function playWaiting(): Promise<void> {
-    while (waiting.length > 0) {
-      const utterance = waiting.shift()?.compose();
-      if (!utterance) continue;
+    for (let next = waiting.shift(); next; next = waiting.shift()) {
       playback = new AbortController();
-      // A failure of the speech engine must not silence the later prompts.
-      await playUtterance(utterance, playback.signal).catch(() => undefined);
+      // A failure of the speech engine must not silence the later requests.
+      await next.play(playback.signal).catch(() => undefined);
     }
     playback = null;
   }
@@ -38,12 +27,10 @@ export function createSpeechQueue(playUtterance: PlayUtterance) {
       if (!playback) void playWaiting();
     },
 
-    /** Stops the current utterance and drops the waiting ones. */
+    /** Stops the current request and drops the waiting ones. */
     clear(): void {
       waiting = [];
       playback?.abort();
     },
   };
 }
-
-export type SpeechQueue = ReturnType<typeof createSpeechQueue>;

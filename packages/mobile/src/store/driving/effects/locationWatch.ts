@@ -1,0 +1,66 @@
+// Watches the position while the app is visible or a drive is active.
+
+import { isAnyOf } from '@reduxjs/toolkit';
+import { SECOND_MS } from '../../../helpers/units';
+import type { Unsubscribe } from '../../../platform/types';
+import { appStarted, appStopped } from '../../appEvents';
+import {
+  foregroundChanged,
+  selectIsForeground,
+} from '../../device/deviceSlice';
+import type { AppThunk, RootState, StartListening } from '../../types';
+import { selectIsDriving } from '../driveSlice';
+import {
+  fixReceived,
+  locationPermissionChanged,
+  selectLocationPermission,
+} from '../locationSlice';
+import { checkGpsSignal } from './guidance';
+
+const selectNeedsLocation = (state: RootState): boolean =>
+  selectLocationPermission(state) === 'granted' &&
+  (selectIsForeground(state) || selectIsDriving(state));
+
+const watchLocation =
+  (): AppThunk<Unsubscribe> =>
+  (dispatch, _, { adapters: { clock, location } }) => {
+    let receivedAtMs = clock.getTimeMs();
+    const stopWatching = location.watchPosition(fix => {
+      receivedAtMs = clock.getTimeMs();
+      dispatch(fixReceived(fix));
+    });
+    // The absence of fixes is the one thing that a fix cannot time.
+    const timer = setInterval(
+      () => dispatch(checkGpsSignal(clock.getTimeMs() - receivedAtMs)),
+      SECOND_MS
+    );
+    return () => {
+      stopWatching();
+      clearInterval(timer);
+    };
+  };
+
+export function addLocationListeners(startListening: StartListening): void {
+  startListening({
+    matcher: isAnyOf(appStarted, foregroundChanged, appStopped),
+    async effect(action, { cancelActiveListeners, dispatch, extra, pause }) {
+      cancelActiveListeners();
+      if (appStopped.match(action)) return;
+      const permission = await pause(extra.adapters.location.getPermission());
+      dispatch(locationPermissionChanged(permission));
+    },
+  });
+
+  startListening({
+    predicate: (_, state, previousState) =>
+      selectNeedsLocation(state) && !selectNeedsLocation(previousState),
+    async effect(_, { condition, dispatch }) {
+      const stopWatching = dispatch(watchLocation());
+      await condition(
+        (action, state) =>
+          appStopped.match(action) || !selectNeedsLocation(state)
+      );
+      stopWatching();
+    },
+  });
+}
