@@ -3,12 +3,15 @@
 import type {
   Interval,
   LatLng,
-  RoadPath,
+  RoadAhead,
   Route,
   Step,
 } from '../services/api.generated';
 import type { PathAlert } from './alerts';
 import { decodePath, type Path } from './geometry';
+
+/** What a route and the road ahead have in common. */
+export type RoadPath = Omit<RoadAhead, 'name'>;
 
 /** A stop or the destination: its pin, and where the route reaches it. */
 export interface Waypoint {

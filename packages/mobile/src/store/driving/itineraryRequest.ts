@@ -1,20 +1,18 @@
 // The request fields that trips, reroutes and refreshes share.
 
+import { pickPosition } from '../../helpers/positions';
 import type { Fix } from '../../platform/types';
-import type { LatLng } from '../../services/api.generated';
 import type { RootState } from '../types';
 import type { DriveItinerary } from './driveSlice';
-
-const toLatLng = ({ lat, lng }: LatLng): LatLng => ({ lat, lng });
 
 export function buildItineraryRequest(
   { preferences }: RootState,
   { origin, destination, stops }: DriveItinerary
 ) {
   return {
-    origin: toLatLng(origin),
-    destination: toLatLng(destination),
-    stops: stops.map(toLatLng),
+    origin: pickPosition(origin),
+    destination: pickPosition(destination),
+    stops: stops.map(pickPosition),
     avoidTolls: preferences.avoidTolls,
     avoidHighways: preferences.avoidHighways,
     useHov: preferences.useHov,

@@ -12,6 +12,7 @@ import {
   createRoadCourse,
   createRouteCourse,
   type Course,
+  type RoadPath,
 } from '../../guidance/course';
 import {
   getPointAt,
@@ -30,10 +31,10 @@ import { SECOND_MS } from '../../helpers/units';
 import type {
   Lane,
   LatLng,
-  RoadPath,
   SpeedLimitInterval,
   Step,
 } from '../../services/api.generated';
+import { hasEnded } from '../alerts/live/reportsSlice';
 import {
   selectIsAlertEnabled,
   selectVisibleReports,
@@ -93,7 +94,7 @@ export const selectRouteClosures = createSelector(
   [selectAlertLocator, (state: RootState) => state.reports.byId],
   (locateAlerts, reportsById) =>
     Object.values(reportsById)
-      .filter(report => report.type === 'closure')
+      .filter(report => report.type === 'closure' && !hasEnded(report))
       .flatMap(report =>
         (locateAlerts?.([], [report]) ?? []).map(({ offsetM }) => ({
           report,

@@ -1,0 +1,73 @@
+// Tokens of the Drive screen.
+
+import type { TextStyle } from 'react-native';
+import { palette, trafficColors } from './colors';
+import { fonts } from './typography';
+
+export const driveColors = {
+  onBanner: palette.white,
+  /** Roads and lanes that the route does not take. */
+  onBannerFaint: 'rgba(255, 255, 255, 0.34)',
+  bannerStrip: 'rgba(255, 255, 255, 0.12)',
+  speeding: palette.deepRed,
+  signFace: palette.white,
+  signRing: palette.red,
+  signText: palette.ink,
+  fasterRoute: trafficColors.free,
+};
+
+export const driveSizes = {
+  maneuverIcon: 64,
+  maneuverIconCompact: 48,
+  laneIcon: 32,
+  stepIcon: 30,
+  hintIcon: 22,
+  /** In the units of an arrow's view box. */
+  exitNumberText: 12,
+  limitSign: 52,
+  limitSignSmall: 34,
+  gaugePadding: 6,
+  tripBarHeight: 6,
+  tripBarMarker: 14,
+  artwork: 48,
+  /** Width of the column of panels in landscape. */
+  sidePanelWidth: 360,
+  /** Below this screen height, the maneuver banner shrinks. */
+  compactHeight: 640,
+  /** Height of a sheet's handle with its padding. */
+  sheetHandleHeight: 24,
+};
+
+/** Proportions of a limit sign, as fractions of its height. */
+export const signRatios = {
+  ringWidth: 0.11,
+  rectangleWidth: 0.82,
+  rectangleBorder: 0.04,
+  rectangleRadius: 0.12,
+  value: 0.42,
+  crowdedValue: 0.33,
+  caption: 0.16,
+  /** As a fraction of the font size. */
+  lineHeight: 1.1,
+};
+
+export const driveTypography = {
+  distanceUnit: { fontFamily: fonts.semiBold, fontSize: 22, letterSpacing: 0 },
+  speed: {
+    fontFamily: fonts.bold,
+    fontSize: 26,
+    lineHeight: 29,
+    letterSpacing: -0.6,
+  },
+} satisfies Record<string, TextStyle>;
+
+export const driveCamera = {
+  pitchDeg: 55,
+  /** The zoom falls from the first to the second as the speed rises. */
+  slowZoom: 17,
+  fastZoom: 15.2,
+  fastSpeedMps: 33,
+  arrivalZoom: 16,
+  /** How far down the uncovered map the car is drawn. */
+  carPositionRatio: 0.74,
+};
