@@ -3,7 +3,7 @@ from uuid import uuid4
 import jwt
 import pytest
 
-from tests.support.responses import get_error
+from tests.support.responses import get_error, map_in_parallel
 
 SESSION_EXPIRED = (401, "session_expired")
 MODERATOR_ENDPOINTS = [
@@ -71,3 +71,11 @@ def test_an_invalid_token_is_not_treated_as_a_guest(client):
     response = client.get("/reports?bbox=0,0,1,1", headers={"Authorization": "Bearer invalid"})
 
     assert get_error(response) == SESSION_EXPIRED
+
+
+def test_more_requests_than_threads_and_connections_all_complete(client, sign_in):
+    headers = sign_in().headers
+
+    responses = map_in_parallel(lambda path: client.get(path, headers=headers), ["/places"] * 120)
+
+    assert {response.status_code for response in responses} == {200}

@@ -2,6 +2,7 @@
 
 import math
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, case, exists, func, or_, select
@@ -21,6 +22,7 @@ def is_active(now: datetime) -> ColumnElement[bool]:
     )
 
 
+@cache
 def is_allowed(chosen_country: str | None) -> ColumnElement[bool]:
     """Match reports whose type is enabled both in their country and in `chosen_country`."""
     return or_(

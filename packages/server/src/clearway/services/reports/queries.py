@@ -27,23 +27,28 @@ MAX_LISTED_REPORTS = 500
 VERTICES_PER_LINE_PART = 16
 
 # Plain rows load several times faster than ORM objects.
-_PUBLIC_COLUMNS = [ReportRow.__table__.columns[name] for name in Report.model_fields]
+_SELECT_PUBLIC_COLUMNS = select(
+    *(ReportRow.__table__.columns[name] for name in Report.model_fields)
+)
+_FIELD_ALIASES = [field.alias for field in Report.model_fields.values()]
 
 
 def list_reports(
     session: Session, now: datetime, bbox: BoundingBox, chosen_country: str | None
 ) -> ReportList:
     """Return the reports nearest to the center of `bbox`, an order that the index provides."""
-    reports: list[Report] = []
+    reports = []
     for part in split_at_antimeridian(bbox):
         center = func.ST_Point((part.west + part.east) / 2, (part.south + part.north) / 2, 4326)
         rows = session.execute(
-            select(*_PUBLIC_COLUMNS)
-            .where(is_inside(part), is_active(now), is_allowed(chosen_country))
+            _SELECT_PUBLIC_COLUMNS.where(
+                is_inside(part), is_active(now), is_allowed(chosen_country)
+            )
             .order_by(ReportRow.position.distance_centroid(center))
             .limit(MAX_LISTED_REPORTS + 1)
         ).all()
-        reports += map(Report.model_validate, rows)
+        # Pydantic reads a dictionary about 20 times faster than the attributes of a row.
+        reports += [dict(zip(_FIELD_ALIASES, row, strict=True)) for row in rows]
     return ReportList(
         reports=reports[:MAX_LISTED_REPORTS],
         is_truncated=len(reports) > MAX_LISTED_REPORTS,
