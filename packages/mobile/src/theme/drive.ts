@@ -36,6 +36,9 @@ export const driveSizes = {
   compactHeight: 640,
   /** Height of a sheet's handle with its padding. */
   sheetHandleHeight: 24,
+  /** Estimates that hold until the first layout. */
+  initialBannerHeight: 98,
+  initialSheetHeight: 136,
 };
 
 /** Proportions of a limit sign, as fractions of its height. */
@@ -53,7 +56,7 @@ export const signRatios = {
 
 export const driveTypography = {
   distanceUnit: { fontFamily: fonts.semiBold, fontSize: 22, letterSpacing: 0 },
-  speed: {
+  figure: {
     fontFamily: fonts.bold,
     fontSize: 26,
     lineHeight: 29,

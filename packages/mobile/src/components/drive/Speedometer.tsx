@@ -72,7 +72,7 @@ export function Speedometer() {
           <AppText
             tabular
             color={isSpeeding ? 'onPrimary' : 'text'}
-            style={driveTypography.speed}
+            style={driveTypography.figure}
           >
             {speed ?? '–'}
           </AppText>

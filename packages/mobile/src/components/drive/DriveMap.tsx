@@ -1,0 +1,105 @@
+// The map of a drive, and the only part of the screen that every fix redraws.
+
+import { useMemo } from 'react';
+import { clampValue, slicePath } from '../../guidance/geometry';
+import { useDriveLayout } from '../../hooks/drive/useDriveLayout';
+import { useAppSelector } from '../../hooks/useStore';
+import type { MapPadding } from '../../platform/map/types';
+import {
+  selectActiveRoute,
+  selectDriveItinerary,
+} from '../../store/driving/driveSlice';
+import {
+  selectGuidance,
+  selectTripSummary,
+} from '../../store/driving/guidanceSlice';
+import {
+  selectActivePath,
+  selectCarPose,
+  selectManeuverDistanceM,
+  selectRouteOffsetM,
+} from '../../store/driving/selectors';
+import type { RootState } from '../../store/types';
+import { sizes } from '../../theme';
+import { driveCamera } from '../../theme/drive';
+import { computeBounds, type MapCamera } from '../map/camera';
+import { LiveMap } from '../map/LiveMap';
+
+/** The overview closes in on the remaining route in steps of this length. */
+const OVERVIEW_STEP_M = 500;
+/** The camera zooms in on a maneuver that is fewer seconds away than this. */
+const ZOOM_IN_LEAD_S = 12;
+
+export type CameraMode = 'following' | 'overview' | 'free';
+
+function selectFollowingZoom(state: RootState): number {
+  const { slowZoom, fastZoom, fastSpeedMps } = driveCamera;
+  const speedMps = Math.min(
+    selectGuidance(state).tracking.speedMps,
+    selectManeuverDistanceM(state) / ZOOM_IN_LEAD_S
+  );
+  return (
+    slowZoom + (fastZoom - slowZoom) * clampValue(speedMps / fastSpeedMps, 0, 1)
+  );
+}
+
+interface DriveMapProps {
+  cameraMode: CameraMode;
+  /** The edges that the banner and the sheet cover. */
+  covered: MapPadding;
+  onUserMove(): void;
+}
+
+export function DriveMap({ cameraMode, covered, onUserMove }: DriveMapProps) {
+  const { height } = useDriveLayout();
+  const route = useAppSelector(selectActiveRoute);
+  const itinerary = useAppSelector(selectDriveItinerary);
+  const summary = useAppSelector(selectTripSummary);
+  const path = useAppSelector(selectActivePath);
+  const offsetM = useAppSelector(selectRouteOffsetM);
+  const pose = useAppSelector(selectCarPose);
+  const zoom = useAppSelector(selectFollowingZoom);
+
+  const overviewStartM = offsetM - (offsetM % OVERVIEW_STEP_M);
+  const bounds = useMemo(
+    () => path && computeBounds(slicePath(path, overviewStartM, path.lengthM)),
+    [path, overviewStartM]
+  );
+
+  let camera: MapCamera | null = bounds && { bounds };
+  let padding = covered;
+  if (summary) {
+    camera = { center: summary.destination, zoom: driveCamera.arrivalZoom };
+  } else if (cameraMode === 'free') {
+    camera = null;
+  } else if (cameraMode === 'following' && pose) {
+    const { position: center, headingDeg } = pose;
+    camera = {
+      center,
+      zoom,
+      headingDeg,
+      pitchDeg: driveCamera.pitchDeg,
+      isFollowing: true,
+    };
+    // The camera centers on the middle of what the padding leaves.
+    const uncoveredHeight = height - covered.top - covered.bottom;
+    const shift = uncoveredHeight * (2 * driveCamera.carPositionRatio - 1);
+    padding = { ...covered, top: covered.top + shift };
+  } else {
+    padding = { ...covered, right: covered.right + sizes.driveTouchTarget };
+  }
+
+  return (
+    <LiveMap
+      camera={camera}
+      padding={padding}
+      route={route}
+      drivenM={offsetM}
+      destination={itinerary?.destination ?? summary?.destination}
+      stops={itinerary?.stops}
+      puck={pose && { ...pose, variant: 'arrow' }}
+      showsTraffic
+      onUserMove={onUserMove}
+    />
+  );
+}

@@ -1,0 +1,88 @@
+// The summary of a drive that has reached its destination.
+
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+import { useTheme } from '../../../context/ThemeContext';
+import { convertSpeed } from '../../../helpers/units';
+import { useDriveLayout } from '../../../hooks/drive/useDriveLayout';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useFormatter } from '../../../hooks/useFormatter';
+import type { TripSummary } from '../../../store/driving/driveSlice';
+import { icons, palette, radii, sizes, spacing } from '../../../theme';
+import { AppText } from '../../base/AppText';
+import { IconBadge } from '../../base/IconBadge';
+import { Button } from '../../controls/Button';
+import { Sheet } from '../../layout/Sheet';
+import { SheetHeader } from '../../layout/SheetHeader';
+
+interface ArrivalSheetProps {
+  summary: TripSummary;
+  onHeightChange(height: number): void;
+  onDone(): void;
+}
+
+export function ArrivalSheet({
+  summary,
+  onHeightChange,
+  onDone,
+}: ArrivalSheetProps) {
+  const { destination, distanceM, durationS } = summary;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { sidePanel } = useDriveLayout();
+  const { formatDistance, formatDuration, speedUnit, units } = useFormatter();
+  const averageSpeed = Math.round(
+    convertSpeed(distanceM / Math.max(1, durationS), units)
+  );
+  const figures = [
+    { label: t('drive.arrival.duration'), value: formatDuration(durationS) },
+    { label: t('drive.arrival.distance'), value: formatDistance(distanceM) },
+    {
+      label: t('drive.arrival.averageSpeed'),
+      value: `${averageSpeed} ${speedUnit}`,
+    },
+  ];
+  useAnnouncement(t('drive.arrival.title'));
+
+  return (
+    <Sheet onHeightChange={onHeightChange} style={sidePanel}>
+      <SheetHeader
+        title={t('drive.arrival.title')}
+        subtitle={destination.name}
+        leading={
+          <Animated.View entering={ZoomIn}>
+            <IconBadge
+              icon={icons.flagCheckered}
+              color={palette.green}
+              size={sizes.badgeLarge}
+            />
+          </Animated.View>
+        }
+        onClose={onDone}
+      />
+      <View style={[styles.figures, { backgroundColor: colors.surface }]}>
+        {figures.map(({ label, value }) => (
+          <View key={label} accessible style={styles.figure}>
+            <AppText variant="figure" tabular centered>
+              {value}
+            </AppText>
+            <AppText variant="detail" color="secondaryText" centered>
+              {label}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      <Button label={t('common.done')} onPress={onDone} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: {
+    flexDirection: 'row',
+    paddingVertical: spacing.md,
+    borderRadius: radii.lg,
+  },
+  figure: { flex: 1, justifyContent: 'space-between' },
+});
