@@ -1,4 +1,4 @@
-// The map's viewport, the subscribed areas, and whether updates are arriving.
+// The subscribed areas, and whether updates are arriving.
 
 import {
   createAction,
@@ -14,7 +14,6 @@ import { connectivityChanged } from '../../device/deviceSlice';
 export const SUBSCRIPTION_AREAS: SubscriptionArea[] = ['viewport', 'route'];
 
 interface RealtimeState {
-  viewport: BoundingBox | null;
   bboxByArea: Record<SubscriptionArea, BoundingBox | null>;
   hasFetchFailed: Record<SubscriptionArea, boolean>;
   /** False until a connection fails, so that start-up shows no warning. */
@@ -22,11 +21,14 @@ interface RealtimeState {
 }
 
 const initialState: RealtimeState = {
-  viewport: null,
   bboxByArea: { viewport: null, route: null },
   hasFetchFailed: { viewport: false, route: false },
   isInterrupted: false,
 };
+
+export const viewportChanged = createAction<BoundingBox>(
+  'realtime/viewportChanged'
+);
 
 /** The server confirmed a subscription: a list fetched now misses nothing. */
 export const areaSubscribed = createAction<SubscriptionArea>(
@@ -40,9 +42,6 @@ export const realtimeSlice = createSlice({
   name: 'realtime',
   initialState,
   reducers: {
-    viewportChanged(state, action: PayloadAction<BoundingBox>) {
-      state.viewport = action.payload;
-    },
     areaChanged(
       state,
       { payload }: PayloadAction<{ area: SubscriptionArea; bbox: BoundingBox }>
@@ -69,7 +68,6 @@ export const realtimeSlice = createSlice({
 });
 
 export const {
-  viewportChanged,
   areaChanged,
   areaFetchSettled,
   socketConnected,

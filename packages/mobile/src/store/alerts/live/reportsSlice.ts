@@ -33,6 +33,10 @@ export function hasEnded({ status }: Report): boolean {
   return status === 'expired' || status === 'removed';
 }
 
+export function isExpired({ expiresAt }: Report, nowMs: number): boolean {
+  return expiresAt !== null && Date.parse(expiresAt) <= nowMs;
+}
+
 function storeReport(
   state: ReportsState,
   report: Report,
@@ -87,9 +91,8 @@ export const reportsSlice = createSlice({
     },
 
     expiredReportsDropped(state, { payload: nowMs }: PayloadAction<number>) {
-      for (const { id, expiresAt } of Object.values(state.byId)) {
-        if (expiresAt && Date.parse(expiresAt) <= nowMs)
-          deleteReport(state, id);
+      for (const report of Object.values(state.byId)) {
+        if (isExpired(report, nowMs)) deleteReport(state, report.id);
       }
     },
 

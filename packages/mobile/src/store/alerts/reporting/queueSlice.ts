@@ -21,7 +21,7 @@ interface QueueState {
   /** The account that made the queued reports. */
   userId: string | null;
   items: QueuedReport[];
-  /** When the last report that the server accepted was observed. */
+  /** The latest observation time that the server can have recorded. */
   lastAcceptedAtMs: number | null;
   isSending: boolean;
 }
@@ -56,9 +56,12 @@ export const queueSlice = createSlice({
       state.userId = payload.userId;
       state.items.push(payload.item);
     },
-    queuedReportAccepted(state, { payload }: PayloadAction<QueuedReport>) {
-      removeItem(state, payload);
-      state.lastAcceptedAtMs = payload.observedAtMs;
+    queuedReportAccepted(
+      state,
+      { payload }: PayloadAction<{ item: QueuedReport; acceptedAtMs: number }>
+    ) {
+      removeItem(state, payload.item);
+      state.lastAcceptedAtMs = payload.acceptedAtMs;
     },
     queuedReportDropped(state, { payload }: PayloadAction<QueuedReport>) {
       removeItem(state, payload);

@@ -1,0 +1,143 @@
+// The Report Sheet's optional second step. The report is sent when the
+// countdown ends; choosing a subtype or a lane restarts it.
+
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { REPORT_TYPE_CONFIG } from '../../../config/reportTypes';
+import { getAlertLabel } from '../../../helpers/reportLabels';
+import { useCountdown } from '../../../hooks/reports/useCountdown';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useAppSelector } from '../../../hooks/useStore';
+import type {
+  ReportLane,
+  ReportSubtype,
+  ReportType,
+} from '../../../services/api.generated';
+import { selectIsReportingLocked } from '../../../store/alerts/reporting/speedLock';
+import { icons, sizes, spacing } from '../../../theme';
+import { AppText } from '../../base/AppText';
+import { Button } from '../../controls/Button';
+import { Chip } from '../../controls/Chip';
+import { SheetHeader } from '../../layout/SheetHeader';
+import { CountdownBar } from '../CountdownBar';
+import { ReportBadge } from '../ReportBadge';
+import { ReportTileGrid } from './ReportTileGrid';
+
+export const SEND_DELAY_S = 6;
+
+export interface ReportChoice {
+  type: ReportType;
+  subtype: ReportSubtype | null;
+  lane: ReportLane | null;
+}
+
+interface ReportRefinementProps {
+  type: ReportType;
+  road: string;
+  onSend(choice: ReportChoice): void;
+  onBack(): void;
+  onClose(): void;
+}
+
+export function ReportRefinement({
+  type,
+  road,
+  onSend,
+  onBack,
+  onClose,
+}: ReportRefinementProps) {
+  const { t } = useTranslation();
+  const [subtype, setSubtype] = useState<ReportSubtype | null>(null);
+  const [lane, setLane] = useState<ReportLane | null>(null);
+  // A driver who pulls away keeps the report, but has nothing left to tap.
+  const isLocked = useAppSelector(selectIsReportingLocked);
+  const { subtypes, lanes } = REPORT_TYPE_CONFIG[type];
+  const name = getAlertLabel(type);
+  const sendChoice = () => onSend({ type, subtype, lane });
+  useAnnouncement(t('reports.sheet.sendingSoon', { name }));
+
+  return (
+    <>
+      <SheetHeader
+        title={name}
+        subtitle={road}
+        leading={<ReportBadge kind={type} size={sizes.badgeLarge} />}
+        onClose={onClose}
+      />
+      {!isLocked && subtypes.length > 0 && (
+        <View style={styles.section}>
+          <AppText role="heading" variant="section" color="secondaryText">
+            {t('reports.sheet.subtype')}
+          </AppText>
+          <ReportTileGrid
+            tiles={subtypes.map(option => ({
+              type,
+              subtype: option,
+              isSelected: option === subtype,
+              onPress: () => setSubtype(option === subtype ? null : option),
+            }))}
+          />
+        </View>
+      )}
+      {!isLocked && lanes.length > 0 && (
+        <View style={styles.section}>
+          <AppText role="heading" variant="section" color="secondaryText">
+            {t('reports.sheet.lane')}
+          </AppText>
+          <View role="radiogroup" style={styles.chips}>
+            {[null, ...lanes].map(option => (
+              <Chip
+                key={option ?? 'own'}
+                role="radio"
+                label={
+                  option
+                    ? t(`reports.lanes.${option}`)
+                    : t('reports.sheet.ownSide')
+                }
+                isSelected={option === lane}
+                onPress={() => setLane(option)}
+              />
+            ))}
+          </View>
+        </View>
+      )}
+      <SendCountdown key={`${subtype}:${lane}`} onElapsed={sendChoice} />
+      <View style={styles.buttons}>
+        <Button
+          label={t('common.back')}
+          variant="secondary"
+          onPress={onBack}
+          style={styles.back}
+        />
+        <Button
+          label={t('reports.sheet.sendNow')}
+          icon={icons.send}
+          onPress={sendChoice}
+          style={styles.send}
+        />
+      </View>
+    </>
+  );
+}
+
+function SendCountdown({ onElapsed }: { onElapsed(): void }) {
+  const { t } = useTranslation();
+  const seconds = useCountdown(SEND_DELAY_S, onElapsed);
+  return (
+    <View style={styles.section}>
+      <AppText variant="label" color="primaryText" tabular>
+        {t('reports.sheet.sendingIn', { seconds })}
+      </AppText>
+      <CountdownBar durationS={SEND_DELAY_S} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm, marginTop: spacing.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  back: { flexGrow: 1, minHeight: sizes.driveTouchTarget },
+  send: { flexGrow: 2, flexShrink: 1, minHeight: sizes.driveTouchTarget },
+});
