@@ -3,7 +3,7 @@
 
 import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import NodeWebSocket, { Server } from 'ws';
+import NodeWebSocket, { WebSocketServer } from 'ws';
 import type {
   ClientMessage,
   ServerMessage,
@@ -14,7 +14,7 @@ export class ScriptedSocketServer {
   readonly messagesByConnection: ClientMessage[][] = [];
   /** While true, nothing is answered, as on a dead connection. */
   isSilent = false;
-  private readonly server = new Server({ host: '127.0.0.1', port: 0 });
+  private readonly server = new WebSocketServer({ host: '127.0.0.1', port: 0 });
   private readonly changes = new EventEmitter();
 
   static async start(): Promise<ScriptedSocketServer> {
@@ -57,6 +57,7 @@ export class ScriptedSocketServer {
   }
 
   async stop(): Promise<void> {
+    this.closeSockets();
     await new Promise(resolve => this.server.close(resolve));
   }
 
