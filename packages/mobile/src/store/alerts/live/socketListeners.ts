@@ -5,7 +5,7 @@ import { tokenRejected } from '../../../services/baseApi';
 import { RealtimeClient } from '../../../services/realtimeClient';
 import { appStarted, appStopped } from '../../appEvents';
 import { selectIsForeground, selectIsOnline } from '../../device/deviceSlice';
-import { selectActiveRoute } from '../../driving/driveSlice';
+import { selectIsDriving } from '../../driving/driveSlice';
 import type { AppDispatch, RootState, StartListening } from '../../types';
 import {
   areaChanged,
@@ -19,7 +19,7 @@ import { reportReceived } from './reportsSlice';
 
 function selectIsSocketNeeded(state: RootState): boolean {
   const isInUse =
-    selectIsForeground(state) || selectActiveRoute(state) !== null;
+    selectIsForeground(state) || selectIsDriving(state);
   return isInUse && selectIsOnline(state);
 }
 

@@ -1,7 +1,7 @@
 // Locks reporting in a moving car, except for a passenger.
 
 import { MINUTE_MS } from '../../../helpers/units';
-import { selectActiveRoute } from '../../driving/driveSlice';
+import { selectIsDriving } from '../../driving/driveSlice';
 import { selectFix } from '../../driving/locationSlice';
 import type { RootState, StartListening } from '../../types';
 import { maintenanceDue } from '../maintenance';
@@ -20,7 +20,7 @@ export function selectIsReportingLocked(state: RootState): boolean {
 export function addSpeedLockListeners(startListening: StartListening): void {
   startListening({
     predicate: (_, state, previous) =>
-      selectActiveRoute(previous) !== null && selectActiveRoute(state) === null,
+      selectIsDriving(previous) && !selectIsDriving(state),
     effect(_, { dispatch }) {
       dispatch(passengerCleared());
     },
@@ -30,7 +30,7 @@ export function addSpeedLockListeners(startListening: StartListening): void {
     actionCreator: maintenanceDue,
     effect({ payload: { nowMs } }, { dispatch, getState }) {
       const { declaredAtMs } = getState().passenger;
-      if (declaredAtMs === null || selectActiveRoute(getState())) return;
+      if (declaredAtMs === null || selectIsDriving(getState())) return;
       if (nowMs - declaredAtMs >= PASSENGER_TIMEOUT_MS)
         dispatch(passengerCleared());
     },
