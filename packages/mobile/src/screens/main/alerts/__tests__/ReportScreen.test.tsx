@@ -1,0 +1,109 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildReportDetail } from '../../../../../dev/fixtures/reports';
+import { signInAs, START } from '../../../../../dev/testing/alertActions';
+import { renderApp } from '../../../../../dev/testing/renderApp';
+import {
+  flushPromises,
+  type TestApp,
+} from '../../../../../dev/testing/startTestApp';
+import { SEND_DELAY_S } from '../../../../components/reports/sheet/ReportRefinement';
+import { LOCK_VISIBLE_DURATION_S } from '../../../../components/reports/sheet/UnavailableMessages';
+import { movePoint } from '../../../../guidance/geometry';
+import type { Fix } from '../../../../platform/types';
+
+let app: TestApp;
+
+const listPostedReports = () =>
+  app.server.listRequests('POST /reports').map(request => request.body);
+const emitFix = (fix: Partial<Fix>) =>
+  act(async () => app.device.emitFix({ ...START, ...fix }));
+const openSheet = () => fireEvent.press(screen.getByLabelText('Report'));
+const pressText = (text: string) => fireEvent.press(screen.getByText(text));
+
+async function advanceSeconds(seconds: number) {
+  await act(async () => {
+    jest.advanceTimersByTime(seconds * 1000);
+    await flushPromises();
+  });
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  app = await renderApp();
+  app.server.respondTo('POST /reports', () => buildReportDetail());
+  await act(() => signInAs(app, 'ana'));
+});
+
+test('two taps send a report from where the sheet was opened', async () => {
+  await emitFix({ headingDeg: 90.4 });
+  openSheet();
+  pressText('Police');
+  await emitFix({ ...movePoint(START, 90, 80), headingDeg: 180, speedMps: 14 });
+  await advanceSeconds(SEND_DELAY_S);
+
+  expect(listPostedReports()).toMatchObject([
+    { type: 'police', ...START, headingDeg: 90 },
+  ]);
+});
+
+test('a report from a phone that has not moved has no heading', async () => {
+  openSheet();
+  pressText('Hazard');
+  await advanceSeconds(SEND_DELAY_S);
+
+  expect(listPostedReports()).toMatchObject([{ isHeadingKnown: false }]);
+});
+
+test('a refinement restarts the countdown', async () => {
+  openSheet();
+  pressText('Hazard');
+  await advanceSeconds(SEND_DELAY_S - 1);
+  pressText('Pothole');
+  pressText('Right lane');
+  await advanceSeconds(SEND_DELAY_S - 1);
+  expect(listPostedReports()).toEqual([]);
+
+  await advanceSeconds(1);
+  expect(listPostedReports()).toMatchObject([
+    { subtype: 'pothole', lane: 'right' },
+  ]);
+});
+
+test('going back during the countdown sends nothing', async () => {
+  openSheet();
+  pressText('Hazard');
+  pressText('Back');
+  await advanceSeconds(SEND_DELAY_S);
+
+  expect(listPostedReports()).toEqual([]);
+});
+
+test('the speed lock closes by itself', async () => {
+  await emitFix({ speedMps: 20 });
+  openSheet();
+  const message = screen.getByText('Reporting is locked while you drive');
+  await advanceSeconds(LOCK_VISIBLE_DURATION_S);
+
+  expect(message).not.toBeOnTheScreen();
+});
+
+test('a second report within a minute is refused at once while offline', async () => {
+  act(() => app.device.isOnline.set(false));
+  openSheet();
+  pressText('Hazard');
+  await advanceSeconds(SEND_DELAY_S);
+  openSheet();
+
+  expect(screen.getByText(/You can report again in 60 s/)).toBeOnTheScreen();
+});
+
+test('without location permission, the sheet leads to the system settings', async () => {
+  await act(async () => {
+    app.device.changeLocationPermission('denied');
+    await flushPromises();
+  });
+  openSheet();
+  fireEvent.press(screen.getByRole('button', { name: 'Open Settings' }));
+
+  expect(app.device.settingsOpenCount).toBe(1);
+});
