@@ -1,0 +1,73 @@
+// Steps for reporting, and for the alerts of other drivers.
+
+import { expect, type Locator, type Page } from '@playwright/test';
+import { DEMO_POSES } from '../../dev/device/demoPoses';
+import type { Report, ReportCreate } from '../../src/services/api.generated';
+import { listDrawnFeatures } from './map';
+
+export const MODERATOR_EMAIL = 'moderator@example.com';
+
+export const getReportSheet = (page: Page): Locator =>
+  page.getByRole('dialog', { name: 'Report' });
+
+export const getAlertDetail = (page: Page): Locator =>
+  page.getByRole('dialog', { name: 'Alert', exact: true });
+
+export function tapButton(scope: Page | Locator, name: string): Promise<void> {
+  return scope.getByRole('button', { name, exact: true }).click();
+}
+
+export function openReportSheet(page: Page): Promise<void> {
+  return page.getByRole('button', { name: /^Report($|,)/ }).click();
+}
+
+/** Taps the report button and one tile, and waits for the countdown to end. */
+export async function sendReport(page: Page, tileName: string): Promise<void> {
+  await openReportSheet(page);
+  await tapButton(getReportSheet(page), tileName);
+  await expect(getReportSheet(page)).toBeHidden();
+}
+
+export async function countAlertPins(page: Page): Promise<number> {
+  return (await listDrawnFeatures(page, 'report-pins')).length;
+}
+
+/** By default, roadworks at the start position of the car. */
+export async function reportAsAnotherDriver(
+  page: Page,
+  fields: Partial<ReportCreate> = {}
+): Promise<Report> {
+  const { lat, lng, headingDeg } = DEMO_POSES.pocitos;
+  const response = await page.request.post('/api/dev/reports', {
+    data: { type: 'roadworks', lat, lng, headingDeg, ...fields },
+  });
+  await expect(response).toBeOK();
+  return response.json();
+}
+
+export async function listServerReports(page: Page): Promise<Report[]> {
+  const response = await page.request.get('/api/reports', {
+    params: { bbox: '-57,-35.5,-55.5,-34.5' },
+  });
+  return (await response.json()).reports;
+}
+
+/** On the voice pack form. Each file holds only a WAV header. */
+export async function chooseClips(
+  page: Page,
+  fileNames: string[]
+): Promise<void> {
+  const chooser = page.waitForEvent('filechooser');
+  await page
+    .getByRole('button', { name: /Choose files|Add more files/ })
+    .click();
+  await (
+    await chooser
+  ).setFiles(
+    fileNames.map(name => ({
+      name,
+      mimeType: 'audio/wav',
+      buffer: Buffer.from('RIFF\x04\0\0\0WAVE'),
+    }))
+  );
+}
