@@ -1,6 +1,5 @@
 """How past traversals shape the durations and the choice of routes."""
 
-
 import pytest
 
 from clearway.services.engine.traffic_file import TrafficFile

@@ -97,6 +97,18 @@ def test_noisy_crawl_in_short_batches_colors_only_its_direction(scenario, sign_i
     assert (scenario.is_rerouted("A", "D"), scenario.is_rerouted("D", "A")) == (True, False)
 
 
+def test_resent_batch_changes_nothing(scenario, sign_in):
+    fixes = scenario.create_fixes("13", 30)
+    drivers = [sign_in(share_location=True) for _ in range(3)]
+
+    for batch in (fixes[:12], fixes[12:], fixes[:12], fixes[12:]):
+        for driver in drivers:
+            scenario.upload_fixes(batch, driver)
+
+    assert scenario.get_settled_levels() == {"slow"}
+    assert scenario.find_best_route("1", "3")["durationS"] == pytest.approx(72, abs=2)
+
+
 def test_live_speed_expires_after_15_minutes(scenario, clock):
     scenario.drive_along("13", CRAWL_KPH)
     scenario.wait_for_levels({"heavy"})

@@ -48,13 +48,14 @@ _UPSERT_TRAVERSALS = text("""
         start_timestamp float, end_timestamp float
     )
     ON CONFLICT (region_id, edge_id, driver_hash) DO UPDATE SET
-        -- A traversal that resumes where the stored one ended extends it; any other replaces it.
+        -- A traversal that resumes an unfinished one extends it; any other replaces it.
         (start_m, started_at) = (
             SELECT
                 CASE WHEN is_resumed THEN stored.start_m ELSE excluded.start_m END,
                 CASE WHEN is_resumed THEN stored.started_at ELSE excluded.started_at END
             FROM (
-                SELECT excluded.start_m >= stored.end_m - :tolerance_m
+                SELECT stored.end_m < stored.edge_length_m - 1
+                    AND excluded.start_m >= stored.end_m - :tolerance_m
                     AND excluded.started_at <= stored.ended_at + make_interval(secs => :max_gap_s)
             ) AS comparison (is_resumed)
         ),
