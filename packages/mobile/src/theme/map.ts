@@ -59,7 +59,15 @@ export const mapSizes = {
   clusterRadius: 40,
   alertSheetHeight: 330,
   itineraryMarker: 20,
-  originDot: 12,
-  routeCard: 72,
-  chartHeight: 72,
+  routeAlertBadge: 20,
+  chartBarHeight: 72,
+  collapsedMapSheet: 90,
+  collapsedPreviewSheet: 102,
+};
+
+/** The most that each part may cover of the screen's height. */
+export const mapHeightRatios = {
+  mapSheet: 0.45,
+  previewSheet: 0.57,
+  itineraryCard: 0.22,
 };

@@ -8,6 +8,7 @@ import {
 } from '@react-navigation/native';
 import { memo, useCallback, useMemo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOpenRouteParams } from '../../hooks/map/useOpenRouteParams';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { RootRoutes } from '../../navigation/types';
 import type { BoundingBox } from '../../services/api.generated';
@@ -26,6 +27,7 @@ const SELECTED_REPORT_ZOOM = 16;
 const SHEET_ROUTES: string[] = [
   'Menu',
   'DepartureTime',
+  'DroppedPin',
   'Report',
   'AlertDetail',
 ] satisfies (keyof RootRoutes)[];
@@ -41,13 +43,6 @@ function useIsScreenVisible(): boolean {
   return isForeground && topScreenKey === key;
 }
 
-function useOpenReportId(): string | undefined {
-  return useNavigationState(state => {
-    const detail = state.routes.find(({ name }) => name === 'AlertDetail');
-    return (detail?.params as RootRoutes['AlertDetail'] | undefined)?.reportId;
-  });
-}
-
 const PausableRoadMap = memo<RoadMapProps & { isPaused: boolean }>(
   RoadMap,
   (previous, next) => previous.isPaused && next.isPaused
@@ -59,7 +54,7 @@ export function LiveMap(props: RoadMapProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isVisible = useIsScreenVisible();
-  const openReportId = useOpenReportId();
+  const openReportId = useOpenRouteParams('AlertDetail')?.reportId;
   const visibleReports = useAppSelector(selectVisibleReports);
   const isAlertEnabled = useAppSelector(selectIsAlertEnabled);
 

@@ -5,12 +5,16 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
+import type { PlannedTime } from '../../helpers/plannedTime';
+import { isRouteAllowed } from '../../helpers/routeComparison';
 import type {
+  LatLng,
   Route,
   RouteOptions,
   SearchResult,
 } from '../../services/api.generated';
 import type { ApiError } from '../../services/apiError';
+import { plannedTripRemoved } from './plannedTripsSlice';
 
 export const MAX_STOP_COUNT = 8;
 
@@ -22,11 +26,6 @@ export interface Itinerary {
   stops: SearchResult[];
 }
 
-export interface PlannedTime {
-  kind: 'departAt' | 'arriveBy';
-  timeMs: number;
-}
-
 interface PlanState {
   itinerary: Itinerary;
   /** Null is "Leave now". */
@@ -35,6 +34,9 @@ interface PlanState {
   tripId: string | null;
   /** The last result for this itinerary. It stays when a request fails. */
   options: RouteOptions | null;
+  /** The origin of the request that gave `options`. */
+  requestedOrigin: LatLng | null;
+  /** Null is the fastest route. */
   selectedRouteId: string | null;
   isLoading: boolean;
   error: ApiError | null;
@@ -47,18 +49,22 @@ const initialState: PlanState = {
   plannedTime: null,
   tripId: null,
   options: null,
+  requestedOrigin: null,
   selectedRouteId: null,
   isLoading: false,
   error: null,
 };
 
-export const isRouteAllowed = (route: Route): boolean =>
-  route.missingPassTypes.length === 0;
-
 const selectAllowedRoutes = createSelector(
   (state: PlanState) => state.options,
   options => options?.routes.filter(isRouteAllowed) ?? []
 );
+
+function findSelectedRoute(state: PlanState): Route | null {
+  const routes = selectAllowedRoutes(state);
+  const selected = routes.find(({ id }) => id === state.selectedRouteId);
+  return selected ?? routes[0] ?? null;
+}
 
 function changeItinerary(state: PlanState, change: Partial<Itinerary>): void {
   state.itinerary = { ...state.itinerary, ...change };
@@ -106,14 +112,19 @@ export const planSlice = createSlice({
       state.isLoading = true;
       state.error = null;
     },
-    routesReceived(state, { payload }: PayloadAction<RouteOptions>) {
+    routesReceived(
+      state,
+      action: PayloadAction<{ options: RouteOptions; origin: LatLng }>
+    ) {
+      const { options, origin } = action.payload;
       // Each response has new ids, so the driver's choice follows its road.
       const selectedVia = state.options?.routes.find(
         route => route.id === state.selectedRouteId
       )?.via;
       state.selectedRouteId =
-        payload.routes.find(route => route.via === selectedVia)?.id ?? null;
-      state.options = payload;
+        options.routes.find(route => route.via === selectedVia)?.id ?? null;
+      state.options = options;
+      state.requestedOrigin = origin;
       state.isLoading = false;
       state.error = null;
     },
@@ -122,17 +133,21 @@ export const planSlice = createSlice({
       state.error = action.payload;
     },
   },
+  extraReducers: builder =>
+    builder.addCase(plannedTripRemoved, (state, action) => {
+      if (state.tripId === action.payload) state.tripId = null;
+    }),
   selectors: {
+    selectHasPlan: state => state.itinerary.destination !== null,
     selectItinerary: state => state.itinerary,
     selectPlannedTime: state => state.plannedTime,
     selectRouteOptions: state => state.options,
     /** The options for which the driver holds every pass. */
     selectRoutes: selectAllowedRoutes,
-    selectSelectedRoute(state): Route | null {
-      const routes = selectAllowedRoutes(state);
-      const selected = routes.find(({ id }) => id === state.selectedRouteId);
-      return selected ?? routes[0] ?? null;
-    },
+    selectSelectedRoute: findSelectedRoute,
+    /** The selected route, unless it answers an earlier request. */
+    selectCurrentRoute: state =>
+      state.isLoading || state.error ? null : findSelectedRoute(state),
     selectIsLoadingRoutes: state => state.isLoading,
     selectRoutesError: state => state.error,
   },
@@ -155,11 +170,13 @@ export const {
 } = planSlice.actions;
 
 export const {
+  selectHasPlan,
   selectItinerary,
   selectPlannedTime,
   selectRouteOptions,
   selectRoutes,
   selectSelectedRoute,
+  selectCurrentRoute,
   selectIsLoadingRoutes,
   selectRoutesError,
 } = planSlice.selectors;

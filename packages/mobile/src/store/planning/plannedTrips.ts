@@ -1,6 +1,8 @@
 // Saves, opens and cancels planned trips.
 
+import { shallowEqual } from 'react-redux';
 import { describeError } from '../../helpers/describeError';
+import type { PlannedTime } from '../../helpers/plannedTime';
 import { i18n } from '../../locales/i18n';
 import {
   api,
@@ -9,20 +11,33 @@ import {
   type Trip,
 } from '../../services/api.generated';
 import { toastShown } from '../toastSlice';
-import type { AppThunk } from '../types';
+import type { AppThunk, RootState } from '../types';
 import {
   plannedTripAdded,
   plannedTripRemoved,
   selectPlannedTrips,
+  type PlannedTrip,
 } from './plannedTripsSlice';
 import {
   planOpened,
   planSaved,
-  selectSelectedRoute,
+  selectCurrentRoute,
   type Plan,
-  type PlannedTime,
 } from './planSlice';
 import { buildRouteRequest } from './routeRequest';
+
+/** The plan's saved trip, unless the plan has changed since it was saved. */
+export function selectSavedTripOfPlan(
+  state: RootState
+): PlannedTrip | undefined {
+  const { tripId, itinerary, plannedTime } = state.plan;
+  return selectPlannedTrips(state).find(
+    trip =>
+      trip.id === tripId &&
+      shallowEqual(trip.itinerary, itinerary) &&
+      shallowEqual(trip.plannedTime, plannedTime)
+  );
+}
 
 /** Removes the trip and its reminder from the phone at once, also offline. */
 export const cancelPlannedTrip =
@@ -44,7 +59,7 @@ export const savePlannedTrip =
     const state = getState();
     const { itinerary, plannedTime, tripId: previousTripId } = state.plan;
     const { destination } = itinerary;
-    const route = selectSelectedRoute(state);
+    const route = selectCurrentRoute(state);
     const request = buildRouteRequest(state);
     if (!destination || !plannedTime || !route || !request) return;
 

@@ -2,9 +2,10 @@
 // names of the places, and a guest cannot list trips.
 
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { PlannedTime } from '../../helpers/plannedTime';
 import { api, type SearchResult } from '../../services/api.generated';
 import { signedOut } from '../appEvents';
-import type { Itinerary, PlannedTime } from './planSlice';
+import type { Itinerary } from './planSlice';
 
 export interface PlannedTrip {
   /** The id of the server's Trip. */

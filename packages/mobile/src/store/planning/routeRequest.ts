@@ -1,25 +1,22 @@
 // Builds route requests from the plan, the driver's position and the settings.
 
+import type { PlannedTime } from '../../helpers/plannedTime';
 import { pickPosition } from '../../helpers/positions';
-import type {
-  LatLng,
-  RouteRequest,
-  SearchResult,
+import {
+  api,
+  type LatLng,
+  type RouteRequest,
 } from '../../services/api.generated';
 import { selectFix, selectPosition } from '../driving/locationSlice';
 import type { RootState } from '../types';
-import {
-  selectItinerary,
-  selectPlannedTime,
-  type PlannedTime,
-} from './planSlice';
+import { selectItinerary, selectPlannedTime } from './planSlice';
 
 /** Below this speed a heading is noise, and the car can leave either way. */
 const MIN_MOVING_SPEED_MPS = 2;
 
-interface RequestedTrip {
+export interface RequestedTrip {
   /** Null is the driver's position. */
-  origin: SearchResult | null;
+  origin: LatLng | null;
   destination: LatLng | null;
   stops: LatLng[];
   plannedTime: PlannedTime | null;
@@ -55,10 +52,17 @@ export function buildRouteRequest(
     useHov,
     language: voiceLanguage,
   };
+  const headingDeg = selectFix(state)?.headingDeg ?? null;
   if (plannedTime) {
     request[plannedTime.kind] = new Date(plannedTime.timeMs).toISOString();
-  } else if (!origin && selectIsMoving(state)) {
-    request.headingDeg = selectFix(state)?.headingDeg;
+  } else if (!origin && selectIsMoving(state) && headingDeg !== null) {
+    request.headingDeg = Math.round(headingDeg);
   }
   return request;
 }
+
+export const fetchRoutes = (routeRequest: RouteRequest) =>
+  api.endpoints.findRoutes.initiate(
+    { routeRequest },
+    { subscribe: false, forceRefetch: true }
+  );

@@ -1,0 +1,56 @@
+// Reads and touches the visible map, whose canvas has no elements to query.
+
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { MapContainer } from '../../dev/map/BrowserMap';
+import type { LatLng } from '../../src/services/api.generated';
+
+/** From the tip of an alert's pin to the middle of its icon. */
+const PIN_HEIGHT_PX = 28;
+
+export const getMap = (page: Page): Locator =>
+  page.locator('[data-map-idle="true"]:visible');
+
+/** Where `position` lies on the screen. */
+export function projectPosition(
+  page: Page,
+  { lat, lng }: LatLng
+): Promise<{ x: number; y: number }> {
+  return getMap(page).evaluate(
+    ({ browserMap }: MapContainer, position) => {
+      const { x, y } = browserMap!.map.project(position);
+      return { x, y };
+    },
+    { lat, lng }
+  );
+}
+
+/** The properties of the features that a layer has drawn on the screen. */
+export function listDrawnFeatures(
+  page: Page,
+  layerId: string
+): Promise<Record<string, unknown>[]> {
+  return getMap(page).evaluate(
+    ({ browserMap }: MapContainer, id) =>
+      browserMap!.map
+        .queryRenderedFeatures({ layers: [id] })
+        .map(({ properties }) => ({ ...properties })),
+    layerId
+  );
+}
+
+export async function tapAlert(page: Page, position: LatLng): Promise<void> {
+  await expect
+    .poll(() => listDrawnFeatures(page, 'report-pins'))
+    .not.toEqual([]);
+  const { x, y } = await projectPosition(page, position);
+  await page.mouse.click(x, y - PIN_HEIGHT_PX);
+}
+
+/** Holds the pointer on `position` until the dropped pin's sheet opens. */
+export async function dropPin(page: Page, position: LatLng): Promise<void> {
+  const { x, y } = await projectPosition(page, position);
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await expect(page.getByRole('dialog', { name: 'Dropped pin' })).toBeVisible();
+  await page.mouse.up();
+}

@@ -1,0 +1,45 @@
+// Says why there is no position, and how to get one. Renders nothing with a fix.
+
+import { useTranslation } from 'react-i18next';
+import { useAdapters } from '../../context/AdaptersContext';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import {
+  requestLocationPermission,
+  selectFix,
+  selectLocationPermission,
+} from '../../store/driving/locationSlice';
+import { icons } from '../../theme';
+import { Notice } from '../feedback/Notice';
+
+export function LocationNotice() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { system } = useAdapters();
+  const permission = useAppSelector(selectLocationPermission);
+  const hasFix = useAppSelector(state => selectFix(state) !== null);
+
+  if (hasFix) return null;
+  if (permission === 'granted') {
+    return (
+      <Notice icon={icons.crosshairsQuestion} text={t('map.searchingForGps')} />
+    );
+  }
+  const action =
+    permission === 'denied'
+      ? {
+          label: t('common.openSettings'),
+          onPress: () => system.openSettings(),
+        }
+      : {
+          label: t('map.allowLocation'),
+          onPress: () => dispatch(requestLocationPermission()),
+        };
+  return (
+    <Notice
+      tone="warning"
+      icon={icons.crosshairsOff}
+      text={t('map.locationOff')}
+      action={action}
+    />
+  );
+}

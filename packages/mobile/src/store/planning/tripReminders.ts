@@ -1,0 +1,68 @@
+// Keeps one "time to leave" notification scheduled for each planned trip.
+
+import { createFormatter } from '../../helpers/formatter';
+import { MINUTE_MS } from '../../helpers/units';
+import { i18n } from '../../locales/i18n';
+import { appStarted } from '../appEvents';
+import type { AppThunk, StartListening } from '../types';
+import {
+  pastTripsRemoved,
+  plannedTripAdded,
+  selectPlannedTrips,
+  type PlannedTrip,
+} from './plannedTripsSlice';
+
+export const REMINDER_LEAD_MS = 10 * MINUTE_MS;
+
+const getReminderId = ({ id }: PlannedTrip): string => `trip-${id}`;
+
+const scheduleReminder =
+  (trip: PlannedTrip): AppThunk<Promise<void>> =>
+  (_, getState, { adapters: { clock, notifications, system } }) => {
+    const { formatTime } = createFormatter({
+      locale: i18n.language,
+      units: getState().preferences.units,
+      uses24HourClock: system.getLocale().uses24HourClock,
+    });
+    const text = {
+      title: i18n.t('preview.reminderTitle', {
+        name: trip.itinerary.destination.name,
+      }),
+      body: i18n.t('preview.reminderBody', {
+        departure: formatTime(trip.departAtMs),
+        arrival: formatTime(trip.arriveAtMs),
+      }),
+    };
+    const timeMs = trip.departAtMs - REMINDER_LEAD_MS;
+    return timeMs > clock.getTimeMs()
+      ? notifications.schedule(getReminderId(trip), text, timeMs)
+      : notifications.show(getReminderId(trip), text);
+  };
+
+export function addTripReminderListeners(startListening: StartListening): void {
+  startListening({
+    actionCreator: appStarted,
+    effect(_, { dispatch, extra }) {
+      dispatch(pastTripsRemoved(extra.adapters.clock.getTimeMs()));
+    },
+  });
+
+  startListening({
+    actionCreator: plannedTripAdded,
+    effect: ({ payload }, { dispatch }) => dispatch(scheduleReminder(payload)),
+  });
+
+  startListening({
+    predicate: (_, state, previousState) =>
+      selectPlannedTrips(state).length <
+      selectPlannedTrips(previousState).length,
+    async effect(_, { extra, getOriginalState, getState }) {
+      const remainingTrips = selectPlannedTrips(getState());
+      await Promise.all(
+        selectPlannedTrips(getOriginalState())
+          .filter(trip => !remainingTrips.includes(trip))
+          .map(trip => extra.adapters.notifications.cancel(getReminderId(trip)))
+      );
+    },
+  });
+}
