@@ -26,3 +26,7 @@ export function computeRenewedExpiry(
     validUntil < today ? addPeriod(today, { days: -1 }) : validUntil;
   return addPeriod(previousEnd, period);
 }
+
+export function computeDefaultExpiry(today: string): string {
+  return addPeriod(today, { months: 12 });
+}

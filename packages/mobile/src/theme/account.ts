@@ -11,9 +11,12 @@ export const accountSizes = {
   switchThumb: 26,
   /** The onboarding picture keeps this height while the text scrolls. */
   minSceneHeight: 150,
-  gaugeWidth: 240,
-  gaugeHeight: 150,
+  shortScreenHeight: 700,
 };
 
 /** iOS sends no touch to a view whose opacity is below 0.01. */
 export const HIDDEN_INPUT_OPACITY = 0.02;
+
+export const WAVEFORM_BAR_HEIGHTS = [
+  6, 14, 26, 18, 34, 22, 10, 20, 36, 28, 14, 24, 16, 30, 12, 6,
+];

@@ -1,7 +1,7 @@
 // The server's pass types, and their names in the current language.
 
 import { useTranslation } from 'react-i18next';
-import { PASS_KINDS } from '../../config/account';
+import { parsePassType } from '../../helpers/passTypes';
 import { useListPassTypesQuery } from '../../services/api.generated';
 
 export function usePassCatalog() {
@@ -10,7 +10,7 @@ export function usePassCatalog() {
     language: i18n.resolvedLanguage,
   });
   const passTypes = data?.passTypes ?? [];
-  const findPassType = (type: string | null) =>
+  const findPassType = (type: string) =>
     passTypes.find(passType => passType.type === type);
   return { passTypes, findPassType, error, isLoading, refetch };
 }
@@ -26,7 +26,7 @@ export function usePassTypeName(): (type: string) => string {
         region: passType.regionName,
       });
     }
-    const kind = PASS_KINDS.find(candidate => type.startsWith(`${candidate}:`));
+    const kind = parsePassType(type)?.kind;
     return kind ? t(`passes.kinds.${kind}.name`) : t('passes.genericName');
   };
 }

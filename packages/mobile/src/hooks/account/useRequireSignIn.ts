@@ -10,7 +10,7 @@ import { useAppStore } from '../useStore';
  * is back on this screen. A guest who cancels drops the action.
  */
 export function useRequireSignIn(): (
-  reason: SignInReason,
+  reason: SignInReason | undefined,
   action: () => void
 ) => void {
   const navigation = useNavigation();

@@ -1,7 +1,7 @@
 // Saves a search result as one of the user's places.
 
-import { MAX_LABEL_LENGTH } from '../../config/account';
 import { describeError } from '../../helpers/describeError';
+import { truncateLabel } from '../../helpers/truncateLabel';
 import { i18n } from '../../locales/i18n';
 import {
   api,
@@ -20,7 +20,7 @@ export const savePlace =
   async dispatch => {
     const isCustom = kind === 'custom';
     const label = isCustom
-      ? [...name].slice(0, MAX_LABEL_LENGTH).join('')
+      ? truncateLabel(name)
       : i18n.t(`places.kinds.${kind}`);
     const { error } = await dispatch(
       api.endpoints.createSavedPlace.initiate({

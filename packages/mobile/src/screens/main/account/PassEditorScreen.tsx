@@ -1,3 +1,106 @@
-export function PassEditorScreen() {
-  return null;
+// Adds a pass, or edits, renews or deletes one.
+
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/controls/Button';
+import { TextField } from '../../../components/controls/TextField';
+import { Dialog } from '../../../components/feedback/Dialog';
+import { ErrorLine } from '../../../components/feedback/ErrorLine';
+import { Notice } from '../../../components/feedback/Notice';
+import { Page } from '../../../components/layout/Page';
+import { DeletePassButton } from '../../../components/passes/DeletePassButton';
+import { PassExpiryField } from '../../../components/passes/PassExpiryField';
+import { PassKindPicker } from '../../../components/passes/PassKindPicker';
+import { PassRegionField } from '../../../components/passes/PassRegionField';
+import { PassRenewalCard } from '../../../components/passes/PassRenewalCard';
+import { MAX_LABEL_LENGTH } from '../../../config/account';
+import { useDiscardGuard } from '../../../hooks/account/useDiscardGuard';
+import { usePassDraft } from '../../../hooks/account/usePassDraft';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import type { ScreenProps } from '../../../navigation/types';
+import { selectPasses } from '../../../store/account/passes/passesSlice';
+import { savePass } from '../../../store/account/passes/savePass';
+
+export function PassEditorScreen({ route }: ScreenProps<'PassEditor'>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const pass = useAppSelector(selectPasses)?.find(
+    ({ id }) => id === route.params?.passId
+  );
+  const {
+    draft,
+    changeDraft,
+    hasChanges,
+    regionOptions,
+    defaultLabel,
+    passInput,
+  } = usePassDraft(pass, route.params?.passType);
+  const guard = useDiscardGuard(hasChanges);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const saving = useAsyncAction(async () => {
+    setHasSubmitted(true);
+    if (!passInput) return;
+    await dispatch(savePass(passInput, pass?.id));
+    guard.closeScreen();
+  });
+  const changeExpiry = (validUntil: string | null) =>
+    changeDraft({ validUntil });
+
+  return (
+    <Page
+      title={pass ? t('passes.editor.editTitle') : t('passes.add')}
+      footer={
+        <>
+          {hasSubmitted && !passInput && (
+            <Notice tone="error" text={t('passes.editor.regionRequired')} />
+          )}
+          <ErrorLine error={saving.error} onRetry={saving.run} />
+          <Button
+            label={t('passes.editor.save')}
+            isLoading={saving.isRunning}
+            onPress={saving.run}
+          />
+        </>
+      }
+    >
+      {pass?.validUntil ? (
+        <PassRenewalCard
+          savedExpiry={pass.validUntil}
+          value={draft.validUntil}
+          onChange={changeExpiry}
+        />
+      ) : null}
+      <PassKindPicker
+        value={draft.kind}
+        onChange={kind => changeDraft({ kind, region: null })}
+      />
+      <PassRegionField
+        options={regionOptions}
+        value={draft.region}
+        onChange={region => changeDraft({ region })}
+      />
+      <TextField
+        label={t('passes.editor.name')}
+        placeholder={defaultLabel}
+        enterKeyHint="done"
+        maxLength={MAX_LABEL_LENGTH}
+        value={draft.label}
+        onChangeText={label => changeDraft({ label })}
+      />
+      <PassExpiryField value={draft.validUntil} onChange={changeExpiry} />
+      {pass && <DeletePassButton pass={pass} onDeleted={guard.closeScreen} />}
+      {guard.needsConfirmation && (
+        <Dialog
+          isDestructive
+          title={t('passes.editor.discardTitle')}
+          text={t('passes.editor.discardText')}
+          confirmLabel={t('passes.editor.discard')}
+          cancelLabel={t('passes.editor.keepEditing')}
+          onConfirm={guard.discardChanges}
+          onCancel={guard.keepEditing}
+        />
+      )}
+    </Page>
+  );
 }

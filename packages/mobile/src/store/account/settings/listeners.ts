@@ -1,6 +1,8 @@
-// Decides when the settings are synchronized, and retries after a failure.
+// Takes a new install's defaults from the device, and decides when the
+// settings are synchronized with the account.
 
 import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
+import { findVoiceLanguage } from '../../../config/voices';
 import { SECOND_MS } from '../../../helpers/units';
 import { appStarted, appStopped, signedOut } from '../../appEvents';
 import { selectIsForeground, selectIsOnline } from '../../device/deviceSlice';
@@ -28,6 +30,22 @@ function affectsSync(
 }
 
 export function addSettingsListeners(startListening: StartListening): void {
+  startListening({
+    actionCreator: appStarted,
+    effect(_, { dispatch, extra, getState }) {
+      const state = getState();
+      if (state.preferences.hasCompletedOnboarding || selectIsSignedIn(state))
+        return;
+      const { languageTag, usesMiles } = extra.adapters.system.getLocale();
+      dispatch(
+        preferencesChanged({
+          units: usesMiles ? 'imperial' : 'metric',
+          voiceLanguage: findVoiceLanguage(languageTag),
+        })
+      );
+    },
+  });
+
   startListening({
     actionCreator: signedIn,
     effect: ({ payload }, { dispatch }) =>

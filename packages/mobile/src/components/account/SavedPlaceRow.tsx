@@ -1,0 +1,91 @@
+// A saved place: a tap plans a drive to it, and two buttons rename and delete it.
+
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { PLACE_KIND_ICONS } from '../../config/account';
+import { useAppDispatch } from '../../hooks/useStore';
+import {
+  useDeleteSavedPlaceMutation,
+  useRenameSavedPlaceMutation,
+  type SavedPlace,
+} from '../../services/api.generated';
+import { toastShown } from '../../store/toastSlice';
+import { icons, spacing } from '../../theme';
+import { IconBadge } from '../base/IconBadge';
+import { IconButton } from '../controls/IconButton';
+import { DestructiveDialog } from '../feedback/DestructiveDialog';
+import { ListRow } from '../lists/ListRow';
+import { RenameDialog } from './RenameDialog';
+
+interface SavedPlaceRowProps {
+  place: SavedPlace;
+  onPress(): void;
+}
+
+export function SavedPlaceRow({ place, onPress }: SavedPlaceRowProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [renamePlace] = useRenameSavedPlaceMutation();
+  const [deletePlace] = useDeleteSavedPlaceMutation();
+  const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
+  const closeDialog = () => setDialog(null);
+  const { id: placeId, label } = place;
+
+  async function confirmDeletion() {
+    await deletePlace({ placeId }).unwrap();
+    dispatch(toastShown(t('places.deleted', { label })));
+  }
+
+  return (
+    <>
+      <ListRow
+        title={label}
+        detail={place.address}
+        leading={<IconBadge icon={PLACE_KIND_ICONS[place.kind]} />}
+        onPress={onPress}
+        action={
+          <View style={styles.actions}>
+            <IconButton
+              variant="plain"
+              color="secondaryText"
+              icon={icons.pencil}
+              label={t('places.rename', { label })}
+              onPress={() => setDialog('rename')}
+            />
+            <IconButton
+              variant="plain"
+              color="secondaryText"
+              icon={icons.trashCan}
+              label={t('places.delete', { label })}
+              onPress={() => setDialog('delete')}
+            />
+          </View>
+        }
+      />
+      {dialog === 'rename' && (
+        <RenameDialog
+          title={t('places.renameTitle')}
+          initialName={label}
+          onSave={name =>
+            renamePlace({ placeId, savedPlaceRename: { label: name } }).unwrap()
+          }
+          onClose={closeDialog}
+        />
+      )}
+      {dialog === 'delete' && (
+        <DestructiveDialog
+          title={t('places.deleteTitle', { label })}
+          text={t('places.deleteText')}
+          confirmLabel={t('common.delete')}
+          onConfirm={confirmDeletion}
+          onClose={closeDialog}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', marginRight: -spacing.md },
+});

@@ -1,0 +1,95 @@
+// A planned or past trip. A tap opens it in Route Preview.
+
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useAppDispatch } from '../../hooks/useStore';
+import {
+  useUpdateTripMutation,
+  type Trip,
+  type TripStatus,
+} from '../../services/api.generated';
+import { openPlannedTrip } from '../../store/planning/plannedTrips';
+import { toastShown } from '../../store/toastSlice';
+import { icons, palette } from '../../theme';
+import { IconBadge } from '../base/IconBadge';
+import { IconButton } from '../controls/IconButton';
+import { DestructiveDialog } from '../feedback/DestructiveDialog';
+import { ListRow } from '../lists/ListRow';
+
+const STATUS_BADGES: Record<TripStatus, { icon: string; color: string }> = {
+  planned: { icon: icons.calendarClock, color: palette.blue },
+  active: { icon: icons.navigation, color: palette.blue },
+  rerouted: { icon: icons.navigation, color: palette.blue },
+  arrived: { icon: icons.flagCheckered, color: palette.green },
+  cancelled: { icon: icons.mapMarkerOff, color: palette.gray },
+};
+
+/** The one time that the row shows: the trip's end, or else its plan. */
+function findKeyTime({ status, endedAt, departAt, arriveBy, etaAt }: Trip) {
+  if (endedAt)
+    return {
+      event: status === 'arrived' ? 'arrived' : 'ended',
+      instant: endedAt,
+    } as const;
+  if (departAt) return { event: 'departure', instant: departAt } as const;
+  return { event: 'arrival', instant: arriveBy ?? etaAt } as const;
+}
+
+export function TripRow({ trip }: { trip: Trip }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { formatDate, formatDistance, formatTime } = useFormatter();
+  const [updateTrip] = useUpdateTripMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const name = trip.destinationName || t('privacy.trips.unnamed');
+  const { event, instant } = findKeyTime(trip);
+  const timeText = t(`privacy.trips.times.${event}`, {
+    date: formatDate(instant),
+    time: formatTime(instant),
+  });
+
+  async function cancelTrip() {
+    await updateTrip({
+      tripId: trip.id,
+      tripUpdate: { status: 'cancelled' },
+    }).unwrap();
+    dispatch(toastShown(t('privacy.trips.cancelled')));
+  }
+
+  return (
+    <>
+      <ListRow
+        title={name}
+        detail={`${timeText} · ${formatDistance(trip.distanceM)}`}
+        leading={<IconBadge {...STATUS_BADGES[trip.status]} />}
+        onPress={() => {
+          dispatch(openPlannedTrip(trip));
+          navigation.navigate('RoutePreview');
+        }}
+        action={
+          trip.status === 'planned' && (
+            <IconButton
+              variant="plain"
+              color="secondaryText"
+              icon={icons.close}
+              label={t('privacy.trips.cancel', { name })}
+              onPress={() => setIsConfirming(true)}
+            />
+          )
+        }
+      />
+      {isConfirming && (
+        <DestructiveDialog
+          title={t('privacy.trips.cancelTitle', { name })}
+          confirmLabel={t('privacy.trips.cancelConfirm')}
+          cancelLabel={t('privacy.trips.keep')}
+          onConfirm={cancelTrip}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+// Extends a saved pass by one of the usual periods.
+
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { computeRenewedExpiry } from '../../helpers/passExpiry';
+import { useToday } from '../../hooks/account/useToday';
+import { radii, spacing } from '../../theme';
+import { AppText } from '../base/AppText';
+import { Chip } from '../controls/Chip';
+import { PassStatusTag } from './PassStatusTag';
+
+const RENEWAL_PERIODS = [
+  { name: 'tenDays', period: { days: 10 } },
+  { name: 'month', period: { months: 1 } },
+  { name: 'year', period: { months: 12 } },
+] as const;
+
+interface PassRenewalCardProps {
+  savedExpiry: string;
+  value: string | null;
+  onChange(validUntil: string): void;
+}
+
+export function PassRenewalCard({
+  savedExpiry,
+  value,
+  onChange,
+}: PassRenewalCardProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const today = useToday();
+  return (
+    <View style={[styles.card, { backgroundColor: colors.card }]}>
+      <View style={styles.heading}>
+        <AppText variant="row">{t('passes.editor.renew')}</AppText>
+        <PassStatusTag validUntil={value} today={today} />
+      </View>
+      <View
+        role="radiogroup"
+        aria-label={t('passes.editor.renew')}
+        style={styles.chips}
+      >
+        {RENEWAL_PERIODS.map(({ name, period }) => {
+          const renewedExpiry = computeRenewedExpiry(
+            savedExpiry,
+            today,
+            period
+          );
+          return (
+            <Chip
+              key={name}
+              role="radio"
+              label={t(`passes.editor.periods.${name}`)}
+              isSelected={value === renewedExpiry}
+              onPress={() => onChange(renewedExpiry)}
+            />
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, padding: spacing.lg, borderRadius: radii.lg },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

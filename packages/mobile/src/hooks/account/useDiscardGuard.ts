@@ -1,0 +1,34 @@
+// Holds back the closing of a screen that has unsaved changes.
+
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+export function useDiscardGuard(hasChanges: boolean) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null
+  );
+  const [isFinished, setIsFinished] = useState(false);
+
+  usePreventRemove(hasChanges && !isFinished, ({ data }) =>
+    setBlockedAction(data.action)
+  );
+  useEffect(() => {
+    if (isFinished) navigation.goBack();
+  }, [isFinished, navigation]);
+
+  return {
+    needsConfirmation: blockedAction !== null,
+    keepEditing: () => setBlockedAction(null),
+    discardChanges() {
+      setBlockedAction(null);
+      if (blockedAction) navigation.dispatch(blockedAction);
+    },
+    /** Closes the screen without confirmation, as after a save. */
+    closeScreen: () => setIsFinished(true),
+  };
+}
