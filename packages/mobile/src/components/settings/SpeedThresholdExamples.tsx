@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectFeatures } from '../../store/alerts/selectors';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { AppText } from '../base/AppText';
-import { SpeedLimitSign } from '../drive/SpeedLimitSign';
+import { LimitSign } from '../drive/LimitSign';
 
 const EXAMPLE_LIMITS = { metric: [50, 80, 110], imperial: [30, 50, 70] };
 
@@ -17,7 +17,12 @@ export function SpeedThresholdExamples({ offsetPct }: { offsetPct: number }) {
     <View style={styles.examples}>
       {EXAMPLE_LIMITS[units].map(limit => (
         <View key={limit} accessible style={styles.example}>
-          <SpeedLimitSign value={limit} country={country} />
+          <LimitSign
+            limit={{ value: limit, unit: units === 'imperial' ? 'mph' : 'kph' }}
+            country={country ?? ''}
+            units={units}
+            size={sizes.badgeLarge}
+          />
           <View>
             <AppText variant="figure" color="error" centered tabular>
               {formatNumber((limit * (100 + offsetPct)) / 100)}

@@ -1,0 +1,228 @@
+import { createSimulatedAdapters } from '../../../../dev/device/simulatedAdapters';
+import { SimulatedDevice } from '../../../../dev/device/SimulatedDevice';
+import { Failure } from '../../../../dev/testing/FixedJsonServer';
+import {
+  flushPromises,
+  startTestApp,
+  type TestApp,
+  type TestAppOptions,
+} from '../../../../dev/testing/startTestApp';
+import {
+  serveAccount,
+  signInTestUser,
+  TEST_TOKEN,
+  TEST_USER,
+} from '../../../../dev/testing/testAccount';
+import { api } from '../../../services/api.generated';
+import { changePrivacySetting } from '../privacyThunks';
+import { selectSavedPlaces } from '../savedPlacesSlice';
+import {
+  selectIsSignedIn,
+  selectNeedsSharingConsent,
+  selectUser,
+  sharingConsentAnswered,
+} from '../sessionSlice';
+import { deleteAccount, signOut } from '../sessionThunks';
+
+const HOME = {
+  id: 'place-1',
+  userId: TEST_USER.id,
+  kind: 'home',
+  label: 'Home',
+  address: 'Avenida Brasil 2500',
+  lat: -34.9,
+  lng: -56.15,
+};
+
+const rejectKeychainAccess = () =>
+  Promise.reject(new Error('Keychain is unavailable'));
+const UNAVAILABLE_KEYCHAIN = {
+  secureStorage: {
+    readToken: rejectKeychainAccess,
+    writeToken: rejectKeychainAccess,
+    clearToken: rejectKeychainAccess,
+  },
+};
+
+async function startSignedInApp(options?: TestAppOptions): Promise<TestApp> {
+  const app = await startTestApp(options);
+  serveAccount(app.server);
+  app.server.respondTo('GET /places', () => ({ places: [HOME] }));
+  await signInTestUser(app);
+  return app;
+}
+
+async function restartApp(
+  { stop, device, server }: TestApp,
+  adapters?: TestAppOptions['adapters']
+) {
+  await stop();
+  return startTestApp({ device, server, adapters });
+}
+
+async function readPersistedText({ store, device }: TestApp): Promise<string> {
+  await store.flushStorage();
+  return [...device.storedItems]
+    .filter(([key]) => key.startsWith('persist:'))
+    .join();
+}
+
+describe('the session token', () => {
+  test('is stored in the keychain only', async () => {
+    const app = await startSignedInApp();
+
+    expect(await app.adapters.secureStorage.readToken()).toBe(TEST_TOKEN);
+    expect(await readPersistedText(app)).toContain(TEST_USER.email);
+    expect(await readPersistedText(app)).not.toContain(TEST_TOKEN);
+  });
+
+  test('authorizes the first request after a restart', async () => {
+    const { server } = await restartApp(await startSignedInApp());
+
+    expect(server.listRequests('GET /places')[1]?.authorization).toBe(
+      `Bearer ${TEST_TOKEN}`
+    );
+  });
+
+  test('is discarded when an earlier install left it', async () => {
+    const device = new SimulatedDevice();
+    const { secureStorage } = createSimulatedAdapters(device);
+    await secureStorage.writeToken('earlier-token');
+
+    const { store } = await startTestApp({ device });
+
+    expect(store.getState().session.token).toBeNull();
+    expect(await secureStorage.readToken()).toBeNull();
+  });
+});
+
+describe('an unavailable keychain', () => {
+  test('starts the app signed out, with a notice', async () => {
+    const { store } = await restartApp(
+      await startSignedInApp(),
+      UNAVAILABLE_KEYCHAIN
+    );
+
+    expect(selectIsSignedIn(store.getState())).toBe(false);
+    expect(store.getState().toast.current?.text).toMatch(/session ended/);
+  });
+
+  test('does not prevent sign-in', async () => {
+    const { store } = await startSignedInApp({
+      adapters: UNAVAILABLE_KEYCHAIN,
+    });
+
+    expect(selectIsSignedIn(store.getState())).toBe(true);
+  });
+});
+
+test('a 401 signs the user out with a notice', async () => {
+  const { store, server, adapters } = await startSignedInApp();
+  server.respondTo('GET /me/export', () => new Failure(401, 'session_expired'));
+
+  void store.dispatch(api.endpoints.exportUserData.initiate());
+  await flushPromises();
+
+  expect(selectIsSignedIn(store.getState())).toBe(false);
+  expect(await adapters.secureStorage.readToken()).toBeNull();
+  expect(store.getState().toast.current?.text).toMatch(/session ended/);
+});
+
+describe('sign-out', () => {
+  test('revokes the session on the server', async () => {
+    const { store, server } = await startSignedInApp();
+
+    await store.dispatch(signOut());
+
+    expect(server.listRequests('DELETE /auth/sessions/current')).toMatchObject([
+      { authorization: `Bearer ${TEST_TOKEN}` },
+    ]);
+  });
+
+  test('clears the user’s data from the store, the API cache and storage', async () => {
+    const app = await startSignedInApp();
+
+    await app.store.dispatch(signOut());
+    await flushPromises();
+
+    const remainingText =
+      JSON.stringify(app.store.getState()) + (await readPersistedText(app));
+    for (const value of [
+      TEST_TOKEN,
+      TEST_USER.id,
+      TEST_USER.email,
+      HOME.address,
+    ]) {
+      expect(remainingText).not.toContain(value);
+    }
+  });
+
+  test('works offline', async () => {
+    const { store, device, adapters } = await startSignedInApp();
+    device.isOnline.set(false);
+
+    await store.dispatch(signOut());
+
+    expect(selectIsSignedIn(store.getState())).toBe(false);
+    expect(await adapters.secureStorage.readToken()).toBeNull();
+  });
+
+  test('discards a response that arrives afterward', async () => {
+    const { store, server } = await startSignedInApp();
+    let respond!: (body: unknown) => void;
+    server.respondTo(
+      'GET /places',
+      () => new Promise(resolve => (respond = resolve))
+    );
+    store.dispatch(api.util.invalidateTags(['places']));
+    await flushPromises();
+
+    await store.dispatch(signOut());
+    respond({ places: [HOME] });
+    await flushPromises();
+
+    expect(selectSavedPlaces(store.getState())).toEqual([]);
+  });
+});
+
+test('a failed account deletion keeps the session', async () => {
+  const { store, server } = await startSignedInApp();
+  server.respondTo('DELETE /me', () => new Failure(503, 'service_unavailable'));
+
+  await expect(store.dispatch(deleteAccount())).rejects.toMatchObject({
+    status: 503,
+  });
+
+  expect(selectIsSignedIn(store.getState())).toBe(true);
+});
+
+test('saved places are available after an offline restart', async () => {
+  const app = await startSignedInApp();
+  app.device.isOnline.set(false);
+
+  const { store } = await restartApp(app);
+
+  expect(selectSavedPlaces(store.getState())).toEqual([HOME]);
+});
+
+describe('sharing consent', () => {
+  test('is not asked again after the driver declined', async () => {
+    const app = await startSignedInApp();
+    expect(selectNeedsSharingConsent(app.store.getState())).toBe(true);
+    app.store.dispatch(sharingConsentAnswered());
+
+    const { store } = await restartApp(app);
+
+    expect(selectNeedsSharingConsent(store.getState())).toBe(false);
+  });
+
+  test('is asked again when the acceptance did not reach the server', async () => {
+    const { store, device } = await startSignedInApp();
+    device.isOnline.set(false);
+
+    await store.dispatch(changePrivacySetting('shareLocation', true));
+
+    expect(selectUser(store.getState())?.shareLocation).toBe(false);
+    expect(selectNeedsSharingConsent(store.getState())).toBe(true);
+  });
+});
