@@ -22,6 +22,8 @@ from dev.demo_region import import_demo_region_once
 from dev.mail import create_mail_router, run_mail_sink
 from dev.reset import create_reset_router
 from dev.seed_routing import seed_routing
+from dev.seed_traffic import seed_sample_week
+from dev.simulated_drivers import simulate_drivers
 
 DATA_ROOT = Path(__file__).parent.parent / ".data"
 
@@ -57,11 +59,15 @@ def run_dev_server(
 
         def seed_samples() -> None:
             seed_routing(runtime)
+            seed_sample_week(runtime)
             seed_community.seed_accounts(runtime)
             if is_enabled("SEED_REPORTS"):
                 seed_community.seed_reports(runtime)
 
         seed_samples()
+        if is_enabled("SIMULATE_DRIVERS"):
+            resources.enter_context(simulate_drivers(runtime))
+
         app = create_app(settings)
         app.include_router(create_mail_router(mail_sink))
         app.include_router(seed_community.router)
