@@ -23,7 +23,7 @@ from dev.mail import create_mail_router, run_mail_sink
 from dev.reset import create_reset_router
 from dev.seed_routing import seed_routing
 from dev.seed_traffic import seed_sample_week
-from dev.simulated_drivers import simulate_drivers
+from dev.simulated_drivers import drive_corridors, simulate_drivers
 
 DATA_ROOT = Path(__file__).parent.parent / ".data"
 
@@ -64,6 +64,11 @@ def run_dev_server(
             if is_enabled("SEED_REPORTS"):
                 seed_community.seed_reports(runtime)
 
+        def restore_samples() -> None:
+            seed_samples()
+            if is_enabled("SIMULATE_DRIVERS"):
+                drive_corridors(runtime)
+
         seed_samples()
         if is_enabled("SIMULATE_DRIVERS"):
             resources.enter_context(simulate_drivers(runtime))
@@ -72,7 +77,7 @@ def run_dev_server(
         app.include_router(create_mail_router(mail_sink))
         app.include_router(seed_community.router)
         if browser_tests:
-            app.include_router(create_reset_router(runtime, seed_samples))
+            app.include_router(create_reset_router(runtime, restore_samples))
 
         typer.echo(f"Clearway API: http://{settings.api_host}:{settings.api_port}")
         uvicorn.run(

@@ -17,6 +17,7 @@ import { AlertDetailScreen } from '../screens/main/alerts/AlertDetailScreen';
 import { ReportScreen } from '../screens/main/alerts/ReportScreen';
 import { DriveScreen } from '../screens/main/drive/DriveScreen';
 import { DepartureTimeScreen } from '../screens/main/map/DepartureTimeScreen';
+import { DroppedPinScreen } from '../screens/main/map/DroppedPinScreen';
 import { MapScreen } from '../screens/main/map/MapScreen';
 import { RoutePreviewScreen } from '../screens/main/map/RoutePreviewScreen';
 import { SearchScreen } from '../screens/main/map/SearchScreen';
@@ -100,6 +101,7 @@ export function RootStack({
       >
         <Stack.Screen name="Menu" component={MenuScreen} />
         <Stack.Screen name="DepartureTime" component={DepartureTimeScreen} />
+        <Stack.Screen name="DroppedPin" component={DroppedPinScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="AlertDetail" component={AlertDetailScreen} />
       </Stack.Group>

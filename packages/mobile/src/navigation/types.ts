@@ -24,6 +24,7 @@ export type RootRoutes = {
     | { purpose: 'destination' | 'origin' }
     | { purpose: 'stop'; source: TripSource }
     | { purpose: 'savedPlace'; kind: PlaceKind };
+  DroppedPin: { position: LatLng };
   RoutePreview: undefined;
   DepartureTime: undefined;
   Drive: undefined;
