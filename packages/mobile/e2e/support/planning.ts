@@ -65,3 +65,10 @@ export async function driveTo(page: Page, query: string): Promise<void> {
   await openPreview(page, query);
   await tapGo(page);
 }
+
+/** From a Route Preview that was opened through Search. */
+export async function returnToMap(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('searchbox')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+}

@@ -8,6 +8,7 @@ import {
   selectFix,
   selectLocationPermission,
 } from '../../store/driving/locationSlice';
+import { selectIsGpsLost } from '../../store/driving/selectors';
 import { icons } from '../../theme';
 import { Notice } from '../feedback/Notice';
 
@@ -16,7 +17,9 @@ export function LocationNotice() {
   const dispatch = useAppDispatch();
   const { system } = useAdapters();
   const permission = useAppSelector(selectLocationPermission);
-  const hasFix = useAppSelector(state => selectFix(state) !== null);
+  const hasFix = useAppSelector(
+    state => selectFix(state) !== null && !selectIsGpsLost(state)
+  );
 
   if (hasFix) return null;
   if (permission === 'granted') {

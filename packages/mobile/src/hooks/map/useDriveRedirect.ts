@@ -7,13 +7,13 @@ import {
   useNavigationState,
 } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { selectActiveRoute } from '../../store/driving/driveSlice';
+import { selectIsDriving } from '../../store/driving/driveSlice';
 import { useAppSelector } from '../useStore';
 
 /** Returns whether a drive is active. */
 export function useDriveRedirect(): boolean {
   const navigation = useNavigation();
-  const isDriving = useAppSelector(state => selectActiveRoute(state) !== null);
+  const isDriving = useAppSelector(selectIsDriving);
   const isDriveOpen = useNavigationState(({ routes }) =>
     routes.some(({ name }) => name === 'Drive')
   );

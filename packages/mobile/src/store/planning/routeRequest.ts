@@ -1,24 +1,23 @@
 // Builds route requests from the plan, the driver's position and the settings.
 
 import type { PlannedTime } from '../../helpers/plannedTime';
-import { pickPosition } from '../../helpers/positions';
+import { api, type RouteRequest } from '../../services/api.generated';
 import {
-  api,
-  type LatLng,
-  type RouteRequest,
-} from '../../services/api.generated';
+  buildItineraryRequest,
+  toRequestHeading,
+} from '../driving/itineraryRequest';
 import { selectFix, selectPosition } from '../driving/locationSlice';
 import type { RootState } from '../types';
-import { selectItinerary, selectPlannedTime } from './planSlice';
+import {
+  selectItinerary,
+  selectPlannedTime,
+  type Itinerary,
+} from './planSlice';
 
 /** Below this speed a heading is noise, and the car can leave either way. */
 const MIN_MOVING_SPEED_MPS = 2;
 
-export interface RequestedTrip {
-  /** Null is the driver's position. */
-  origin: LatLng | null;
-  destination: LatLng | null;
-  stops: LatLng[];
+export interface RequestedTrip extends Itinerary {
   plannedTime: PlannedTime | null;
 }
 
@@ -41,22 +40,15 @@ export function buildRouteRequest(
   const start = origin ?? selectPosition(state);
   if (!start || !destination) return null;
 
-  const { avoidTolls, avoidHighways, useHov, voiceLanguage } =
-    state.preferences;
   const request: RouteRequest = {
-    origin: pickPosition(start),
-    destination: pickPosition(destination),
-    stops: stops.map(pickPosition),
-    avoidTolls,
-    avoidHighways,
-    useHov,
-    language: voiceLanguage,
+    ...buildItineraryRequest(state, { origin: start, destination, stops }),
+    language: state.preferences.voiceLanguage,
   };
-  const headingDeg = selectFix(state)?.headingDeg ?? null;
+  const fix = selectFix(state);
   if (plannedTime) {
     request[plannedTime.kind] = new Date(plannedTime.timeMs).toISOString();
-  } else if (!origin && selectIsMoving(state) && headingDeg !== null) {
-    request.headingDeg = Math.round(headingDeg);
+  } else if (!origin && fix && selectIsMoving(state)) {
+    request.headingDeg = toRequestHeading(fix);
   }
   return request;
 }

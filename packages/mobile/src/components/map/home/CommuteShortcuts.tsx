@@ -95,7 +95,7 @@ function LiveDuration({ place }: { place: SavedPlace }) {
   const position = useCoarsePosition();
   const routeRequest = useRouteRequest({
     origin: null,
-    destination: place,
+    destination: toDestination(place),
     stops: [],
     plannedTime: null,
   });

@@ -6,10 +6,11 @@ import { useOpenRouteParams } from '../../../hooks/map/useOpenRouteParams';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { MapPadding } from '../../../platform/map/types';
 import { useGetRegionQuery } from '../../../services/api.generated';
+import { selectManualPosition } from '../../../store/driving/locationSlice';
 import {
-  selectFix,
-  selectPosition,
-} from '../../../store/driving/locationSlice';
+  selectCarPose,
+  selectRoadPath,
+} from '../../../store/driving/selectors';
 import { selectIsMoving } from '../../../store/planning/routeRequest';
 import type { MapCamera } from '../camera';
 import { LiveMap } from '../LiveMap';
@@ -30,8 +31,10 @@ interface HomeMapProps {
 export function HomeMap({ target, padding, onUserMove }: HomeMapProps) {
   const navigation = useNavigation();
   const { system } = useAdapters();
-  const fix = useAppSelector(selectFix);
-  const position = useAppSelector(selectPosition);
+  const carPose = useAppSelector(selectCarPose);
+  const hazards = useAppSelector(state => selectRoadPath(state)?.hazards);
+  const manualPosition = useAppSelector(selectManualPosition);
+  const position = carPose?.position ?? manualPosition;
   const isMoving = useAppSelector(selectIsMoving);
   const droppedPin = useOpenRouteParams('DroppedPin')?.position;
   const { data: region, isError: isRegionUnknown } = useGetRegionQuery();
@@ -50,14 +53,9 @@ export function HomeMap({ target, padding, onUserMove }: HomeMapProps) {
       showsTraffic
       camera={chooseCamera()}
       padding={padding}
-      puck={
-        fix && {
-          position: fix,
-          headingDeg: fix.headingDeg,
-          variant: isMoving ? 'arrow' : 'dot',
-        }
-      }
-      origin={fix ? null : position}
+      puck={carPose && { ...carPose, variant: isMoving ? 'arrow' : 'dot' }}
+      hazards={hazards}
+      origin={carPose ? null : manualPosition}
       destination={droppedPin}
       onUserMove={onUserMove}
       onLongPress={pressedPosition => {

@@ -1,0 +1,122 @@
+// Map, Search, Route Preview and the departure time, in each of their states.
+
+import { DEMO_POSES } from '../../dev/device/demoPoses';
+import { captureScreen, scaleText } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+import { dropPin, getMap } from '../support/map';
+import { getTimeSheet, openTimeSheet, pickTime } from '../support/plannedTime';
+import {
+  AIRPORT_QUERY,
+  chooseDestination,
+  chooseFirstResult,
+  openPreview,
+  returnToMap,
+  typeQuery,
+  waitForRoutes,
+} from '../support/planning';
+import { completeSignIn } from '../support/signIn';
+
+test('map and search', async ({ openPhone }) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await expect(getMap(page)).toBeVisible();
+  await captureScreen(page, 'map-guest');
+  await dropPin(page, { lat: -34.9125, lng: -56.1505 });
+  await captureScreen(page, 'map-dropped-pin');
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await page.getByRole('button', { name: 'Add home' }).click();
+  await completeSignIn(page);
+  await captureScreen(page, 'search-start');
+  await chooseFirstResult(page, 'Estadio Centenario');
+  await page.getByRole('button', { name: 'Add work' }).click();
+  await chooseFirstResult(page, 'Portones Shopping');
+  await openPreview(page, 'Teatro Solis');
+  await returnToMap(page);
+  await expect(
+    page.getByRole('button', { name: /^Work \d+ min/ })
+  ).toBeVisible();
+  await expect(page.getByText('Work saved')).toBeHidden();
+  await captureScreen(page, 'map');
+
+  await page.getByRole('button', { name: 'Where to?' }).click();
+  await captureScreen(page, 'search-saved-and-recent');
+  await typeQuery(page, 'zzzzqq');
+  await captureScreen(page, 'search-empty');
+  await typeQuery(page, 'carrasco');
+  await captureScreen(page, 'search-results');
+  await phone.setOnline(false);
+  await typeQuery(page, 'carrasco hotel');
+  await captureScreen(page, 'search-offline');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await captureScreen(page, 'map-offline');
+});
+
+test('route preview', async ({ openPhone }) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await openPreview(page, AIRPORT_QUERY);
+  await captureScreen(page, 'preview');
+
+  await openTimeSheet(page);
+  await pickTime(page, -1, '08:00');
+  await captureScreen(page, 'preview-time-invalid');
+  await pickTime(page, 2, '08:00');
+  await expect(getTimeSheet(page).getByRole('status')).toContainText('08:00');
+  await captureScreen(page, 'preview-time');
+  await page.getByRole('button', { name: 'Set time' }).click();
+  await waitForRoutes(page);
+  await captureScreen(page, 'preview-planned');
+  await page.getByRole('button', { name: 'Remind me' }).click();
+  await expect(page.getByRole('button', { name: 'Reminder on' })).toBeVisible();
+  await returnToMap(page);
+  await captureScreen(page, 'map-planned-trip');
+
+  await openPreview(page, AIRPORT_QUERY);
+  for (const stop of ['Montevideo Shopping', 'Portones Shopping']) {
+    await page.getByRole('button', { name: 'Add a stop' }).click();
+    await chooseFirstResult(page, stop);
+    await waitForRoutes(page);
+  }
+  await phone.setOnline(false);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'preview-stops-offline');
+});
+
+test('routes that need a pass', async ({ openPhone }) => {
+  const { page } = await openPhone({ pose: DEMO_POSES.plazaIndependencia });
+  await openPreview(page, 'Fortaleza General Artigas');
+  await captureScreen(page, 'preview-hidden-route');
+  await returnToMap(page);
+  await chooseDestination(page, 'Plaza Cagancha');
+  await expect(page.getByText('inside a restricted zone')).toBeVisible();
+  await captureScreen(page, 'preview-destination-in-zone');
+});
+
+test('without location', async ({ openPhone }) => {
+  const { page } = await openPhone({ permission: 'denied' });
+  await expect(getMap(page)).toBeVisible();
+  await captureScreen(page, 'map-location-denied');
+  await page.getByRole('button', { name: 'Set a start point' }).click();
+  await chooseFirstResult(page, 'Estadio Centenario');
+  await openPreview(page, 'Teatro Solis');
+  await captureScreen(page, 'preview-location-denied');
+});
+
+test('outside the covered region', async ({ openPhone }) => {
+  const { page } = await openPhone({ pose: DEMO_POSES.zurich });
+  await page.getByRole('button', { name: 'Show area' }).click();
+  await captureScreen(page, 'map-outside-region');
+});
+
+test('small phone with large text', async ({ openPhone }) => {
+  const { page } = await openPhone({ viewport: { width: 320, height: 568 } });
+  await scaleText(page, 1.3);
+  await expect(getMap(page)).toBeVisible();
+  await captureScreen(page, 'map-small');
+  await openPreview(page, AIRPORT_QUERY);
+  await captureScreen(page, 'preview-small');
+  await openTimeSheet(page);
+  await expect(getTimeSheet(page).getByRole('status')).toBeVisible();
+  await captureScreen(page, 'preview-time-small');
+});

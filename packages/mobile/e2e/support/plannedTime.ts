@@ -1,0 +1,26 @@
+// Steps on the departure time sheet.
+
+import type { Locator, Page } from '@playwright/test';
+
+export const getTimeSheet = (page: Page): Locator =>
+  page.getByRole('dialog', { name: 'When are you going?' });
+
+export const openTimeSheet = (page: Page): Promise<void> =>
+  page.getByRole('button', { name: 'Leave now' }).click();
+
+/** Picks `time` (HH:mm) on the day that is `dayCount` days from the phone's today. */
+export async function pickTime(
+  page: Page,
+  dayCount: number,
+  time: string
+): Promise<void> {
+  const date = await page.evaluate(count => {
+    const day = new Date();
+    day.setDate(day.getDate() + count);
+    // The Swedish locale writes dates as YYYY-MM-DD.
+    return day.toLocaleDateString('sv');
+  }, dayCount);
+  await getTimeSheet(page)
+    .getByLabel(/^(Departure|Arrival) time$/)
+    .fill(`${date}T${time}`);
+}
