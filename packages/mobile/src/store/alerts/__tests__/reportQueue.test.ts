@@ -97,8 +97,8 @@ test('a slow request does not put two reports under a minute apart', async () =>
 test('the queue survives a restart', async () => {
   await queueOffline();
   await app.stop();
-  app.device.isOnline.set(true);
   app = await startTestApp({ device: app.device, server: app.server });
+  await setOnline(true);
 
   expect(listPostedReports()).toMatchObject([{ type: 'police' }]);
 });
