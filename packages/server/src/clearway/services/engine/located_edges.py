@@ -15,6 +15,8 @@ class LocatedEdge(NamedTuple):
     names: list[str]
     road_class: str
     is_link: bool
+    length_m: int
+    speed_kph: int
     coordinate: Coordinate
     """The edge's point nearest to the position."""
     distance_m: float
@@ -73,6 +75,8 @@ def _parse_edge(edge: JsonObject) -> LocatedEdge:
         names=edge["edge_info"]["names"],
         road_class=classification["classification"],
         is_link=classification["link"],
+        length_m=edge["edge"]["geo_attributes"]["length"],
+        speed_kph=max(edge["edge"]["speeds"]["default"], 1),
         coordinate=(edge["correlated_lon"], edge["correlated_lat"]),
         distance_m=edge["distance"],
         heading_deg=round(edge["heading"]) % 360,

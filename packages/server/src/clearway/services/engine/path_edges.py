@@ -2,9 +2,10 @@
 
 from bisect import bisect_right
 from collections.abc import Sequence
+from contextlib import suppress
 from typing import NamedTuple, TypedDict
 
-from clearway.services.engine.routing_engine import JsonObject, RoutingEngine
+from clearway.services.engine.routing_engine import EngineError, JsonObject, RoutingEngine
 from clearway.services.geometry import Line
 
 TRAFFIC_FREE_SPEED_TYPES = ["freeflow", "constrained"]
@@ -47,7 +48,7 @@ ROAD_CLASSES = (
     "service_other",
 )
 LINK_USES = frozenset({"ramp", "turn_channel"})
-MIN_DIRECTED_LENGTH_M = 1
+LENGTH_TOLERANCE_M = 1
 # Appended to a polyline, it repeats the last point.
 _ZERO_DELTA = "??"
 
@@ -110,21 +111,31 @@ def trace_path_edges(engine: RoutingEngine, polyline: str) -> list[PathEdge]:
 
     Raises `EngineError` when no path matches.
     """
+    line = Line.from_polyline(polyline)
     # Valhalla refuses a shape in which every segment is longer than 2 km.
-    polyline += _ZERO_DELTA
-    trace = _trace_shape(engine, {"encoded_polyline": polyline})
-    if len(trace["edges"]) == 1:
-        # Within one edge, Valhalla ignores the direction unless the first point has a heading.
-        line = Line.from_polyline(polyline)
-        shape = [{"lon": lng, "lat": lat} for lng, lat in line.coordinates.tolist()]
-        if line.length_m > MIN_DIRECTED_LENGTH_M:
-            shape[0] |= {"heading": round(line.bearings_deg[0]), "heading_tolerance": 89}
-            trace = _trace_shape(engine, {"shape": shape})
-    return parse_path_edges(trace)
+    edges = _trace_shape(engine, {"encoded_polyline": polyline + _ZERO_DELTA})
+    if abs(edges[-1].end_m - line.length_m) > LENGTH_TOLERANCE_M:
+        # Without headings, Valhalla may reverse a path's only edge, or a loop at one of its ends.
+        with suppress(EngineError):
+            edges = _trace_shape(engine, {"shape": _create_directed_shape(line)})
+    return _fit_to_length(edges, line.length_m)
 
 
-def _trace_shape(engine: RoutingEngine, shape_parameters: JsonObject) -> JsonObject:
-    return engine.trace_attributes(
+def _create_directed_shape(line: Line) -> list[JsonObject]:
+    shape = [{"lon": lng, "lat": lat} for lng, lat in line.coordinates.tolist()]
+    start_heading = {"heading": round(line.measure_bearing_deg(0, 1))}
+    end_heading = {"heading": round(line.measure_bearing_deg(line.length_m - 1, line.length_m))}
+    return [shape[0] | start_heading, *shape[1:], shape[-1] | end_heading]
+
+
+def _fit_to_length(edges: list[PathEdge], length_m: float) -> list[PathEdge]:
+    """The trace projects both ends onto the graph again, which can move them by a few metres."""
+    *leading_edges, last_edge = [edge for edge in edges if edge.start_m < length_m] or edges[:1]
+    return [*leading_edges, last_edge._replace(end_m=length_m)]
+
+
+def _trace_shape(engine: RoutingEngine, shape_parameters: JsonObject) -> list[PathEdge]:
+    trace = engine.trace_attributes(
         {
             **shape_parameters,
             "shape_match": "walk_or_snap",
@@ -133,6 +144,7 @@ def _trace_shape(engine: RoutingEngine, shape_parameters: JsonObject) -> JsonObj
             "filters": {"action": "include", "attributes": PATH_EDGE_ATTRIBUTES},
         }
     )
+    return parse_path_edges(trace)
 
 
 def parse_path_edges(trace: JsonObject) -> list[PathEdge]:

@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from clearway.models.regions import HazardRow
+from clearway.models.regions import HazardRow, TurnLaneRow
 from clearway.schemas.roads import HazardKind
 from clearway.services.engine.located_edges import locate_edges
 from clearway.services.passes.zones import Zone, load_zones
@@ -58,7 +58,10 @@ def _load_features(session: Session, region: ActiveRegion) -> MapFeatures:
         ),
         tolls=load_toll_facilities(session, region.currency),
         zones=load_zones(session),
-        turn_lanes={},
+        turn_lanes={
+            (row.way_id, row.is_forward): row.turn_lanes
+            for row in session.scalars(select(TurnLaneRow))
+        },
     )
 
 

@@ -30,11 +30,7 @@ class EdgeRun[T](NamedTuple):
 
 
 def trace_path(engine: RoutingEngine, polyline: str) -> GraphPath:
-    line = Line.from_polyline(polyline)
-    *edges, last_edge = trace_path_edges(engine, polyline)
-    # The trace projects both ends onto the graph again, which can move them slightly.
-    last_edge = last_edge._replace(end_m=max(line.length_m, last_edge.start_m))
-    return GraphPath(polyline, line, [*edges, last_edge])
+    return GraphPath(polyline, Line.from_polyline(polyline), trace_path_edges(engine, polyline))
 
 
 def join_legs(legs: Sequence[GraphPath]) -> GraphPath:

@@ -2,7 +2,8 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from itertools import accumulate
+
+import shapely
 
 from clearway.schemas.reports import ReportType
 from clearway.schemas.routes import DelayCause, RouteConditions, TrafficInterval
@@ -15,6 +16,7 @@ from clearway.services.routing.schedule import Schedule
 from clearway.services.traffic.snapshot import PathTiming
 
 MIN_EXPLAINED_DELAY_S = 30
+TIMELINE_TOLERANCE_S = 1
 
 
 def build_conditions(
@@ -22,16 +24,12 @@ def build_conditions(
 ) -> RouteConditions:
     """Describe `path.edges`, which may omit the part of the line that has been driven."""
     edges, timing = path.edges, schedule.timing
-    offsets_m = [edges[0].start_m, *(edge.end_m for edge in edges)]
-    elapsed_s = accumulate((edge.duration_s for edge in timing.edges), initial=0.0)
-    # Keyed by offset, so that offsets increase strictly even across a zero-length edge.
-    timeline = {round(m, 1): round(s, 1) for m, s in zip(offsets_m, elapsed_s, strict=True)}
     levels: list[TrafficLevel | None] = [
         "closed" if edge in closed_edges else edge_timing.level
         for edge, edge_timing in zip(edges, timing.edges, strict=True)
     ]
     return RouteConditions(
-        timeline=list(timeline.items()),
+        timeline=_build_timeline(edges, timing),
         traffic=[
             TrafficInterval(start_m=run.start_m, end_m=run.end_m, level=run.value)
             for run in group_edges(edges, levels)
@@ -40,6 +38,22 @@ def build_conditions(
         delay_cause=_find_delay_cause(edges, timing, closed_edges),
         reports=list_path_reports(context, path, schedule.depart_at, edges[0].start_m),
     )
+
+
+def _build_timeline(edges: Sequence[PathEdge], timing: PathTiming) -> list[tuple[float, float]]:
+    start_m = round(edges[0].start_m, 1)
+    # Keyed by offset, so that offsets increase strictly even across a zero-length edge.
+    elapsed_by_offset = {start_m: 0.0}
+    elapsed_s = 0.0
+    for edge, edge_timing in zip(edges, timing.edges, strict=True):
+        elapsed_s += edge_timing.duration_s
+        elapsed_by_offset[round(edge.end_m, 1)] = elapsed_s
+    points = list((elapsed_by_offset | {start_m: 0.0}).items())
+    if len(points) > 2:
+        curve = shapely.linestrings(points)
+        simplified = shapely.simplify(curve, TIMELINE_TOLERANCE_S, preserve_topology=False)
+        points = shapely.get_coordinates(simplified).tolist()
+    return [(offset_m, round(elapsed_s, 1)) for offset_m, elapsed_s in points]
 
 
 def _find_delay_cause(

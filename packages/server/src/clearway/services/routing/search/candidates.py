@@ -121,11 +121,7 @@ class PathAssessor:
         if any(edge.is_hov for edge in path.edges):
             exclusions[format_pass_type("hov", self._context.region.country)] = Exclusions(hov=True)
         for vignette, edges in edges_by_vignette.items():
-            motorways = Exclusions(motorways=vignette.covers_motorways)
-            other_edges = [
-                edge for edge in edges if not (motorways.motorways and _is_motorway(edge))
-            ]
-            exclusions[vignette.pass_type] = motorways | _exclude_edges(path, other_edges)
+            exclusions[vignette.pass_type] = _exclude_vignette_roads(path, vignette, edges)
         for zone in self._context.map_features.zones:
             if zone.area.intersects(path.line.shape):
                 exclusions[zone.pass_type] = Exclusions(zones=frozenset([zone]))
@@ -142,6 +138,15 @@ class PathAssessor:
 
 def _is_motorway(edge: PathEdge) -> bool:
     return edge.road_class == "motorway"
+
+
+def _exclude_vignette_roads(
+    path: GraphPath, vignette: VignetteScheme, edges: Sequence[PathEdge]
+) -> Exclusions:
+    if not vignette.covers_motorways:
+        return _exclude_edges(path, edges)
+    other_edges = [edge for edge in edges if not _is_motorway(edge)]
+    return Exclusions(motorways=True) | _exclude_edges(path, other_edges)
 
 
 def _exclude_edges(path: GraphPath, edges: Sequence[PathEdge]) -> Exclusions:
