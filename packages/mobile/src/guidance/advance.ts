@@ -14,7 +14,11 @@ import { measureDistanceM } from './geometry';
 import { findInterval, findNextInterval } from './intervals';
 import { getRoadKind } from './maneuvers';
 import { findDuePrompt } from './prompts';
-import { exceedsLimit, SPEED_WARNING_DELAY_MS } from './speed';
+import {
+  exceedsLimit,
+  SPEED_WARNING_DELAY_MS,
+  SPEED_WARNING_PAUSE_MS,
+} from './speed';
 import type { GuidanceEvent, GuidanceState, Transition } from './state';
 import { GPS_TIMEOUT_MS, STOPPED_SPEED_MPS, trackFix } from './tracking';
 
@@ -115,9 +119,13 @@ function checkSpeed(
   const isSpeeding =
     speedingSinceMs !== null &&
     timestampMs - speedingSinceMs >= SPEED_WARNING_DELAY_MS;
+  const isRepeat =
+    state.warnedAtMs !== null &&
+    timestampMs - state.warnedAtMs < SPEED_WARNING_PAUSE_MS;
+  const warnedAtMs = isSpeeding ? timestampMs : state.warnedAtMs;
   return {
-    state: { ...state, speedingSinceMs, isSpeeding },
-    events: isSpeeding && !state.isSpeeding ? [{ type: 'speeding' }] : [],
+    state: { ...state, speedingSinceMs, isSpeeding, warnedAtMs },
+    events: isSpeeding && !isRepeat ? [{ type: 'speeding' }] : [],
   };
 }
 

@@ -14,6 +14,8 @@ export interface GuidanceState {
   stoppedSinceMs: number | null;
   speedingSinceMs: number | null;
   isSpeeding: boolean;
+  /** The time of the latest fix at which the warning showed. */
+  warnedAtMs: number | null;
   promptMarks: PromptMark[];
   announcedAlerts: PathAlert[];
 }
@@ -51,6 +53,7 @@ export function createGuidanceState({
     stoppedSinceMs: null,
     speedingSinceMs: null,
     isSpeeding: false,
+    warnedAtMs: null,
     promptMarks: [],
     announcedAlerts: [],
   };
@@ -66,6 +69,7 @@ export function switchCourse(
     isGpsLost: state.isGpsLost,
     speedingSinceMs: state.speedingSinceMs,
     isSpeeding: state.isSpeeding,
+    warnedAtMs: state.warnedAtMs,
     promptMarks: state.promptMarks,
     announcedAlerts: state.announcedAlerts,
   };

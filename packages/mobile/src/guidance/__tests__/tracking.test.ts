@@ -1,0 +1,128 @@
+import {
+  buildRoute,
+  buildStep,
+  toPositions,
+} from '../../../dev/fixtures/drawnRoutes';
+import { GuidanceReplay } from '../../../dev/testing/GuidanceReplay';
+import {
+  listFixesAlong,
+  listParkedFixes,
+} from '../../../dev/testing/simulateDrive';
+
+const startNorthbound = () =>
+  new GuidanceReplay(buildRoute('0,0 0,3000')).feedFixes(
+    listFixesAlong('0,0 0,500')
+  );
+
+describe('snapping', () => {
+  test('stays on the outbound leg when fixes lean toward the return leg', () => {
+    const replay = new GuidanceReplay(buildRoute('0,0 0,1000 8,1000 8,0'));
+    replay.feedFixes(listFixesAlong('6,0 6,980'));
+    expect(replay.state.offsetM).toBeCloseTo(980, 0);
+  });
+
+  test('jumps forward after a gap in the fixes, without a reroute', () => {
+    const replay = startNorthbound()
+      .skipFixes(30)
+      .feedFixes(listFixesAlong('0,1100 0,1120', 20));
+    expect(replay.state.offsetM).toBeCloseTo(1120, 0);
+    expect(replay.listEvents('offRoute')).toEqual([]);
+  });
+
+  test('ignores an outlier that lands on the route ahead', () => {
+    const replay = startNorthbound().feedFixes(listFixesAlong('0,600 0,601'));
+    expect(replay.state.offsetM).toBeCloseTo(500, 0);
+  });
+
+  test('holds a waiting car in place while its fixes drift', () => {
+    const replay = startNorthbound().feedFixes(listParkedFixes('0,515', 10));
+    expect(replay.state.offsetM).toBeCloseTo(500, 0);
+  });
+
+  test('keeps the last known speed when a fix has none', () => {
+    const fixes = listFixesAlong('0,510 0,520').map(fix => ({
+      ...fix,
+      speedMps: null,
+      headingDeg: null,
+    }));
+    expect(startNorthbound().feedFixes(fixes).state.tracking.speedMps).toBe(10);
+  });
+});
+
+describe('leaving the route', () => {
+  test('reroutes after 5 s at 80 m', () => {
+    const replay = startNorthbound().feedFixes(listFixesAlong('80,510 80,560'));
+    expect(replay.listEvents('offRoute')).toHaveLength(1);
+  });
+
+  test('does not reroute after 4 s at 80 m', () => {
+    const replay = startNorthbound().feedFixes(listFixesAlong('80,510 80,550'));
+    expect(replay.listEvents('offRoute')).toEqual([]);
+  });
+
+  test('does not reroute at 48 m', () => {
+    const replay = startNorthbound().feedFixes(listFixesAlong('48,510 48,900'));
+    expect(replay.listEvents('offRoute')).toEqual([]);
+  });
+
+  test('does not reroute on fixes too inaccurate to tell', () => {
+    const fixes = listFixesAlong('90,510 90,560').map(fix => ({
+      ...fix,
+      accuracyM: 150,
+    }));
+    expect(startNorthbound().feedFixes(fixes).listEvents('offRoute')).toEqual(
+      []
+    );
+  });
+
+  test('does not reroute on two outliers around a gap', () => {
+    const replay = startNorthbound()
+      .feedFixes(listFixesAlong('90,510 90,511'))
+      .skipFixes(10)
+      .feedFixes(listFixesAlong('90,620 90,621'));
+    expect(replay.listEvents('offRoute')).toEqual([]);
+  });
+
+  test('reroutes after 100 m against the direction of the route', () => {
+    const replay = startNorthbound().feedFixes(
+      listFixesAlong('0,480 0,400', 20)
+    );
+    expect(replay.listEvents('offRoute')).toHaveLength(1);
+  });
+
+  test('does not reroute while approaching from a parking lot', () => {
+    const replay = new GuidanceReplay(buildRoute('0,0 0,3000'));
+    replay.feedFixes(listFixesAlong('120,0 0,0 0,50', 2));
+    expect(replay.listEvents('offRoute')).toEqual([]);
+    expect(replay.state.tracking.status).toBe('onPath');
+  });
+
+  test('reroutes when the car leaves the parking lot away from the route', () => {
+    const replay = new GuidanceReplay(buildRoute('0,0 0,3000'));
+    replay.feedFixes(listFixesAlong('120,0 200,0', 5));
+    expect(replay.listEvents('offRoute')).toHaveLength(1);
+  });
+
+  test('resumes further on when the car returns to the route', () => {
+    const replay = startNorthbound().feedFixes(
+      listFixesAlong('0,500 200,500 200,1500 0,1500 0,1600')
+    );
+    expect(replay.state.tracking.status).toBe('onPath');
+    expect(replay.state.offsetM).toBeCloseTo(1600, 0);
+  });
+
+  test.each([
+    ['drives the loop backward', '0,0 0,300 150,300'],
+    ['skips the loop', '0,0 0,300 -300,300'],
+  ])('reroutes and keeps the stop when the car %s', (_, line) => {
+    const route = buildRoute('0,0 0,300 0,500 200,500 200,300 0,300 -600,300', {
+      steps: [buildStep('arrive_stop', 700), buildStep('depart', 700)],
+    });
+    const replay = new GuidanceReplay(route, {
+      pins: toPositions('200,500 -600,300'),
+    });
+    replay.feedFixes(listFixesAlong(line));
+    expect(replay.listEvents('offRoute')).toHaveLength(1);
+    expect(replay.state.reachedWaypointCount).toBe(0);
+  });
+});
