@@ -31,9 +31,8 @@ import osmium
 import pytest
 from osmium.osm import mutable
 
+from clearway.services.geometry import METERS_PER_DEGREE
 from clearway.services.regions.importer import import_region
-
-METERS_PER_DEGREE = math.radians(6_371_008.8)
 
 # (lat, lng) of a map's top left corner.
 URUGUAY = (-34.70, -56.20)

@@ -1,7 +1,8 @@
 """Imports an OpenStreetMap extract and makes it the active region."""
 
 import re
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from datetime import datetime
 from pathlib import Path
 from uuid import UUID, uuid4
@@ -47,10 +48,13 @@ def import_region(
     _acquire_import_lock(session)
     previous_ids = session.scalars(delete(RegionRow).returning(RegionRow.id)).all()
     region_id = uuid4()
-    with stage_region_directory(data_directory, region_id) as directory:
+    with (
+        stage_region_directory(data_directory, region_id) as directory,
+        _translate_read_errors(extract_path),
+    ):
         report_progress("Reading roads")
         roads_path = directory / "roads.osm.pbf"
-        extent = _prepare_roads(extract_path, roads_path)
+        extent = write_road_network(extract_path, roads_path)
         region = _create_region(region_id, name or _derive_name(extract_path), extent, now)
         session.add(region)
         with build_tiles_in_background(roads_path, directory, region.country, region.time_zone):
@@ -72,18 +76,15 @@ def _acquire_import_lock(session: Session) -> None:
         raise UnavailableError(ErrorCode.SERVICE_UNAVAILABLE, "Another region import is running.")
 
 
-def _prepare_roads(extract_path: Path, roads_path: Path) -> RoadExtent:
+@contextmanager
+def _translate_read_errors(extract_path: Path) -> Iterator[None]:
+    """Osmium raises these types for a corrupt or unsorted file, during any pass over it."""
     try:
-        extent = write_road_network(extract_path, roads_path)
-    except (RuntimeError, ValueError) as error:
+        yield
+    except (RuntimeError, UnicodeDecodeError) as error:
         raise InvalidInputError(
             ErrorCode.FILE_INVALID, f"Cannot read {extract_path} as an .osm.pbf file: {error}"
         ) from error
-    if extent is None:
-        raise InvalidInputError(
-            ErrorCode.FILE_INVALID, f"{extract_path} contains no drivable road with its nodes."
-        )
-    return extent
 
 
 def _derive_name(extract_path: Path) -> str:

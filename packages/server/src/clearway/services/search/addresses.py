@@ -1,14 +1,12 @@
 """Finds house numbers on the streets that match a query."""
 
 from sqlalchemy import text
-from sqlalchemy.orm import Session
 
 from clearway.schemas.search import SearchResult
 from clearway.services.countries import format_street_address
-from clearway.services.geometry import Coordinate
 from clearway.services.search.house_numbers import AddressQuery
 from clearway.services.search.place_kinds import STREET_KIND
-from clearway.services.search.ranking import Match, find_matches
+from clearway.services.search.ranking import Match, Matcher
 
 MAX_STREET_COUNT = 8
 MAX_SUGGESTION_COUNT = 3
@@ -30,24 +28,22 @@ _SELECT_HOUSES = text(f"""
 """)
 
 
-def find_address_matches(
-    session: Session, query: AddressQuery, focus: Coordinate, country: str
-) -> tuple[list[Match], list[Match]]:
+def find_address_matches(matcher: Matcher, query: AddressQuery) -> tuple[list[Match], list[Match]]:
     """Return the houses with exactly that number, and suggestions in case the map lacks it.
 
     The suggestions are the best matching street itself and its most similar numbers.
     """
-    matches = find_matches(session, query.street_words, focus, STREET_KIND)[:MAX_STREET_COUNT]
+    matches = matcher.find_matches(query.street_words, STREET_KIND)[:MAX_STREET_COUNT]
     if not matches:
         return [], []
     streets = {match.place_id: match for match in matches}
     suggested_street = matches[0]._replace(score=matches[0].score - MISSING_NUMBER_PENALTY)
     exact_matches, suggestions = [], [suggested_street]
     parameters = {"street_ids": list(streets), **query.number._asdict()}
-    for house in session.connection().execute(_SELECT_HOUSES, parameters):
+    for house in matcher.session.execute(_SELECT_HOUSES, parameters):
         street = streets[house.street_id]
         result = SearchResult(
-            name=format_street_address(street.result.name, house.number, country),
+            name=format_street_address(street.result.name, house.number, matcher.country),
             address=house.locality,
             lat=house.lat,
             lng=house.lng,

@@ -1,13 +1,14 @@
 """Recognizes house numbers in map data and in queries."""
 
 import re
+from itertools import takewhile
 from typing import NamedTuple
 
-from clearway.services.search.words import normalize_text
+from clearway.services.search.words import STOP_WORDS, normalize_text
 
 _NUMBER_PART = re.compile(r"\d+|[a-z]+")
 _NUMBER_WORD = re.compile(r"\d{1,6}(?!\d)[a-z0-9]*")
-_SUFFIX_WORD = re.compile(r"[a-z]|bis|ter|[a-z]?\d{1,3}")
+_SUFFIX_WORD = re.compile(r"[a-z]{1,2}|bis|ter|[a-z]?\d{1,4}[a-z]?")
 
 
 class HouseNumber(NamedTuple):
@@ -37,10 +38,14 @@ def find_address_queries(words: list[str]) -> list[AddressQuery]:
     queries = []
     number_indexes = [index for index, word in enumerate(words) if _NUMBER_WORD.match(word)]
     for start in dict.fromkeys(number_indexes[:1] + number_indexes[-1:]):
-        has_suffix = start + 1 < len(words) and _SUFFIX_WORD.fullmatch(words[start + 1])
-        for end in (start + 1, start + 2) if has_suffix else (start + 1,):
+        suffixes = list(takewhile(_is_suffix, words[start + 1 :]))
+        for end in dict.fromkeys([start + 1 + len(suffixes), start + 1]):
             number = parse_house_number(" ".join(words[start:end]))
             street_words = words[:start] + words[end:]
             if number and street_words:
                 queries.append(AddressQuery(street_words, number))
     return queries
+
+
+def _is_suffix(word: str) -> bool:
+    return word not in STOP_WORDS and _SUFFIX_WORD.fullmatch(word) is not None

@@ -1,22 +1,22 @@
 """Finds the corner of two streets, as in `18 de Julio y Ejido` or `Main St & 5th Ave`."""
 
 import re
+from itertools import islice
 
 from sqlalchemy import text
-from sqlalchemy.orm import Session
 
-from clearway.schemas.search import SearchResult
 from clearway.services.geometry import Coordinate
 from clearway.services.search.place_kinds import STREET_KIND
-from clearway.services.search.ranking import Match, find_matches
+from clearway.services.search.ranking import Match, Matcher
 from clearway.services.search.reverse import describe_position
 from clearway.services.search.words import split_words
 
 MAX_STREET_COUNT = 3
+MAX_CONJUNCTION_COUNT = 2
 
 _CONJUNCTION = re.compile(r"&|\s(?:and|at|y|con|esq\.?|esquina)\s", re.IGNORECASE)
 _SELECT_CORNERS = text("""
-    SELECT first.id AS first_id, second.id AS second_id, ST_Y(corner) AS lat, ST_X(corner) AS lng
+    SELECT first.id, second.id, ST_X(corner), ST_Y(corner)
     FROM places AS first, places AS second,
         ST_ClosestPoint(first.shape::geometry, second.shape::geometry) AS corner
     WHERE first.id = ANY(:first_ids) AND second.id = ANY(:second_ids) AND first.id <> second.id
@@ -24,33 +24,29 @@ _SELECT_CORNERS = text("""
 """)
 
 
-def find_intersection_matches(
-    session: Session, query: str, focus: Coordinate, country: str
-) -> list[Match]:
-    # A street's own name can contain a conjunction, so each one is tried as the separator.
-    for conjunction in _CONJUNCTION.finditer(query):
-        first_streets = _find_streets(session, query[: conjunction.start()], focus)
-        second_streets = _find_streets(session, query[conjunction.end() :], focus)
+def find_intersection_matches(matcher: Matcher, query: str) -> list[Match]:
+    # A street's own name can contain a conjunction, so the first is not always the separator.
+    for conjunction in islice(_CONJUNCTION.finditer(query), MAX_CONJUNCTION_COUNT):
+        first_streets = _find_streets(matcher, query[: conjunction.start()])
+        second_streets = _find_streets(matcher, query[conjunction.end() :])
         parameters = {"first_ids": list(first_streets), "second_ids": list(second_streets)}
-        matches = []
-        for corner in session.execute(_SELECT_CORNERS, parameters):
-            first, second = first_streets[corner.first_id], second_streets[corner.second_id]
-            result = SearchResult(
-                name=f"{first.result.name} & {second.result.name}",
-                address=describe_position(session, (corner.lng, corner.lat), country).address,
-                lat=corner.lat,
-                lng=corner.lng,
-                category="address",
+        matches = [
+            _create_match(matcher, first_streets[first_id], second_streets[second_id], (lng, lat))
+            for first_id, second_id, lng, lat in matcher.session.execute(
+                _SELECT_CORNERS, parameters
             )
-            matches.append(
-                min(first, second, key=lambda match: match.score)._replace(result=result)
-            )
+        ]
         if matches:
             return matches
     return []
 
 
-def _find_streets(session: Session, query: str, focus: Coordinate) -> dict[int, Match]:
-    words = split_words(query)
-    matches = find_matches(session, words, focus, STREET_KIND) if words else []
+def _find_streets(matcher: Matcher, query: str) -> dict[int, Match]:
+    matches = matcher.find_matches(split_words(query), STREET_KIND)
     return {match.place_id: match for match in matches[:MAX_STREET_COUNT]}
+
+
+def _create_match(matcher: Matcher, first: Match, second: Match, corner: Coordinate) -> Match:
+    result = describe_position(matcher.session, corner, matcher.country)
+    result.name, result.category = f"{first.result.name} & {second.result.name}", "address"
+    return min(first, second, key=lambda match: match.score)._replace(result=result)

@@ -1,5 +1,7 @@
 """Answers a search query with places, addresses, intersections or coordinates."""
 
+from dataclasses import replace
+
 from sqlalchemy.orm import Session
 
 from clearway.schemas.search import SearchResult
@@ -9,12 +11,13 @@ from clearway.services.search.addresses import find_address_matches
 from clearway.services.search.coordinates import create_coordinate_result, parse_coordinates
 from clearway.services.search.house_numbers import find_address_queries
 from clearway.services.search.intersections import find_intersection_matches
-from clearway.services.search.ranking import Match, find_matches, sort_matches
+from clearway.services.search.query_words import correct_spacing
+from clearway.services.search.ranking import Match, Matcher, sort_matches
 from clearway.services.search.reverse import describe_position
 from clearway.services.search.words import split_words
 
 MAX_RESULT_COUNT = 10
-MAX_WORD_COUNT = 12
+MIN_MATCH_COUNT = 5
 # Results with one name within this distance are one destination, such as a square and its road.
 MAX_DUPLICATE_DISTANCE_M = 150
 # A result this far below the best one is noise.
@@ -29,11 +32,11 @@ def search_region(
         nearest = describe_position(session, coordinate, region.country)
         address = f"{nearest.name}, {nearest.address}" if nearest.address else ""
         return [create_coordinate_result(coordinate, address)]
-    focus = _choose_focus(region, position)
-    matches = _find_all_matches(session, query, focus, region.country)
+    matcher = Matcher(session, region.country, _choose_focus(region, position))
+    matches = _find_matches_with_corrections(matcher, query)
     if not matches and "," in query:
         # A pasted postal address ends with a postcode and a country, which are not indexed.
-        matches = _find_all_matches(session, query.split(",")[0], focus, region.country)
+        matches = _find_matches_with_corrections(matcher, query.split(",")[0])
     return _select_results(sort_matches(matches))
 
 
@@ -44,19 +47,35 @@ def _choose_focus(region: ActiveRegion, position: Coordinate | None) -> Coordina
     return region.center.lng, region.center.lat
 
 
-def _find_all_matches(session: Session, query: str, focus: Coordinate, country: str) -> list[Match]:
+def _find_matches_with_corrections(matcher: Matcher, query: str) -> list[Match]:
+    """Consider typos only if the exact spelling finds little."""
+    matches = _find_all_matches(matcher, query)
+    if not _is_sufficient(matches):
+        matches += _find_all_matches(replace(matcher, is_lenient=True), query)
+    if not _is_sufficient(matches):
+        words = correct_spacing(matcher.session, split_words(query))
+        matches += _find_all_matches(matcher, " ".join(words))
+    return matches
+
+
+def _is_sufficient(matches: list[Match]) -> bool:
+    return len(matches) >= MIN_MATCH_COUNT or any(match.is_complete for match in matches)
+
+
+def _find_all_matches(matcher: Matcher, query: str) -> list[Match]:
+    """Read `query` as a name, as a street with a house number, and as two streets."""
     words = split_words(query)
-    if not 0 < len(words) <= MAX_WORD_COUNT:
-        return []
-    matches = find_matches(session, words, focus)
+    matches = matcher.find_matches(words)
     suggestions = []
     for address_query in find_address_queries(words):
-        houses, similar_houses = find_address_matches(session, address_query, focus, country)
+        houses, similar_houses = find_address_matches(matcher, address_query)
         matches += houses
         suggestions += similar_houses
+        if any(house.is_complete for house in houses):
+            break
     if any(match.is_complete for match in matches):
         return matches
-    return matches + (find_intersection_matches(session, query, focus, country) or suggestions)
+    return matches + (find_intersection_matches(matcher, query) or suggestions)
 
 
 def _select_results(sorted_matches: list[Match]) -> list[SearchResult]:

@@ -4,6 +4,7 @@ import string
 from collections.abc import Iterable
 from dataclasses import dataclass, field
 from functools import cached_property
+from itertools import pairwise
 
 from sqlalchemy import any_, bindparam, func, select
 from sqlalchemy.orm import Session
@@ -14,7 +15,8 @@ from clearway.services.search.place_kinds import PLACE_KINDS
 from clearway.services.search.words import STOP_WORDS, get_synonyms, is_generic_word
 
 MIN_TYPO_WORD_LENGTH = 4
-MIN_KEYWORD_PREFIX_LENGTH = 4
+MIN_KEYWORD_PREFIX_LENGTH = 3
+MIN_SPLIT_WORD_LENGTH = 3
 
 SYNONYM_QUALITY = 0.97
 PREFIX_QUALITY = 0.85
@@ -103,6 +105,19 @@ def parse_leniently(session: Session, words: list[str]) -> list[QueryWord]:
         )
         for index, word in enumerate(words)
     ]
+
+
+def correct_spacing(session: Session, words: list[str]) -> list[str]:
+    """Join two words or split one, so that the result is indexed. Return [] if nothing is."""
+    edits = [(index, 2, ["".join(pair)]) for index, pair in enumerate(pairwise(words))]
+    for index, word in enumerate(words):
+        split_offsets = range(MIN_SPLIT_WORD_LENGTH, len(word) - MIN_SPLIT_WORD_LENGTH + 1)
+        edits += [(index, 1, [word[:offset], word[offset:]]) for offset in split_offsets]
+    known_terms = count_places_by_term(session, (word for *_, new in edits for word in new))
+    for index, replaced_count, new_words in edits:
+        if all(word in known_terms for word in new_words):
+            return [*words[:index], *new_words, *words[index + replaced_count :]]
+    return []
 
 
 def count_places_by_term(session: Session, index_terms: Iterable[str]) -> dict[str, int]:

@@ -1,5 +1,6 @@
 """Scores how well a place's names and keywords match a query."""
 
+from dataclasses import dataclass
 from statistics import fmean
 from typing import NamedTuple
 
@@ -12,13 +13,14 @@ from clearway.services.search.place_kinds import PLACE_KINDS
 from clearway.services.search.query_words import QueryWord, parse_leniently, parse_strictly
 from clearway.services.search.words import is_generic_word
 
+MAX_WORD_COUNT = 12
 GENERIC_WORD_WEIGHT = 0.25
+ALTERNATIVE_NAME_WEIGHT = 0.95
 # A query word that is in the address or another name counts for this much of one in the name.
 CONTEXT_QUALITY = 0.75
 # The share of the text score that depends on how much of the name the query covers.
 COVERAGE_WEIGHT = 0.4
 MIN_COMPLETE_TEXT_SCORE = 0.84
-MIN_STRICT_MATCH_COUNT = 5
 
 
 class Match(NamedTuple):
@@ -34,27 +36,28 @@ class Match(NamedTuple):
         return self.text_score >= MIN_COMPLETE_TEXT_SCORE
 
 
-def find_matches(
-    session: Session, words: list[str], focus: Coordinate, kind: str | None = None
-) -> list[Match]:
-    """Return matches from best to worst. Typos are considered if the exact words find little."""
-    matches = _rank_candidates(session, parse_strictly(words), focus, kind)
-    if len(matches) < MIN_STRICT_MATCH_COUNT and not any(match.is_complete for match in matches):
-        strict_ids = {match.place_id for match in matches}
-        lenient_matches = _rank_candidates(session, parse_leniently(session, words), focus, kind)
-        matches += [match for match in lenient_matches if match.place_id not in strict_ids]
-    return sort_matches(matches)
+@dataclass(frozen=True)
+class Matcher:
+    """Finds the places that match a list of words, preferring those near `focus`."""
+
+    session: Session
+    country: str
+    focus: Coordinate
+    is_lenient: bool = False
+
+    def find_matches(self, words: list[str], kind: str | None = None) -> list[Match]:
+        """Return matches from best to worst, optionally only those of one `kind`."""
+        if not 0 < len(words) <= MAX_WORD_COUNT:
+            return []
+        query = parse_leniently(self.session, words) if self.is_lenient else parse_strictly(words)
+        candidates = find_candidates(self.session, query, self.focus, kind)
+        return sort_matches(
+            [match for item in candidates if (match := _score_candidate(item, query))]
+        )
 
 
 def sort_matches(matches: list[Match]) -> list[Match]:
     return sorted(matches, key=lambda match: match.score, reverse=True)
-
-
-def _rank_candidates(
-    session: Session, words: list[QueryWord], focus: Coordinate, kind: str | None
-) -> list[Match]:
-    candidates = find_candidates(session, words, focus, kind)
-    return [match for candidate in candidates if (match := _score_candidate(candidate, words))]
 
 
 def _score_candidate(candidate: Candidate, words: list[QueryWord]) -> Match | None:
@@ -67,7 +70,8 @@ def _score_candidate(candidate: Candidate, words: list[QueryWord]) -> Match | No
 
     name_score = max(
         _score_name(name.split(), words, context_qualities, kind.keyword_words)
-        for name in candidate.normalized_names
+        * (1 if index == 0 else ALTERNATIVE_NAME_WEIGHT)
+        for index, name in enumerate(candidate.normalized_names)
     )
     keyword_scores = {
         keyword: _score_name(keyword_words, words, context_qualities, frozenset())
@@ -97,9 +101,9 @@ def _score_name(
     kind_words: frozenset[str],
 ) -> float:
     """`kind_words` count little in a name: `Solís` nearly covers `Teatro Solís`."""
-    name_qualities = [word.rate_best_match(name_words) for word in words]
     if not any(word.is_required and word.rate_best_match(name_words) for word in words):
         return 0
+    name_qualities = [word.rate_best_match(name_words) for word in words]
     quality = _compute_weighted_mean(
         list(map(max, name_qualities, context_qualities)),
         is_generic=[not word.is_required for word in words],

@@ -4,7 +4,6 @@ import re
 import sys
 from collections.abc import Iterator
 from pathlib import Path
-from statistics import fmean
 from typing import NamedTuple
 
 from osmium.filter import KeyFilter
@@ -13,7 +12,7 @@ from osmium.osm import Node, Way
 from clearway.services.geometry import Coordinate
 from clearway.services.regions.osm.features import (
     COORDINATE_DECIMALS,
-    get_located_nodes,
+    find_way_line,
     open_extract,
 )
 
@@ -43,7 +42,7 @@ def read_addresses(extract_path: Path) -> Iterator[Address]:
 def _find_center(entity: object) -> Coordinate | None:
     if isinstance(entity, Node) and (location := entity.location).valid():
         return location.lon, location.lat
-    if isinstance(entity, Way) and (nodes := get_located_nodes(entity)):
-        lngs, lats = zip(*{node.coordinate for node in nodes}, strict=True)
-        return round(fmean(lngs), COORDINATE_DECIMALS), round(fmean(lats), COORDINATE_DECIMALS)
+    if isinstance(entity, Way) and (line := find_way_line(entity)) is not None:
+        lng, lat = line.centroid.coords[0]
+        return round(lng, COORDINATE_DECIMALS), round(lat, COORDINATE_DECIMALS)
     return None

@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 from dataclasses import dataclass
 from pathlib import Path
-from typing import NamedTuple
+from typing import NamedTuple, cast
 
 import osmium
 import shapely
@@ -16,6 +16,8 @@ from clearway.services.geometry import Coordinate
 from clearway.services.regions.osm.road_tags import Tags
 
 COORDINATE_DECIMALS = 7
+
+_wkb_factory = WKBFactory()
 
 
 class WayNode(NamedTuple):
@@ -55,15 +57,23 @@ def read_features(
     for entity in processor:
         if isinstance(entity, Node) and entity.location.valid():
             yield Feature(f"n{entity.id}", dict(entity.tags), Point(entity.lon, entity.lat))
-        elif isinstance(entity, Way) and len(nodes := get_located_nodes(entity)) >= 2:
-            coordinates = [node.coordinate for node in nodes]
-            is_area = len(nodes) >= 4 and nodes[0] == nodes[-1] and "highway" not in entity.tags
-            geometry = Polygon(coordinates) if is_area else LineString(coordinates)
-            yield Feature(f"w{entity.id}", dict(entity.tags), geometry)
+        elif isinstance(entity, Way) and (line := find_way_line(entity)) is not None:
+            is_area = "highway" not in entity.tags and line.is_closed and len(line.coords) >= 4
+            yield Feature(f"w{entity.id}", dict(entity.tags), Polygon(line) if is_area else line)
         # An area without an outer ring is a relation that could not be assembled.
         elif isinstance(entity, Area) and not entity.from_way() and entity.num_rings()[0] > 0:
-            polygons = shapely.from_wkb(WKBFactory().create_multipolygon(entity))
+            polygons = shapely.from_wkb(_wkb_factory.create_multipolygon(entity))
             yield Feature(f"r{entity.orig_id()}", dict(entity.tags), polygons)
+
+
+def find_way_line(way: Way) -> LineString | None:
+    """Return the geometry of the way's located nodes, or None if it has fewer than two."""
+    try:
+        wkb = _wkb_factory.create_linestring(way, osmium.geom.ALL)
+    except (osmium.InvalidLocationError, RuntimeError):
+        nodes = get_located_nodes(way)
+        return LineString([node.coordinate for node in nodes]) if len(nodes) >= 2 else None
+    return cast(LineString, shapely.from_wkb(bytes.fromhex(wkb)))
 
 
 def get_located_nodes(way: Way) -> list[WayNode]:

@@ -6,12 +6,18 @@ from pathlib import Path
 
 import numpy as np
 import osmium
+import shapely
 from osmium.filter import EntityFilter, KeyFilter
-from osmium.osm import Way
+from osmium.osm import Way, mutable
 
+from clearway.errors import ErrorCode, InvalidInputError
 from clearway.schemas.common import BoundingBox, LatLng
-from clearway.services.regions.osm.features import get_located_nodes, open_extract
-from clearway.services.regions.osm.road_tags import DRIVABLE_HIGHWAYS, normalize_hov_tags
+from clearway.services.regions.osm.features import find_way_line, get_located_nodes, open_extract
+from clearway.services.regions.osm.road_tags import (
+    DRIVABLE_HIGHWAYS,
+    mentions_hov,
+    normalize_hov_tags,
+)
 
 
 @dataclass(frozen=True)
@@ -21,8 +27,8 @@ class RoadExtent:
     """The road node nearest to the median of all road nodes."""
 
 
-def write_road_network(extract_path: Path, output_path: Path) -> RoadExtent | None:
-    """Copy the extract with its roads normalized. Return None if it has no drivable road."""
+def write_road_network(extract_path: Path, output_path: Path) -> RoadExtent:
+    """Copy the extract with its roads normalized, and return the extent of the drivable ones."""
     coordinates = array("d")
     with osmium.SimpleWriter(output_path) as writer:
         ways = (
@@ -33,15 +39,24 @@ def write_road_network(extract_path: Path, output_path: Path) -> RoadExtent | No
         )
         for way in ways:
             assert isinstance(way, Way)
-            nodes = get_located_nodes(way)
-            if len(nodes) < 2:
-                continue
-            tags = normalize_hov_tags(dict(way.tags))
-            writer.add_way(way.replace(nodes=[node.id for node in nodes], tags=tags))
-            if tags["highway"] in DRIVABLE_HIGHWAYS:
-                for node in nodes:
-                    coordinates.extend(node.coordinate)
-    return _measure_extent(coordinates) if coordinates else None
+            if (line := find_way_line(way)) is not None:
+                points = shapely.get_coordinates(line)
+                writer.add_way(_normalize_way(way, is_clipped=len(points) < len(way.nodes)))
+                if way.tags["highway"] in DRIVABLE_HIGHWAYS:
+                    coordinates.frombytes(points.tobytes())
+    if not coordinates:
+        raise InvalidInputError(
+            ErrorCode.FILE_INVALID, f"{extract_path} contains no drivable road with its nodes."
+        )
+    return _measure_extent(coordinates)
+
+
+def _normalize_way(way: Way, *, is_clipped: bool) -> Way | mutable.Way:
+    if not is_clipped and not mentions_hov(way.tags):
+        return way
+    # Valhalla would drop the whole way for one missing node.
+    node_ids = [node.id for node in get_located_nodes(way)]
+    return way.replace(nodes=node_ids, tags=normalize_hov_tags(dict(way.tags)))
 
 
 def _measure_extent(coordinates: array[float]) -> RoadExtent:

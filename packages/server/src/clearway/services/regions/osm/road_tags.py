@@ -1,5 +1,7 @@
 """Interprets the OpenStreetMap tags of roads."""
 
+from osmium.osm import TagList
+
 type Tags = dict[str, str]
 
 DRIVABLE_HIGHWAYS = frozenset(
@@ -13,6 +15,10 @@ CAR_ACCESS_KEYS = ("motorcar", "motor_vehicle", "vehicle", "access")
 
 def get_car_access(tags: Tags) -> str:
     return next((tags[key] for key in CAR_ACCESS_KEYS if key in tags), "yes")
+
+
+def mentions_hov(tags: TagList) -> bool:
+    return "hov" in tags or any(tags.get(key) == "hov" for key in CAR_ACCESS_KEYS)
 
 
 def normalize_hov_tags(tags: Tags) -> Tags:

@@ -7,7 +7,7 @@ from clearway.services.regions.osm.features import Feature
 from clearway.services.search.indexing.localities import LocalityIndex
 from clearway.services.search.indexing.place import Street
 
-MAX_STREET_DISTANCE_DEG = 0.002
+MAX_STREET_DISTANCE_DEG = 0.005
 
 
 class AddressFormatter:

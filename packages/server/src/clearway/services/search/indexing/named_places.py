@@ -58,10 +58,11 @@ def create_places(
         else:
             address = address_formatter.format_address(feature)
         bonus = max(IMPORTANCE_BONUS_BY_KEY.get(key, 0) for key in tags)
+        alternative_names = get_alternative_names(tags)
         yield Place(
             kind=kind,
-            name=get_poi_name(tags),
-            alternative_names=get_alternative_names(tags),
+            name=get_poi_name(tags) or next(iter(alternative_names), ""),
+            alternative_names=alternative_names,
             address=address,
             context=tags.get("cuisine", ""),
             coordinate=coordinate,

@@ -1,0 +1,94 @@
+"""One imported town that the search tests share, since none of them changes it."""
+
+import pytest
+from fastapi.testclient import TestClient
+
+from clearway.app import create_app
+from clearway.config import Settings
+from clearway.database import migrate_database
+from clearway.runtime import open_runtime
+from clearway.services.regions.importer import import_region
+from dev.databases import create_temporary_database
+from tests.support.regions import write_map
+
+GRID = """
+      1 2 3 4     t b   f                   s               g
+    A-------------B-------------------------C-----------------D   P-----------Q
+          c       |     p                                         | T-U       |
+      n           |     q                   G--H-I-J              | W-V       |
+          m       E                                               S-----------R
+
+    K--L  x                                 v               M--N  y
+"""
+WAYS = {
+    "AB": {"highway": "primary", "name": "Avenida 18 de Julio"},
+    "BC": {"highway": "primary", "name": "Avenida 18 de Julio"},
+    "CD": {"highway": "trunk", "name": "Bulevar General Artigas", "ref": "IB 8"},
+    "BE": {"highway": "residential", "name": "Ejido"},
+    "GH": {"highway": "residential", "name": "Dr. Pouey"},
+    "IJ": {"highway": "residential", "name": "Dr. Pouey"},
+    "KL": {"highway": "residential", "name": "Sarandí"},
+    "MN": {"highway": "residential", "name": "Sarandí"},
+    "PQRSP": {
+        "aeroway": "aerodrome",
+        "name": "Aeropuerto Internacional de Carrasco",
+        "iata": "MVD",
+    },
+    "TUVWT": {"aeroway": "terminal", "name": "Terminal de Pasajeros del Aeropuerto"},
+}
+NODES = {
+    "1": {"addr:street": "Avenida 18 de Julio", "addr:housenumber": "1200"},
+    "2": {"addr:street": "Avenida 18 de Julio", "addr:housenumber": "1234,1236"},
+    "3": {"addr:street": "Avenida 18 de Julio", "addr:housenumber": "1250A"},
+    "4": {"addr:street": "Avenida 18 de Julio", "addr:housenumber": "1900"},
+    "b": {"shop": "books", "name": "Solís"},
+    "c": {"place": "town", "name": "Montevideo"},
+    "f": {"amenity": "fuel", "name": "ANCAP"},
+    "g": {"amenity": "fuel", "name": "Axion"},
+    "m": {"amenity": "fast_food", "name": "McDonald's"},
+    "n": {"place": "suburb", "name": "Centro"},
+    "p": {"amenity": "parking"},
+    "q": {"amenity": "parking", "name": "Staff Garage", "access": "private"},
+    "s": {"amenity": "pharmacy", "name": "San Roque"},
+    "t": {"amenity": "theatre", "name": "Teatro Solís", "name:en": "Old Opera House"},
+    "v": {"place": "village", "name": "Pando"},
+    "x": {"addr:street": "Sarandí", "addr:housenumber": "5"},
+    "y": {"addr:street": "Sarandí", "addr:housenumber": "5", "addr:city": "Pando"},
+}
+
+
+@pytest.fixture(scope="session")
+def town_path(tmp_path_factory):
+    return tmp_path_factory.mktemp("search") / "town.osm.pbf"
+
+
+@pytest.fixture(scope="session")
+def town(town_path):
+    return write_map(town_path, GRID, WAYS, NODES)
+
+
+@pytest.fixture(scope="module")
+def town_client(town, town_path):
+    with create_temporary_database() as database_url:
+        settings = Settings(
+            database_url=database_url,
+            data_directory=town_path.parent,
+            jwt_secret="a-test-secret-of-at-least-32-bytes",
+            smtp_host="127.0.0.1",
+            smtp_sender="clearway@example.com",
+        )
+        with open_runtime(settings) as runtime:
+            migrate_database(runtime.database)
+            with runtime.session_factory.begin() as session:
+                import_region(session, runtime.data_directory, town_path, runtime.clock())
+        with TestClient(create_app(settings)) as client:
+            yield client
+
+
+@pytest.fixture
+def search(town_client):
+    def get_results(query, position=None):
+        response = town_client.get("/search", params={"q": query, **(position or {})})
+        return response.raise_for_status().json()["results"]
+
+    return get_results
