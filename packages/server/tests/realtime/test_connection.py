@@ -120,3 +120,26 @@ def test_a_client_that_never_reads_is_dropped(client):
 
     assert client.portal.call(run_stalled_client)["code"] == 1013
     assert hub.subscriptions.find_keys(0, 0) == hub.clients == set()
+
+
+def test_session_expiry_closes_its_socket(open_socket, sign_in, clock, run_jobs):
+    socket = open_socket(account=sign_in())
+    clock.advance(days=180)
+
+    run_jobs()
+
+    assert receive_close_code(socket) == 4401
+
+
+def test_a_country_change_applies_to_an_open_socket(client, open_socket, sign_in, report_api):
+    phone, tablet = sign_in("driver@example.com"), sign_in("driver@example.com")
+    phone_socket, tablet_socket = open_socket(account=phone), open_socket(account=tablet)
+
+    client.patch("/me", json={"country": "DE"}, headers=tablet.headers)
+    # Changes apply in order, so the close of this socket shows that the country has been applied.
+    client.delete("/auth/sessions/current", headers=tablet.headers)
+    receive_close_code(tablet_socket)
+    report_api.create_report(type="police")
+    report_api.create_report(type="accident")
+
+    assert phone_socket.receive_json()["report"]["type"] == "accident"

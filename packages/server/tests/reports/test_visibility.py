@@ -1,3 +1,4 @@
+from clearway.schemas.reports import ReportList
 from clearway.services.reports import queries
 from tests.support.reports import MONTEVIDEO, create_bbox, move_position
 
@@ -7,6 +8,14 @@ def test_a_list_holds_only_the_reports_inside_its_bbox(report_api):
     report_api.create_report(**move_position(MONTEVIDEO, 0, 10_000))
 
     assert report_api.list_ids(bbox=create_bbox(MONTEVIDEO)) == [inside["id"]]
+
+
+def test_a_list_is_serialized_like_its_schema(client, report_api, clock):
+    clock.advance(milliseconds=250)
+    report = report_api.create_report(subtype="hidden", lane="left")
+
+    expected = ReportList(reports=[report], is_truncated=False).model_dump(mode="json")
+    assert client.get("/reports?bbox=-180,-90,180,90").json() == expected
 
 
 def test_a_bbox_can_cross_the_antimeridian(report_api):

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from clearway.routers.authorization import OptionalUserDep, UserDep
 from clearway.routers.dependencies import BoundingBoxDep, NowDep, RuntimeDep, SessionDep
@@ -22,11 +22,12 @@ def create_report(
     return queries.build_report_detail(session, now, report, user)
 
 
-@router.get("/reports")
+@router.get("/reports", response_model=ReportList)
 def list_reports(
     bbox: BoundingBoxDep, user: OptionalUserDep, session: SessionDep, now: NowDep
-) -> ReportList:
-    return queries.list_reports(session, now, bbox, user.country if user else None)
+) -> Response:
+    body = queries.list_reports_as_json(session, now, bbox, user.country if user else None)
+    return Response(body, media_type="application/json")
 
 
 @router.get("/reports/{report_id}")

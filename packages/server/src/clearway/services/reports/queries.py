@@ -4,16 +4,17 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
+import orjson
 from geoalchemy2.shape import from_shape
 from shapely import LineString
-from sqlalchemy import Select, exists, func, select
+from sqlalchemy import Select, Text, cast, exists, func, select
 from sqlalchemy.orm import Session
 
 from clearway.errors import ErrorCode, InvalidInputError, NotFoundError
 from clearway.models.accounts import UserRow
 from clearway.models.reports import FlagRow, ReportRow, VoteRow
 from clearway.schemas.common import BoundingBox
-from clearway.schemas.reports import Report, ReportDetail, ReportList, ReportStatus
+from clearway.schemas.reports import Report, ReportDetail, ReportStatus
 from clearway.services.reports.filters import (
     convert_to_degrees,
     is_active,
@@ -26,32 +27,37 @@ from clearway.services.reports.filters import (
 MAX_LISTED_REPORTS = 500
 VERTICES_PER_LINE_PART = 16
 
-# Plain rows load several times faster than ORM objects.
 _SELECT_PUBLIC_COLUMNS = select(
-    *(ReportRow.__table__.columns[name] for name in Report.model_fields)
+    *(
+        cast(ReportRow.id, Text) if name == "id" else getattr(ReportRow, name)
+        for name in Report.model_fields
+    )
 )
 _FIELD_ALIASES = [field.alias for field in Report.model_fields.values()]
 
 
-def list_reports(
+def list_reports_as_json(
     session: Session, now: datetime, bbox: BoundingBox, chosen_country: str | None
-) -> ReportList:
-    """Return the reports nearest to the center of `bbox`, an order that the index provides."""
+) -> bytes:
+    """Return a serialized ReportList of the reports nearest to the center of `bbox`.
+
+    Building a Pydantic model per report would take longer than the query itself.
+    """
     reports = []
     for part in split_at_antimeridian(bbox):
         center = func.ST_Point((part.west + part.east) / 2, (part.south + part.north) / 2, 4326)
-        rows = session.execute(
+        rows = session.connection().execute(
             _SELECT_PUBLIC_COLUMNS.where(
                 is_inside(part), is_active(now), is_allowed(chosen_country)
             )
+            # The spatial index yields this order, so the cost does not grow with the area.
             .order_by(ReportRow.position.distance_centroid(center))
             .limit(MAX_LISTED_REPORTS + 1)
-        ).all()
-        # Pydantic reads a dictionary about 20 times faster than the attributes of a row.
-        reports += [dict(zip(_FIELD_ALIASES, row, strict=True)) for row in rows]
-    return ReportList(
-        reports=reports[:MAX_LISTED_REPORTS],
-        is_truncated=len(reports) > MAX_LISTED_REPORTS,
+        )
+        reports += [dict(zip(_FIELD_ALIASES, row, strict=True)) for row in rows.all()]
+    return orjson.dumps(
+        {"reports": reports[:MAX_LISTED_REPORTS], "isTruncated": len(reports) > MAX_LISTED_REPORTS},
+        option=orjson.OPT_UTC_Z,
     )
 
 
