@@ -48,6 +48,8 @@ def serve_api(workers: Annotated[int, typer.Option(min=1, help="Worker processes
         host=settings.api_host,
         port=settings.api_port,
         workers=workers,
+        # On a busy host a worker needs more than the default 5 s to import its libraries.
+        timeout_worker_healthcheck=60,
         **UVICORN_OPTIONS,
     )
 
