@@ -2,7 +2,7 @@
 
 const dayColors = {
   street: '#FFFFFF',
-  block: '#E9EBF1',
+  block: '#E1E6F0',
   park: '#C5E8C2',
   sand: '#FBEFCF',
   water: '#9FD0FA',

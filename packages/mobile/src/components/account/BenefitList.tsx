@@ -25,7 +25,7 @@ export function BenefitList({ benefits }: BenefitListProps) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.md },
+  list: { gap: spacing.md, paddingVertical: spacing.md },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
 });

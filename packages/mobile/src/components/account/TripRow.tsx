@@ -5,18 +5,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppDispatch } from '../../hooks/useStore';
-import {
-  useUpdateTripMutation,
-  type Trip,
-  type TripStatus,
-} from '../../services/api.generated';
+import type { Trip, TripStatus } from '../../services/api.generated';
 import { openPlannedTrip } from '../../store/planning/plannedTrips';
-import { toastShown } from '../../store/toastSlice';
 import { icons, palette } from '../../theme';
 import { IconBadge } from '../base/IconBadge';
 import { IconButton } from '../controls/IconButton';
-import { DestructiveDialog } from '../feedback/DestructiveDialog';
 import { ListRow } from '../lists/ListRow';
+import { CancelTripDialog } from '../preview/CancelTripDialog';
 
 const STATUS_BADGES: Record<TripStatus, { icon: string; color: string }> = {
   planned: { icon: icons.calendarClock, color: palette.blue },
@@ -42,22 +37,13 @@ export function TripRow({ trip }: { trip: Trip }) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { formatDate, formatDistance, formatTime } = useFormatter();
-  const [updateTrip] = useUpdateTripMutation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const name = trip.destinationName || t('privacy.trips.unnamed');
+  const name = trip.destinationName || t('map.droppedPin');
   const { event, instant } = findKeyTime(trip);
   const timeText = t(`privacy.trips.times.${event}`, {
     date: formatDate(instant),
     time: formatTime(instant),
   });
-
-  async function cancelTrip() {
-    await updateTrip({
-      tripId: trip.id,
-      tripUpdate: { status: 'cancelled' },
-    }).unwrap();
-    dispatch(toastShown(t('privacy.trips.cancelled')));
-  }
 
   return (
     <>
@@ -75,18 +61,16 @@ export function TripRow({ trip }: { trip: Trip }) {
               variant="plain"
               color="secondaryText"
               icon={icons.close}
-              label={t('privacy.trips.cancel', { name })}
+              label={t('map.cancelTrip', { name })}
               onPress={() => setIsConfirming(true)}
             />
           )
         }
       />
       {isConfirming && (
-        <DestructiveDialog
-          title={t('privacy.trips.cancelTitle', { name })}
-          confirmLabel={t('privacy.trips.cancelConfirm')}
-          cancelLabel={t('privacy.trips.keep')}
-          onConfirm={cancelTrip}
+        <CancelTripDialog
+          tripId={trip.id}
+          destinationName={name}
           onClose={() => setIsConfirming(false)}
         />
       )}

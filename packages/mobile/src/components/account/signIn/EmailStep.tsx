@@ -10,6 +10,7 @@ import { Button } from '../../controls/Button';
 import { TextField } from '../../controls/TextField';
 import { ErrorLine } from '../../feedback/ErrorLine';
 import { Page } from '../../layout/Page';
+import { ListSection } from '../../lists/ListSection';
 import { BenefitList } from '../BenefitList';
 
 /** Catches typing slips at once; the server validates the address in full. */
@@ -73,13 +74,15 @@ export function EmailStep({
       {!isRefused && (
         <ErrorLine error={codeRequest.error} onRetry={submitEmail} />
       )}
-      <BenefitList
-        benefits={[
-          { icon: icons.emailFast, text: t('auth.benefits.noPassword') },
-          { icon: icons.accountPlus, text: t('auth.benefits.newAccount') },
-          { icon: icons.shieldLock, text: t('auth.benefits.private') },
-        ]}
-      />
+      <ListSection>
+        <BenefitList
+          benefits={[
+            { icon: icons.emailFast, text: t('auth.benefits.noPassword') },
+            { icon: icons.accountPlus, text: t('auth.benefits.newAccount') },
+            { icon: icons.shieldLock, text: t('auth.benefits.private') },
+          ]}
+        />
+      </ListSection>
     </Page>
   );
 }

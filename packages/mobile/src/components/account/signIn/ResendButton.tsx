@@ -2,11 +2,14 @@
 
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { SECOND_MS } from '../../../helpers/units';
 import { useCodeRequest } from '../../../hooks/account/useCodeRequest';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { toastShown } from '../../../store/toastSlice';
+import { spacing } from '../../../theme';
+import { AppText } from '../../base/AppText';
 import { Button } from '../../controls/Button';
 import { ErrorLine } from '../../feedback/ErrorLine';
 
@@ -22,21 +25,33 @@ export function ResendButton({ email }: { email: string }) {
     setSentAtMs(nowMs);
     dispatch(toastShown(t('auth.code.resent')));
   });
+  if (seconds > 0) {
+    return (
+      <AppText
+        variant="label"
+        color="secondaryText"
+        centered
+        tabular
+        style={styles.countdown}
+      >
+        {t('auth.code.resendIn', { seconds })}
+      </AppText>
+    );
+  }
   return (
     <>
       <ErrorLine error={codeRequest.error} />
       <Button
         variant="link"
         compact
-        label={
-          seconds > 0
-            ? t('auth.code.resendIn', { seconds })
-            : t('auth.code.resend')
-        }
-        disabled={seconds > 0}
+        label={t('auth.code.resend')}
         isLoading={codeRequest.isRunning}
         onPress={() => codeRequest.run(email)}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: spacing.md },
+});

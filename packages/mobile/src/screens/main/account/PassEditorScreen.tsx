@@ -16,6 +16,7 @@ import { PassRenewalCard } from '../../../components/passes/PassRenewalCard';
 import { MAX_LABEL_LENGTH } from '../../../config/account';
 import { useDiscardGuard } from '../../../hooks/account/useDiscardGuard';
 import { usePassDraft } from '../../../hooks/account/usePassDraft';
+import { useRequireSignIn } from '../../../hooks/account/useRequireSignIn';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import type { ScreenProps } from '../../../navigation/types';
@@ -25,8 +26,11 @@ import { savePass } from '../../../store/account/passes/savePass';
 export function PassEditorScreen({ route }: ScreenProps<'PassEditor'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const pass = useAppSelector(selectPasses)?.find(
-    ({ id }) => id === route.params?.passId
+  const requireSignIn = useRequireSignIn();
+  const passes = useAppSelector(selectPasses);
+  // The form keeps its pass while it closes, and if the session expires.
+  const [pass] = useState(
+    passes?.find(({ id }) => id === route.params?.passId)
   );
   const {
     draft,
@@ -44,6 +48,7 @@ export function PassEditorScreen({ route }: ScreenProps<'PassEditor'>) {
     await dispatch(savePass(passInput, pass?.id));
     guard.closeScreen();
   });
+  const submitPass = () => requireSignIn('pass', saving.run);
   const changeExpiry = (validUntil: string | null) =>
     changeDraft({ validUntil });
 
@@ -55,11 +60,11 @@ export function PassEditorScreen({ route }: ScreenProps<'PassEditor'>) {
           {hasSubmitted && !passInput && (
             <Notice tone="error" text={t('passes.editor.regionRequired')} />
           )}
-          <ErrorLine error={saving.error} onRetry={saving.run} />
+          <ErrorLine error={saving.error} onRetry={submitPass} />
           <Button
             label={t('passes.editor.save')}
             isLoading={saving.isRunning}
-            onPress={saving.run}
+            onPress={submitPass}
           />
         </>
       }

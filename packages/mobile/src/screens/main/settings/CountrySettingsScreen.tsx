@@ -59,6 +59,7 @@ export function CountrySettingsScreen({
     >
       <TextField
         label={t('settings.country.search')}
+        placeholder={t('settings.country.placeholder')}
         autoCorrect={false}
         inputMode="search"
         value={query}
