@@ -27,7 +27,7 @@ test('the Report Sheet is locked at 60 km/h until the user is a passenger', asyn
   await phone.driveFor(2);
   await openReportSheet(phone.page);
 
-  await expect(sheet).toContainText('Reporting is locked while you drive');
+  await expect(sheet).toContainText('Locked while you drive');
   await expect(sheet.getByRole('button', { name: 'Hazard' })).toBeHidden();
   await tapButton(sheet, 'I’m a passenger');
   await expect(sheet.getByRole('button', { name: 'Hazard' })).toBeVisible();

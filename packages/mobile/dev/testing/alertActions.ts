@@ -2,28 +2,21 @@
 
 import { encode } from '@mapbox/polyline';
 import { movePoint } from '../../src/guidance/geometry';
-import type { Report, Route, User } from '../../src/services/api.generated';
-import { signedIn } from '../../src/store/account/sessionSlice';
+import type { Report, Route } from '../../src/services/api.generated';
 import { selectVisibleReports } from '../../src/store/alerts/selectors';
 import { startDrive } from '../../src/store/driving/driveThunks';
 import { DEMO_POSES } from '../device/demoPoses';
 import { flushPromises, type TestApp } from './startTestApp';
+import { serveAccount, signInTestUser } from './testAccount';
 
 export const START = {
   lat: DEMO_POSES.pocitos.lat,
   lng: DEMO_POSES.pocitos.lng,
 };
 
-export async function signInAs(
-  { store, adapters, server }: TestApp,
-  id: string
-): Promise<void> {
-  const user = { id, country: null, preferences: null } as User;
-  const token = `token-${id}`;
-  server.respondTo('GET /me', () => user);
-  await adapters.secureStorage.writeToken(token);
-  store.dispatch(signedIn({ token, user }));
-  await flushPromises();
+export async function signInAs(app: TestApp, id: string): Promise<void> {
+  serveAccount(app.server, { id });
+  await signInTestUser(app);
 }
 
 /** Starts a drive on a straight route that leads 50 km north from `START`. */

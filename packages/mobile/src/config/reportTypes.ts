@@ -8,6 +8,7 @@ import type {
   ReportType,
 } from '../services/api.generated';
 import { icons, palette, reportColors } from '../theme';
+import { roadProfileIcons } from '../theme/reports';
 
 /** A community report's type, or the kind of a hazard from the map data. */
 export type AlertKind = ReportType | HazardKind;
@@ -92,11 +93,11 @@ export const REPORT_TYPES = Object.keys(REPORT_TYPE_CONFIG) as ReportType[];
 const SUBTYPE_ICONS: Record<ReportSubtype, string> = {
   minor: icons.carWrench,
   major: icons.carEmergency,
-  pothole: icons.carTireAlert,
+  pothole: roadProfileIcons.pothole,
   object: icons.packageVariantClosed,
   stopped_vehicle: icons.hazardLights,
   animal: icons.paw,
-  speed_bump: icons.chartBellCurve,
+  speed_bump: roadProfileIcons.speedBump,
   sharp_curve: icons.arrowURightBottomBold,
   visible: icons.eye,
   hidden: icons.eyeOff,

@@ -1,4 +1,4 @@
-// A bar that empties over `durationS`. A new `key` restarts it.
+// A bar that empties with a countdown; under reduced motion, in steps.
 
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,14 +13,22 @@ import { SECOND_MS } from '../../helpers/units';
 import { radii } from '../../theme';
 import { reportSizes } from '../../theme/reports';
 
-export function CountdownBar({ durationS }: { durationS: number }) {
+interface CountdownBarProps {
+  remainingS: number;
+  durationS: number;
+}
+
+export function CountdownBar({ remainingS, durationS }: CountdownBarProps) {
   const { colors } = useTheme();
   const remainingRatio = useSharedValue(1);
   useEffect(() => {
     remainingRatio.set(
-      withTiming(0, { duration: durationS * SECOND_MS, easing: Easing.linear })
+      withTiming(Math.max(0, remainingS - 1) / durationS, {
+        duration: SECOND_MS,
+        easing: Easing.linear,
+      })
     );
-  }, [durationS, remainingRatio]);
+  }, [durationS, remainingRatio, remainingS]);
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [{ scaleX: remainingRatio.get() }],
   }));

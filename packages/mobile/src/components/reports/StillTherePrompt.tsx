@@ -59,7 +59,7 @@ function PromptCard({ report, onDone }: StillTherePromptProps) {
   const name = getAlertLabel(report.type, report.subtype);
   const question = t('reports.vote.question');
   useAnnouncement(`${name}. ${question}`);
-  useCountdown(VISIBLE_DURATION_S, onDone);
+  const remainingS = useCountdown(VISIBLE_DURATION_S, onDone);
 
   function sendVote(value: VoteValue) {
     void dispatch(sendQuickVote(report.id, value));
@@ -81,7 +81,7 @@ function PromptCard({ report, onDone }: StillTherePromptProps) {
         </View>
       </View>
       <VoteButtons onVote={sendVote} />
-      <CountdownBar durationS={VISIBLE_DURATION_S} />
+      <CountdownBar remainingS={remainingS} durationS={VISIBLE_DURATION_S} />
     </Animated.View>
   );
 }

@@ -3,7 +3,10 @@
 import { useState } from 'react';
 import type { LatLng } from '../../services/api.generated';
 import { selectFix } from '../../store/driving/locationSlice';
-import { selectCurrentRoadName } from '../../store/driving/selectors';
+import {
+  selectCurrentRoadName,
+  selectIsGpsLost,
+} from '../../store/driving/selectors';
 import { useAppSelector } from '../useStore';
 
 export interface ReportPosition extends LatLng {
@@ -12,11 +15,13 @@ export interface ReportPosition extends LatLng {
   roadName: string | null;
 }
 
-/** Null until the first fix. */
+/** Null until there is a current fix; a stale one would misplace the report. */
 export function useReportPosition(): ReportPosition | null {
   const [position, setPosition] = useState<ReportPosition | null>(null);
   // Once the position is held, later fixes cause no render.
-  const fix = useAppSelector(state => (position ? null : selectFix(state)));
+  const fix = useAppSelector(state =>
+    position || selectIsGpsLost(state) ? null : selectFix(state)
+  );
   const roadName = useAppSelector(selectCurrentRoadName);
   if (fix) {
     const { lat, lng, headingDeg } = fix;

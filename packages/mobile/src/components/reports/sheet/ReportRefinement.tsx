@@ -65,6 +65,7 @@ export function ReportRefinement({
         leading={<ReportBadge kind={type} size={sizes.badgeLarge} />}
         onClose={onClose}
       />
+      <SendCountdown key={`${subtype}:${lane}`} onElapsed={sendChoice} />
       {!isLocked && subtypes.length > 0 && (
         <View style={styles.section}>
           <AppText role="heading" variant="section" color="secondaryText">
@@ -102,7 +103,6 @@ export function ReportRefinement({
           </View>
         </View>
       )}
-      <SendCountdown key={`${subtype}:${lane}`} onElapsed={sendChoice} />
       <View style={styles.buttons}>
         <Button
           label={t('common.back')}
@@ -129,7 +129,7 @@ function SendCountdown({ onElapsed }: { onElapsed(): void }) {
       <AppText variant="label" color="primaryText" tabular>
         {t('reports.sheet.sendingIn', { seconds })}
       </AppText>
-      <CountdownBar durationS={SEND_DELAY_S} />
+      <CountdownBar remainingS={seconds} durationS={SEND_DELAY_S} />
     </View>
   );
 }

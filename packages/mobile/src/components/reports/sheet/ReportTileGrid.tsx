@@ -95,12 +95,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: reportSizes.tileHeight,
     paddingTop: spacing.md,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.lg,
     borderWidth: borderWidths.thick,
   },
   compactTile: {
     minHeight: reportSizes.compactTileHeight,
     paddingTop: spacing.sm,
+    paddingHorizontal: 0,
   },
   label: {
     flexGrow: 1,

@@ -61,6 +61,8 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>) {
   }
 
   function renderStep() {
+    if (isLocked && !chosenType)
+      return <SpeedLockMessage onClose={closeSheet} />;
     if (!position) return <NoPositionMessage onClose={closeSheet} />;
     const road =
       describeRoad(position.roadName, position.headingDeg) ??
@@ -76,7 +78,6 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>) {
         />
       );
     }
-    if (isLocked) return <SpeedLockMessage onClose={closeSheet} />;
     if (cooldownS > 0)
       return <CooldownMessage seconds={cooldownS} onClose={closeSheet} />;
     return (

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildReportDetail } from '../../../../../dev/fixtures/reports';
+import { advanceSeconds } from '../../../../../dev/testing/advanceSeconds';
 import { signInAs, START } from '../../../../../dev/testing/alertActions';
 import { renderApp } from '../../../../../dev/testing/renderApp';
 import {
@@ -17,15 +18,8 @@ const listPostedReports = () =>
   app.server.listRequests('POST /reports').map(request => request.body);
 const emitFix = (fix: Partial<Fix>) =>
   act(async () => app.device.emitFix({ ...START, ...fix }));
-const openSheet = () => fireEvent.press(screen.getByLabelText('Report'));
+const openSheet = () => fireEvent.press(screen.getByLabelText(/^Report($|,)/));
 const pressText = (text: string) => fireEvent.press(screen.getByText(text));
-
-async function advanceSeconds(seconds: number) {
-  await act(async () => {
-    jest.advanceTimersByTime(seconds * 1000);
-    await flushPromises();
-  });
-}
 
 beforeEach(async () => {
   jest.useFakeTimers();
@@ -81,7 +75,7 @@ test('going back during the countdown sends nothing', async () => {
 test('the speed lock closes by itself', async () => {
   await emitFix({ speedMps: 20 });
   openSheet();
-  const message = screen.getByText('Reporting is locked while you drive');
+  const message = screen.getByText('Locked while you drive');
   await advanceSeconds(LOCK_VISIBLE_DURATION_S);
 
   expect(message).not.toBeOnTheScreen();
