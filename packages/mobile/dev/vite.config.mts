@@ -1,8 +1,7 @@
 // The browser preview. Its only substitution is react-native-web.
 
-import { createRequire } from 'node:module';
-import { transformAsync } from '@babel/core';
-import { defineConfig, type Plugin } from 'vite';
+import { defineConfig } from 'vite';
+import { createWorkletsPlugin } from './workletsPlugin.mts';
 
 const API_PORT = process.env.API_PORT ?? '8000';
 const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 5173);
@@ -20,30 +19,6 @@ const extensions = [
 const LIBRARY_FILES =
   /node_modules\/(@gorhom\/bottom-sheet|react-native-reanimated)\/.*\.js$/;
 const APP_FILES = /packages\/mobile\/src\/.*\.tsx?$/;
-
-const createWorkletsPlugin = (filePattern: RegExp): Plugin => ({
-  name: 'worklets',
-  transform: {
-    filter: { id: filePattern, code: /worklet|react-native-reanimated/ },
-    async handler(code, filename) {
-      const result = await transformAsync(code, {
-        filename,
-        babelrc: false,
-        configFile: false,
-        retainLines: true,
-        plugins: [
-          [
-            createRequire(import.meta.url).resolve(
-              'react-native-worklets/plugin'
-            ),
-            { omitNativeOnlyData: true, disableSourceMaps: true },
-          ],
-        ],
-      });
-      return { code: result?.code ?? code, map: null };
-    },
-  },
-});
 
 const serverOptions = {
   host: '127.0.0.1',
