@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.row,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
   },
   text: { flex: 1 },
   value: { maxWidth: '40%' },
