@@ -1,11 +1,12 @@
 // Reads and touches the visible map, whose canvas has no elements to query.
 
 import { expect, type Locator, type Page } from '@playwright/test';
+import type { Point } from 'geojson';
 import type { MapContainer } from '../../dev/map/BrowserMap';
 import type { LatLng } from '../../src/services/api.generated';
 
-/** From the tip of an alert's pin to the middle of its icon. */
-const PIN_HEIGHT_PX = 28;
+/** From the tip of a pin or a label to its middle. */
+const MARKER_HEIGHT_PX = 26;
 
 export const getMap = (page: Page): Locator =>
   page.locator('[data-map-idle="true"]:visible');
@@ -38,12 +39,16 @@ export function listDrawnFeatures(
   );
 }
 
+async function tapMarker(page: Page, position: LatLng): Promise<void> {
+  const { x, y } = await projectPosition(page, position);
+  await page.mouse.click(x, y - MARKER_HEIGHT_PX);
+}
+
 export async function tapAlert(page: Page, position: LatLng): Promise<void> {
   await expect
     .poll(() => listDrawnFeatures(page, 'report-pins'))
     .not.toEqual([]);
-  const { x, y } = await projectPosition(page, position);
-  await page.mouse.click(x, y - PIN_HEIGHT_PX);
+  await tapMarker(page, position);
 }
 
 /** Holds the pointer on `position` until the dropped pin's sheet opens. */
@@ -53,4 +58,22 @@ export async function dropPin(page: Page, position: LatLng): Promise<void> {
   await page.mouse.down();
   await expect(page.getByRole('dialog', { name: 'Dropped pin' })).toBeVisible();
   await page.mouse.up();
+}
+
+/** Taps the label with `text`, such as a route's duration or a price. */
+export async function tapLabel(page: Page, text: string): Promise<void> {
+  await expect
+    .poll(() => listDrawnFeatures(page, 'labels'))
+    .toContainEqual(expect.objectContaining({ text }));
+  const position = await getMap(page).evaluate(
+    ({ browserMap }: MapContainer, labelText) => {
+      const label = browserMap!.map
+        .queryRenderedFeatures({ layers: ['labels'] })
+        .find(({ properties }) => properties.text === labelText)!;
+      const [lng = 0, lat = 0] = (label.geometry as Point).coordinates;
+      return { lat, lng };
+    },
+    text
+  );
+  await tapMarker(page, position);
 }

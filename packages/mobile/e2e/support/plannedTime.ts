@@ -1,6 +1,7 @@
 // Steps on the departure time sheet.
 
 import type { Locator, Page } from '@playwright/test';
+import { getDateAfter } from './account';
 
 export const getTimeSheet = (page: Page): Locator =>
   page.getByRole('dialog', { name: 'When are you going?' });
@@ -14,12 +15,7 @@ export async function pickTime(
   dayCount: number,
   time: string
 ): Promise<void> {
-  const date = await page.evaluate(count => {
-    const day = new Date();
-    day.setDate(day.getDate() + count);
-    // The Swedish locale writes dates as YYYY-MM-DD.
-    return day.toLocaleDateString('sv');
-  }, dayCount);
+  const date = await getDateAfter(page, dayCount);
   await getTimeSheet(page)
     .getByLabel(/^(Departure|Arrival) time$/)
     .fill(`${date}T${time}`);

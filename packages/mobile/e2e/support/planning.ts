@@ -1,6 +1,7 @@
 // Steps from Map to a drive: search a place, preview its routes, tap Go.
 
 import { expect, type Locator, type Page } from '@playwright/test';
+import { goBack } from './account';
 
 export const AIRPORT_QUERY = 'Aeropuerto de Carrasco';
 
@@ -68,7 +69,7 @@ export async function driveTo(page: Page, query: string): Promise<void> {
 
 /** From a Route Preview that was opened through Search. */
 export async function returnToMap(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Back' }).click();
+  await goBack(page);
   await expect(page.getByRole('searchbox')).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await goBack(page);
 }

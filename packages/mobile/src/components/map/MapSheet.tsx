@@ -3,11 +3,8 @@
 
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSheetPosition } from '../../hooks/useSheetPosition';
 import { spacing } from '../../theme';
 import { mapSizes } from '../../theme/map';
 import { Sheet, type SheetProps } from '../layout/Sheet';
@@ -22,10 +19,10 @@ export function MapSheet({
   collapsedHeight,
   leftControl,
   rightControl,
+  onHeightChange,
   ...props
 }: PropsWithChildren<MapSheetProps>) {
-  const { height } = useSafeAreaFrame();
-  const sheetTop = useSharedValue(height);
+  const sheetTop = useSheetPosition(onHeightChange);
   const snapPoints = useMemo(() => [collapsedHeight], [collapsedHeight]);
   // The attribution lies between the sheet and the left control.
   const gap = leftControl ? mapSizes.attribution : spacing.md;

@@ -29,6 +29,9 @@ import { spacing } from '../../theme';
 import { mapColors } from '../../theme/map';
 import type { MapCamera, MapSize } from './camera';
 
+/** Below this zoom, a map with labels leaves out the pins that they would cover. */
+const MIN_ZOOM_FOR_PINS_AND_LABELS = 13;
+
 export interface RoadMapProps
   extends RouteLineProps, MarkerProps, ReportPinProps {
   /** Compared by value. Null leaves the map where it is. */
@@ -62,12 +65,15 @@ export function RoadMap(props: RoadMapProps) {
   });
   const routeLines = useRouteOverlays(props);
   const { hazards, places, labels } = useMarkerOverlays(props);
+  const zoom = viewport?.zoom ?? 0;
+  const hasRoomForReports =
+    !props.labels?.length || zoom >= MIN_ZOOM_FOR_PINS_AND_LABELS;
   const reports = useReportOverlay(
-    props,
-    viewport?.zoom ?? 0,
-    (center, zoom) => {
+    hasRoomForReports ? props : {},
+    zoom,
+    (center, clusterZoom) => {
       onUserMove?.();
-      zoomTo(center, zoom);
+      zoomTo(center, clusterZoom);
     }
   );
   const overlays = useMemo(

@@ -83,7 +83,7 @@ export function SearchScreen({ route: { params } }: ScreenProps<'Search'>) {
           onScrollBeginDrag={Keyboard.dismiss}
           contentContainerStyle={styles.content}
         >
-          {text.trim() === '' && (
+          {text.trim() === '' && !isSavingPlace && (
             <ChipRow>
               {SEARCH_CATEGORIES.map(option => {
                 const isSelected = option.query === categoryQuery;
