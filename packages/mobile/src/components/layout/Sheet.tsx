@@ -8,11 +8,9 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
+import { useSheetPosition } from '../../hooks/useSheetPosition';
 import { radii, shadows, sizes, spacing } from '../../theme';
 
 export interface SheetProps extends Omit<
@@ -32,7 +30,7 @@ export function Sheet({
   ...props
 }: PropsWithChildren<SheetProps>) {
   const insets = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
+  const position = useSheetPosition(onHeightChange);
   return (
     <BottomSheet
       // By default the sheet is one accessibility element that hides its content.
@@ -43,9 +41,7 @@ export function Sheet({
       maxDynamicContentSize={maxHeight}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
-      onChange={(_, position) =>
-        onHeightChange?.(frame.height - insets.top - position)
-      }
+      animatedPosition={position}
       {...props}
     >
       <BottomSheetScrollView

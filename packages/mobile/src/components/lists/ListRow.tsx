@@ -15,6 +15,7 @@ export interface ListRowProps extends Pick<
   title: string;
   titleColor?: keyof Colors;
   detail?: ReactNode;
+  detailLineCount?: number;
   value?: string;
   leading?: ReactNode;
   /** Inside the pressable area, such as a check mark. */
@@ -29,6 +30,7 @@ export function ListRow({
   title,
   titleColor,
   detail,
+  detailLineCount,
   value,
   leading,
   trailing,
@@ -46,7 +48,11 @@ export function ListRow({
           {title}
         </AppText>
         {detail ? (
-          <AppText variant="detail" color="secondaryText">
+          <AppText
+            variant="detail"
+            color="secondaryText"
+            numberOfLines={detailLineCount}
+          >
             {detail}
           </AppText>
         ) : null}
