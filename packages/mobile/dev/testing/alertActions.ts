@@ -1,18 +1,13 @@
 // Steps that the tests of reports and alerts share.
 
-import { encode } from '@mapbox/polyline';
-import { movePoint } from '../../src/guidance/geometry';
-import type { Report, Route } from '../../src/services/api.generated';
+import type { Report } from '../../src/services/api.generated';
 import { selectVisibleReports } from '../../src/store/alerts/selectors';
 import { startDrive } from '../../src/store/driving/driveThunks';
-import { DEMO_POSES } from '../device/demoPoses';
+import { buildPlace, buildRoute, toPosition } from '../fixtures/drawnRoutes';
 import { flushPromises, type TestApp } from './startTestApp';
 import { serveAccount, signInTestUser } from './testAccount';
 
-export const START = {
-  lat: DEMO_POSES.pocitos.lat,
-  lng: DEMO_POSES.pocitos.lng,
-};
+export const START = toPosition('0,0');
 
 export async function signInAs(app: TestApp, id: string): Promise<void> {
   serveAccount(app.server, { id });
@@ -24,39 +19,10 @@ export function startNorthboundDrive(
   { store, device }: TestApp,
   reports: Report[] = []
 ): void {
-  const end = movePoint(START, 0, 50_000);
-  const route = {
-    id: 'route',
-    reports,
-    geometry: encode(
-      [
-        [START.lat, START.lng],
-        [end.lat, end.lng],
-      ],
-      6
-    ),
-    distanceM: 50_000,
-    durationS: 3000,
-    timeline: [
-      [0, 0],
-      [50_000, 3000],
-    ],
-    traffic: [],
-    speedLimits: [],
-    highways: [],
-    hazards: [],
-    steps: [],
-    tunnels: [],
-  } as unknown as Route;
+  const route = buildRoute('0,0 0,50000', { reports });
+  const destination = buildPlace('North', '0,50000');
   device.emitFix(START);
-  store.dispatch(
-    startDrive({
-      route,
-      origin: START,
-      destination: { ...end, name: 'North', address: '' } as never,
-      stops: [],
-    })
-  );
+  store.dispatch(startDrive({ route, origin: START, destination, stops: [] }));
 }
 
 /** Moves the clock forward by `durationMs` in total, ending with a fix at `START`. */

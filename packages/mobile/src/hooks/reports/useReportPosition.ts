@@ -1,12 +1,10 @@
 // Holds the position at which the Report Sheet opened, while the car moves on.
 
 import { useState } from 'react';
+import { useAdapters } from '../../context/AdaptersContext';
 import type { LatLng } from '../../services/api.generated';
-import { selectFix } from '../../store/driving/locationSlice';
-import {
-  selectCurrentRoadName,
-  selectIsGpsLost,
-} from '../../store/driving/selectors';
+import { selectReportableFix } from '../../store/alerts/reporting/reportableFix';
+import { selectCurrentRoadName } from '../../store/driving/selectors';
 import { useAppSelector } from '../useStore';
 
 export interface ReportPosition extends LatLng {
@@ -15,12 +13,13 @@ export interface ReportPosition extends LatLng {
   roadName: string | null;
 }
 
-/** Null until there is a current fix; a stale one would misplace the report. */
+/** Null until the position is known. */
 export function useReportPosition(): ReportPosition | null {
+  const { clock } = useAdapters();
   const [position, setPosition] = useState<ReportPosition | null>(null);
   // Once the position is held, later fixes cause no render.
   const fix = useAppSelector(state =>
-    position || selectIsGpsLost(state) ? null : selectFix(state)
+    position ? null : selectReportableFix(state, clock.getTimeMs())
   );
   const roadName = useAppSelector(selectCurrentRoadName);
   if (fix) {

@@ -101,3 +101,17 @@ test('without location permission, the sheet leads to the system settings', asyn
 
   expect(app.device.settingsOpenCount).toBe(1);
 });
+
+test.each([
+  { speedMps: 2, expectedTitle: 'Searching for GPS' },
+  { speedMps: 0, expectedTitle: 'What do you see?' },
+])(
+  'after losing GPS at $speedMps m/s, the sheet says "$expectedTitle"',
+  async ({ speedMps, expectedTitle }) => {
+    await emitFix({ speedMps });
+    app.device.timeMs += 60_000;
+    openSheet();
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  }
+);
