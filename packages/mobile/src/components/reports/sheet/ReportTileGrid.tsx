@@ -75,7 +75,7 @@ export function ReportTileGrid({ tiles }: { tiles: ReportTile[] }) {
                 variant={isCompact ? 'badge' : 'label'}
                 centered
                 adjustsFontSizeToFit
-                numberOfLines={2}
+                numberOfLines={3}
               >
                 {getAlertLabel(type, subtype)}
               </AppText>
@@ -107,6 +107,7 @@ const styles = StyleSheet.create({
   label: {
     flexGrow: 1,
     alignSelf: 'stretch',
+    marginHorizontal: -borderWidths.thick,
     justifyContent: 'center',
     paddingVertical: spacing.xs,
   },
