@@ -149,7 +149,10 @@ function checkAlerts(
   course: Course,
   previousOffsetM: number
 ): Transition {
-  if (!state.tracking.isSnapped) return { state, events: [] };
+  const { isSnapped, speedMps } = state.tracking;
+  // Without a route, a car that stands still may not be about to drive at all.
+  const isIdle = course.waypoints.length === 0 && speedMps < STOPPED_SPEED_MPS;
+  if (!isSnapped || isIdle) return { state, events: [] };
   const { offsetM } = state;
   const { due, announced } = announceAlerts(
     course.alerts,

@@ -1,6 +1,6 @@
 // Decides whether a route from a refresh replaces the active one.
 
-import type { Route, RouteRefresh } from '../services/api.generated';
+import type { LatLng, Route, RouteRefresh } from '../services/api.generated';
 import { decodePath, getPointAt, projectOnPath, type Path } from './geometry';
 
 const MIN_SAVING_S = 180;
@@ -30,13 +30,21 @@ export function listDeclinedRoutes(
     }));
 }
 
-/** Whether `candidate`, where it differs from `active`, mostly follows `other`. */
-function followsPath(candidate: Path, active: Path, other: Path): boolean {
-  const detourPoints = Array.from({ length: SAMPLE_COUNT }, (_, index) =>
+/** Evenly spaced points of `candidate` that are not on `active`. */
+function listDetourPoints(candidate: Path, active: Path): LatLng[] {
+  return Array.from({ length: SAMPLE_COUNT }, (_, index) =>
     getPointAt(candidate, (candidate.lengthM * (index + 0.5)) / SAMPLE_COUNT)
   ).filter(
     point => projectOnPath(active, point).distanceM > SAME_ROAD_DISTANCE_M
   );
+}
+
+export const staysOnPath = (route: Route, path: Path): boolean =>
+  listDetourPoints(decodePath(route.geometry), path).length === 0;
+
+/** Whether `candidate`, where it differs from `active`, mostly follows `other`. */
+function followsPath(candidate: Path, active: Path, other: Path): boolean {
+  const detourPoints = listDetourPoints(candidate, active);
   const sharedPoints = detourPoints.filter(
     point => projectOnPath(other, point).distanceM <= SAME_ROAD_DISTANCE_M
   );

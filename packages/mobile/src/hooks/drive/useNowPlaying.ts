@@ -3,11 +3,9 @@
 import { useEffect, useState } from 'react';
 import { useAdapters } from '../../context/AdaptersContext';
 import type { NowPlaying } from '../../platform/types';
-import { useAppSelector } from '../useStore';
 
-export function useNowPlaying(): NowPlaying | null {
+export function useNowPlaying(isLinked: boolean): NowPlaying | null {
   const { mediaControl } = useAdapters();
-  const isLinked = useAppSelector(state => state.preferences.isAudioAppLinked);
   const [nowPlaying, setNowPlaying] = useState<NowPlaying | null>(null);
   useEffect(
     () => (isLinked ? mediaControl.watchNowPlaying(setNowPlaying) : undefined),

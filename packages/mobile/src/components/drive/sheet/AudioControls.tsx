@@ -8,9 +8,8 @@ import { useAdapters } from '../../../context/AdaptersContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { useDriveLayout } from '../../../hooks/drive/useDriveLayout';
 import { useNowPlaying } from '../../../hooks/drive/useNowPlaying';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useAudioAppLink } from '../../../hooks/settings/useAudioAppLink';
 import type { MediaCommand } from '../../../platform/types';
-import { linkAudioApp } from '../../../store/driving/linkAudioApp';
 import { icons, palette, sizes, spacing } from '../../../theme';
 import { driveSizes } from '../../../theme/drive';
 import { AppText } from '../../base/AppText';
@@ -27,12 +26,13 @@ const COMMAND_ICONS: Record<MediaCommand, string> = {
 
 export function AudioControls() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const { scope } = useAdapters().mediaControl;
-  const isLinked = useAppSelector(state => state.preferences.isAudioAppLinked);
-  const nowPlaying = useNowPlaying();
+  const { isLinked, lacksAccess, linkApp, openAccessSettings } =
+    useAudioAppLink();
+  const canControl = isLinked && !lacksAccess;
+  const nowPlaying = useNowPlaying(canControl);
 
-  if (!isLinked) {
+  if (!canControl) {
     return (
       <AudioRow
         title={t(`drive.audio.unlinked.${scope}`)}
@@ -41,7 +41,7 @@ export function AudioControls() {
         <Button
           label={t('drive.audio.link')}
           variant="tinted"
-          onPress={() => dispatch(linkAudioApp())}
+          onPress={isLinked ? openAccessSettings : linkApp}
         />
       </AudioRow>
     );

@@ -22,6 +22,8 @@ import { refreshRoute, replaceRoute } from './reroutingThunks';
 
 const REFRESH_INTERVAL_MS = 2 * MINUTE_MS;
 const REROUTE_RETRY_INTERVAL_MS = 10 * SECOND_MS;
+/** The socket can deliver a closure before routing has applied it. */
+const CLOSURE_RECHECK_DELAY_MS = 5 * SECOND_MS;
 /** A closure that the driver reports lies at the car, not ahead of it. */
 const OWN_REPORT_MARGIN_M = 30;
 
@@ -74,6 +76,7 @@ const getClosureVersion = (report: Report): string =>
 
 export function addReroutingListeners(startListening: StartListening): void {
   const checkedClosureVersions = new Set<string>();
+  let recheckAtMs = Infinity;
 
   startListening({
     predicate: (action, state, previousState) =>
@@ -86,8 +89,15 @@ export function addReroutingListeners(startListening: StartListening): void {
         .filter(closure => closure.offsetM > offsetM - OWN_REPORT_MARGIN_M)
         .map(closure => getClosureVersion(closure.report))
         .filter(version => !checkedClosureVersions.has(version));
-      if (dispatch(requestRoutesIfDue(newVersions.length > 0))) {
+      const hasNewClosure = newVersions.length > 0;
+      const timeMs = selectFix(getState())?.timestampMs ?? 0;
+      if (
+        dispatch(requestRoutesIfDue(hasNewClosure || timeMs >= recheckAtMs))
+      ) {
         newVersions.forEach(version => checkedClosureVersions.add(version));
+        recheckAtMs = hasNewClosure
+          ? timeMs + CLOSURE_RECHECK_DELAY_MS
+          : Infinity;
       }
     },
   });

@@ -10,7 +10,7 @@ import {
   stopReached,
   type RouteChange,
 } from '../driveSlice';
-import { guidanceEventEmitted } from '../guidanceSlice';
+import { guidanceAdvanced, guidanceEventEmitted } from '../guidanceSlice';
 import { fixReceived } from '../locationSlice';
 
 export type RouteNotice = RouteChange | { reason: 'closedWithoutDetour' };
@@ -96,6 +96,12 @@ export const reroutingSlice = createSlice({
       })
       .addCase(guidanceEventEmitted, (state, action) => {
         if (action.payload.type === 'offRoute') state.failure = null;
+      })
+      .addCase(guidanceAdvanced, (state, { payload: { tracking } }) => {
+        const hasReturned =
+          state.pendingRequest?.purpose === 'offRoute' &&
+          tracking.status === 'onPath';
+        if (hasReturned) state.pendingRequest = null;
       })
       .addCase(fixReceived, (state, action) => {
         if (action.payload.timestampMs > state.noticeExpiresAtMs) {

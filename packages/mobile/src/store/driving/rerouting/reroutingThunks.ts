@@ -1,7 +1,11 @@
 // Requests routes from the car's position and adopts the one that applies.
 
 import { nanoid } from '@reduxjs/toolkit';
-import { findFasterRoute, isRouteAllowed } from '../../../guidance/routeChoice';
+import {
+  findFasterRoute,
+  isRouteAllowed,
+  staysOnPath,
+} from '../../../guidance/routeChoice';
 import type { Fix } from '../../../platform/types';
 import {
   api,
@@ -102,7 +106,12 @@ export const replaceRoute =
     if (!response) return { status: 'superseded' };
     const { data, error } = response;
     if (error || !data) return { status: 'failed', error };
-    const route = data.routes.find(isRouteAllowed);
+    const allowedRoutes = data.routes.filter(isRouteAllowed);
+    // A renewal only replaces an expired id, so the driver's choice stands.
+    const keptPath = reason === 'renewal' ? selectActivePath(getState()) : null;
+    const route =
+      allowedRoutes.find(option => keptPath && staysOnPath(option, keptPath)) ??
+      allowedRoutes[0];
     if (!route) return { status: 'passRequired' };
     const isTollUnavoidable = data.warnings.some(
       ({ code }) => code === 'toll_unavoidable'

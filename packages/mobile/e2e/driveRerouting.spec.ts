@@ -1,0 +1,116 @@
+// Every reason for which the route changes during a drive.
+
+import {
+  AIRPORT_ROUTE_M,
+  createJam,
+  driveToOffset,
+  getActiveRoute,
+  getPoseAt,
+  getTripEstimate,
+  startAirportDrive,
+} from './support/drive';
+import { expect, test } from './support/fixtures';
+import { listDrawnFeatures } from './support/map';
+import { AIRPORT_QUERY, chooseFirstResult, driveTo } from './support/planning';
+import { reportAsAnotherDriver, tapButton } from './support/reports';
+import { signIn } from './support/signIn';
+
+test('6 s at 80 m off route bring a new route and a new ETA', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await startAirportDrive(phone);
+  await driveToOffset(phone, 500);
+  const oldRoute = await getActiveRoute(phone);
+
+  await phone.leaveRoute(80);
+  await phone.driveFor(6);
+
+  await expect(page.getByText('New route')).toBeVisible();
+  const { geometry, durationS } = await getActiveRoute(phone);
+  expect(geometry).not.toBe(oldRoute.geometry);
+  await expect(getTripEstimate(page)).toContainText(
+    `${Math.round(durationS / 60)} min`
+  );
+});
+
+test('three drivers crawling ahead turn the road red and reroute a fourth', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await startAirportDrive(phone);
+  const jammedRoute = await getActiveRoute(phone);
+  await createJam(page, jammedRoute, AIRPORT_ROUTE_M.avenidaItalia + 500);
+
+  await phone.driveFor(120);
+  await expect(page.getByText(/^Faster route: \d+ min saved/)).toBeVisible();
+  await expect(page.getByText('Traffic on Avenida Italia')).toBeVisible();
+  expect((await getActiveRoute(phone)).geometry).not.toBe(jammedRoute.geometry);
+
+  await getTripEstimate(page).click();
+  await tapButton(page, 'Overview');
+  await expect
+    .poll(async () =>
+      JSON.stringify(await listDrawnFeatures(page, 'traffic-line'))
+    )
+    .toMatch(/heavy|standstill/);
+});
+
+test('a confirmed closure ahead reroutes without waiting for a refresh', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await startAirportDrive(phone);
+  const pose = getPoseAt(
+    await getActiveRoute(phone),
+    AIRPORT_ROUTE_M.limit50 + 200
+  );
+
+  await reportAsAnotherDriver(page, { type: 'closure', ...pose });
+  await reportAsAnotherDriver(page, { type: 'closure', ...pose });
+
+  await expect(page.getByText(/^Taking a detour/)).toBeVisible();
+});
+
+test('a stop is added through Search and removed again', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  const countStops = async () =>
+    (await getActiveRoute(phone)).steps.filter(
+      step => step.maneuver === 'arrive_stop'
+    ).length;
+  await startAirportDrive(phone);
+
+  await getTripEstimate(page).click();
+  await tapButton(page, 'Add stop');
+  await chooseFirstResult(page, 'Montevideo Shopping');
+  await expect.poll(countStops).toBe(1);
+
+  await page.getByRole('button', { name: /^Remove/ }).click();
+  await expect.poll(countStops).toBe(0);
+});
+
+test('the server accepts the fixes of a driver who shares them', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await signIn(page);
+  await driveTo(page, AIRPORT_QUERY);
+  // The server refuses fixes from the future, so the drive starts in the past.
+  await phone.evaluate(({ car, device }) => {
+    car.timeRate.set(0);
+    device.timeMs -= 100_000;
+  });
+  await tapButton(page, 'Share my speed');
+  await expect(getTripEstimate(page)).toBeVisible();
+
+  const upload = page.waitForResponse('**/traffic/probes');
+  await driveToOffset(phone, 900);
+  expect((await upload).status()).toBe(202);
+});

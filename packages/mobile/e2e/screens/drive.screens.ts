@@ -1,0 +1,108 @@
+// The Drive screen in each of its states and layouts.
+
+import { captureScreen, scaleText } from '../support/captureScreen';
+import {
+  AIRPORT_ROUTE_M,
+  createJam,
+  driveToOffset,
+  getActiveRoute,
+  getPoseAt,
+  getTripEstimate,
+  startAirportDrive,
+} from '../support/drive';
+import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
+import { chooseFirstResult } from '../support/planning';
+import { reportAsAnotherDriver, tapButton } from '../support/reports';
+
+/** Stops 350 m before the first turn with lanes, with police reported ahead. */
+async function approachTurn(phone: Phone): Promise<void> {
+  await startAirportDrive(phone);
+  const route = await getActiveRoute(phone);
+  const { startM } = route.steps.find(
+    step => step.spokenText && step.lanes.length > 1
+  )!;
+  await reportAsAnotherDriver(phone.page, {
+    type: 'police',
+    ...getPoseAt(route, startM - 150),
+  });
+  await driveToOffset(phone, startM - 370);
+  await phone.driveFor(1);
+  await expect(phone.page.getByText(/^Police in/)).toBeVisible();
+}
+
+test('guidance', async ({ openPhone }) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await approachTurn(phone);
+  await captureScreen(page, 'drive');
+
+  await getTripEstimate(page).click();
+  await tapButton(page, 'Add stop');
+  await chooseFirstResult(page, 'Portones Shopping');
+  await expect(page.getByRole('button', { name: /^Remove/ })).toBeVisible();
+  await captureScreen(page, 'drive-details');
+
+  await tapButton(page, 'Overview');
+  await tapButton(page, 'Sound on');
+  await captureScreen(page, 'drive-overview');
+
+  await tapButton(page, 'End drive');
+  await captureScreen(page, 'drive-end');
+});
+
+test('faster route, speeding and audio', async ({ openPhone }) => {
+  const phone = await openPhone({ preferences: { isAudioAppLinked: true } });
+  const { page } = phone;
+  await startAirportDrive(phone);
+  await createJam(
+    page,
+    await getActiveRoute(phone),
+    AIRPORT_ROUTE_M.avenidaItalia + 500
+  );
+  await phone.setSpeed(41);
+  await driveToOffset(phone, AIRPORT_ROUTE_M.limit50 - 200);
+  await expect(page.getByText(/^Faster route/)).toBeVisible();
+  await phone.setSpeed(72);
+  await phone.driveFor(4);
+  await captureScreen(page, 'drive-faster-route');
+});
+
+test('roundabout and arrival', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await startAirportDrive(phone);
+  const { steps } = await getActiveRoute(phone);
+  await driveToOffset(
+    phone,
+    steps.findLast(step => step.roundabout)!.startM - 100
+  );
+  await captureScreen(phone.page, 'drive-roundabout');
+  await driveToOffset(phone, Infinity);
+  await expect(phone.page.getByText('You’ve arrived')).toBeVisible();
+  await captureScreen(phone.page, 'drive-arrival');
+});
+
+test('landscape', async ({ openPhone }) => {
+  const phone = await openPhone({ viewport: { width: 844, height: 390 } });
+  await approachTurn(phone);
+  await captureScreen(phone.page, 'drive-landscape');
+});
+
+test('problems on a small phone', async ({ openPhone }) => {
+  const phone = await openPhone({ viewport: { width: 320, height: 568 } });
+  const { page } = phone;
+  await approachTurn(phone);
+  await captureScreen(page, 'drive-small');
+
+  await phone.setOnline(false);
+  await phone.leaveRoute(80);
+  await phone.driveFor(6);
+  await expect(page.getByText('Off route')).toBeVisible();
+  await captureScreen(page, 'drive-off-route');
+
+  await phone.setGps(false);
+  await phone.driveFor(6);
+  await expect(page.getByText('Searching for GPS')).toBeVisible();
+  await scaleText(page, 1.3);
+  await captureScreen(page, 'drive-gps-lost-large-text');
+});

@@ -1,0 +1,119 @@
+// Steps on the Drive screen, and other drivers who make traffic.
+
+import { expect, type Locator, type Page } from '@playwright/test';
+import {
+  decodePath,
+  getBearingAt,
+  getPointAt,
+} from '../../src/guidance/geometry';
+import type { Route } from '../../src/services/api.generated';
+import type { Phone } from './Phone';
+import { AIRPORT_QUERY, openPreview, tapGo } from './planning';
+import { createEmail, readMailedCode } from './signIn';
+
+/** Offsets along the fastest route from Pocitos to the airport. */
+export const AIRPORT_ROUTE_M = {
+  limit50: 1579,
+  turnWithLanes: 5075,
+  avenidaItalia: 6080,
+  roundabout: 17_871,
+};
+
+const CRAWL = { speedMps: 2, intervalS: 5, fixCount: 120 };
+
+export const getManeuverBanner = (page: Page): Locator =>
+  page.getByRole('region', { name: 'Next maneuver' });
+
+export const getTripEstimate = (page: Page): Locator =>
+  page.getByRole('button', { name: /^Trip details/ });
+
+export const getActiveRoute = (phone: Phone): Promise<Route> =>
+  phone.evaluate(({ store }) => store.getState().drive.active!.plan.route);
+
+/** From Map. The car then waits at the route's start for the test to drive it. */
+export async function startAirportDrive(phone: Phone): Promise<void> {
+  await openPreview(phone.page, AIRPORT_QUERY);
+  await phone.driveFor(1);
+  await tapGo(phone.page);
+  await expect(getManeuverBanner(phone.page)).toBeVisible();
+}
+
+/** Drives until the app's progress reaches `offsetM` or the drive ends. */
+export function driveToOffset(phone: Phone, offsetM: number): Promise<void> {
+  return phone.evaluate(async ({ car, store }, targetM) => {
+    const fixesPerRender = 10;
+    car.timeRate.set(0);
+    for (
+      let count = 1;
+      store.getState().drive.active &&
+      store.getState().guidance.machine.offsetM < targetM;
+      count += 1
+    ) {
+      car.driveOneSecond();
+      if (count % fixesPerRender === 0)
+        await new Promise(resolve => setTimeout(resolve));
+      // In real time, a response arrives long before the car has moved on.
+      while (store.getState().rerouting.pendingRequest)
+        await new Promise(requestAnimationFrame);
+    }
+  }, offsetM);
+}
+
+export function getPoseAt(route: Route, offsetM: number) {
+  const path = decodePath(route.geometry);
+  return {
+    ...getPointAt(path, offsetM),
+    headingDeg: Math.floor(getBearingAt(path, offsetM)),
+  };
+}
+
+/** A new driver uploads ten minutes at walking pace along `route` from `startM`. */
+export async function uploadCrawl(
+  page: Page,
+  route: Route,
+  startM: number
+): Promise<void> {
+  const email = createEmail();
+  await page.request.post('/api/auth/codes', { data: { email } });
+  const code = await readMailedCode(page, email);
+  const session = await page.request.post('/api/auth/sessions', {
+    data: { email, code },
+  });
+  const headers = { Authorization: `Bearer ${(await session.json()).token}` };
+  await page.request.patch('/api/me', {
+    headers,
+    data: { shareLocation: true },
+  });
+
+  const path = decodePath(route.geometry);
+  const { speedMps, intervalS, fixCount } = CRAWL;
+  const fixes = Array.from({ length: fixCount }, (_, index) => ({
+    ...getPointAt(path, startM + index * intervalS * speedMps),
+    recordedAt: new Date(
+      Date.now() - (fixCount - index) * intervalS * 1000
+    ).toISOString(),
+  }));
+  await expect(
+    await page.request.post('/api/traffic/probes', { headers, data: { fixes } })
+  ).toBeOK();
+}
+
+/** Three drivers crawl from `startM`. Resolves once routing knows of the jam. */
+export async function createJam(
+  page: Page,
+  route: Route,
+  startM: number
+): Promise<void> {
+  await Promise.all([1, 2, 3].map(() => uploadCrawl(page, route, startM)));
+  const { points } = decodePath(route.geometry);
+  const data = { origin: points[0], destination: points.at(-1), offsetM: 0 };
+  await expect
+    .poll(async () => {
+      const response = await page.request.post(
+        `/api/routes/${route.id}/refresh`,
+        { data }
+      );
+      return (await response.json()).current.trafficDelayS;
+    })
+    .toBeGreaterThan(300);
+}

@@ -1,0 +1,77 @@
+import { buildHazard, buildRoute } from '../../../../dev/fixtures/drawnRoutes';
+import { driveAlong, emitFixes } from '../../../../dev/testing/driveActions';
+import { listParkedFixes } from '../../../../dev/testing/simulateDrive';
+import { startTestApp } from '../../../../dev/testing/startTestApp';
+import { preferencesChanged } from '../../preferencesSlice';
+import {
+  selectCurrentRoadName,
+  selectIsSpeeding,
+  selectSpeedLimit,
+} from '../selectors';
+
+const road = {
+  ...buildRoute('0,0 0,1500', {
+    speedLimits: [{ startM: 0, endM: 1500, value: 45, unit: 'kph' }],
+    hazards: [buildHazard('railway_crossing', 600)],
+  }),
+  name: 'Avenida Brasil',
+};
+
+async function startOnRoad() {
+  const app = await startTestApp();
+  app.server.respondTo('GET /roads/current', () => ({ road }));
+  await emitFixes(app, listParkedFixes('0,0', 1));
+  return app;
+}
+
+test('the name and the limit of the road show without a route', async () => {
+  const state = (await startOnRoad()).store.getState();
+  expect([
+    selectCurrentRoadName(state),
+    selectSpeedLimit(state)?.value,
+  ]).toEqual(['Avenida Brasil', 45]);
+});
+
+test('the speed warning works without a route', async () => {
+  const app = await startOnRoad();
+  await driveAlong(app, '0,0 0,100', 20);
+  expect(selectIsSpeeding(app.store.getState())).toBe(true);
+});
+
+test('a hazard ahead is spoken without a route', async () => {
+  const app = await startOnRoad();
+  await driveAlong(app, '0,0 0,250');
+  expect(app.device.spokenTexts).toEqual(['In 500 meters, Railway crossing.']);
+});
+
+test('a parked car is not warned of what lies along its street', async () => {
+  const app = await startTestApp();
+  app.server.respondTo('GET /roads/current', () => ({
+    road: { ...road, hazards: [buildHazard('speed_bump', 200)] },
+  }));
+  await emitFixes(app, listParkedFixes('0,0', 3));
+  expect(app.device.spokenTexts).toEqual([]);
+});
+
+test('an alert type that the driver turned off is silent', async () => {
+  const app = await startOnRoad();
+  app.store.dispatch(
+    preferencesChanged({ disabledAlertTypes: ['railway_crossing'] })
+  );
+  await driveAlong(app, '0,0 0,250');
+  expect(app.device.spokenTexts).toEqual([]);
+});
+
+test('a parked car loads its road once', async () => {
+  const app = await startOnRoad();
+  await emitFixes(app, listParkedFixes('0,0', 60));
+  expect(app.server.listRequests('GET /roads/current')).toHaveLength(1);
+});
+
+test('turning off loads the new road with the new heading', async () => {
+  const app = await startOnRoad();
+  await driveAlong(app, '0,0 0,200 20,200');
+  expect(
+    app.server.listRequests('GET /roads/current').at(-1)?.params
+  ).toMatchObject({ headingDeg: 90 });
+});
