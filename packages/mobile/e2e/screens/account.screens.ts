@@ -6,13 +6,13 @@ import {
   answerDialog,
   choosePlaceToSave,
   findButton,
-  findHeading,
   goBack,
   openSetting,
   readAuthorization,
 } from '../support/account';
 import { captureScreen, scaleText } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { AIRPORT_QUERY, openPreview } from '../support/planning';
 import {
   createEmail,
   openMenuPage,
@@ -162,6 +162,15 @@ test('trips and privacy', async ({ openPhone }) => {
   await findButton(page, 'Delete account').click();
   await findButton(page.getByRole('dialog'), 'Delete account').click();
   await captureScreen(page, 'privacy-delete-offline');
+});
+
+test('the sharing consent card', async ({ openPhone }) => {
+  const { page } = await openPhone();
+  await signIn(page);
+  await openPreview(page, AIRPORT_QUERY);
+  await findButton(page, 'Go').click();
+  await expect(findButton(page, 'Share my speed')).toBeVisible();
+  await captureScreen(page, 'sharing-consent');
 });
 
 test('a moderator’s menu', async ({ openPhone }) => {

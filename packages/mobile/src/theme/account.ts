@@ -12,6 +12,8 @@ export const accountSizes = {
   /** The onboarding picture keeps this height while the text scrolls. */
   minSceneHeight: 150,
   shortScreenHeight: 700,
+  /** On a narrower screen, a setting's value goes below its title. */
+  minInlineValueWidth: 350,
 };
 
 /** iOS sends no touch to a view whose opacity is below 0.01. */

@@ -21,23 +21,20 @@ export function ProfileCard({ user, onSignIn }: ProfileCardProps) {
   if (!user) {
     return (
       <View style={[styles.card, { backgroundColor: colors.primaryTint }]}>
-        <View style={styles.text}>
+        <View>
           <AppText variant="row">{t('menu.guestTitle')}</AppText>
           <AppText variant="detail" color="secondaryText">
             {t('menu.guestText')}
           </AppText>
         </View>
-        <Button
-          compact
-          label={t('common.signIn')}
-          onPress={onSignIn}
-          style={styles.button}
-        />
+        <Button compact label={t('common.signIn')} onPress={onSignIn} />
       </View>
     );
   }
   return (
-    <View style={[styles.card, { backgroundColor: colors.surface }]}>
+    <View
+      style={[styles.card, styles.profile, { backgroundColor: colors.surface }]}
+    >
       <Avatar displayName={user.displayName} />
       <View style={styles.text}>
         <AppText variant="figure" numberOfLines={1}>
@@ -59,13 +56,7 @@ export function ProfileCard({ user, onSignIn }: ProfileCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderRadius: radii.lg,
-  },
+  card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.lg },
+  profile: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1, gap: spacing.xxs },
-  button: { maxWidth: '45%', paddingHorizontal: spacing.lg },
 });

@@ -23,7 +23,13 @@ import { Wordmark } from '../brand/Wordmark';
 import { CityScene } from './scene/CityScene';
 import { STEP_PINS, type OnboardingStep } from './steps';
 
-export function OnboardingPicture({ step }: { step: OnboardingStep }) {
+interface OnboardingPictureProps {
+  step: OnboardingStep;
+  /** In a short picture, the wordmark would cover the pins. */
+  isShort: boolean;
+}
+
+export function OnboardingPicture({ step, isShort }: OnboardingPictureProps) {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   return (
@@ -32,7 +38,7 @@ export function OnboardingPicture({ step }: { step: OnboardingStep }) {
       style={[styles.picture, { paddingTop: top + spacing.md }]}
     >
       <CityScene pins={STEP_PINS[step]} />
-      {(step === 'location' || step === 'account') && (
+      {!isShort && (step === 'location' || step === 'account') && (
         <View style={[styles.wordmark, { backgroundColor: colors.card }]}>
           <Wordmark />
         </View>

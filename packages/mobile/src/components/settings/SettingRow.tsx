@@ -1,6 +1,8 @@
 // A list row with its icon on a colored tile.
 
+import { useWindowDimensions } from 'react-native';
 import { sizes } from '../../theme';
+import { accountSizes } from '../../theme/account';
 import { IconBadge } from '../base/IconBadge';
 import { ListRow, type ListRowProps } from '../lists/ListRow';
 
@@ -16,12 +18,17 @@ export function SettingIcon(props: SettingIconProps) {
 export function SettingRow({
   icon,
   color,
+  value,
   ...props
 }: SettingIconProps & ListRowProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const fitsValueBesideTitle =
+    width / fontScale >= accountSizes.minInlineValueWidth;
   return (
     <ListRow
       hasChevron
       leading={<SettingIcon icon={icon} color={color} />}
+      {...(fitsValueBesideTitle ? { value } : { detail: value })}
       {...props}
     />
   );

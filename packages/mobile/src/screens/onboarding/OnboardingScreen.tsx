@@ -24,7 +24,7 @@ export function OnboardingScreen() {
   return (
     <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.screen}>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <OnboardingPicture step={step} />
+        <OnboardingPicture step={step} isShort={isShortScreen} />
         <Animated.View key={step} entering={FadeIn} style={styles.text}>
           <StepIndicator currentStep={step} />
           <AppText

@@ -2,12 +2,14 @@
 
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { TextField } from '../../../components/controls/TextField';
 import { Dialog } from '../../../components/feedback/Dialog';
 import { ErrorLine } from '../../../components/feedback/ErrorLine';
 import { Notice } from '../../../components/feedback/Notice';
 import { Page } from '../../../components/layout/Page';
+import { ListSection } from '../../../components/lists/ListSection';
 import { DeletePassButton } from '../../../components/passes/DeletePassButton';
 import { PassExpiryField } from '../../../components/passes/PassExpiryField';
 import { PassKindPicker } from '../../../components/passes/PassKindPicker';
@@ -22,6 +24,7 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import type { ScreenProps } from '../../../navigation/types';
 import { selectPasses } from '../../../store/account/passes/passesSlice';
 import { savePass } from '../../../store/account/passes/savePass';
+import { spacing } from '../../../theme';
 
 export function PassEditorScreen({ route }: ScreenProps<'PassEditor'>) {
   const { t } = useTranslation();
@@ -85,14 +88,18 @@ export function PassEditorScreen({ route }: ScreenProps<'PassEditor'>) {
         value={draft.region}
         onChange={region => changeDraft({ region })}
       />
-      <TextField
-        label={t('passes.editor.name')}
-        placeholder={defaultLabel}
-        enterKeyHint="done"
-        maxLength={MAX_LABEL_LENGTH}
-        value={draft.label}
-        onChangeText={label => changeDraft({ label })}
-      />
+      <ListSection>
+        <View style={styles.nameField}>
+          <TextField
+            label={t('passes.editor.name')}
+            placeholder={defaultLabel}
+            enterKeyHint="done"
+            maxLength={MAX_LABEL_LENGTH}
+            value={draft.label}
+            onChangeText={label => changeDraft({ label })}
+          />
+        </View>
+      </ListSection>
       <PassExpiryField value={draft.validUntil} onChange={changeExpiry} />
       {pass && <DeletePassButton pass={pass} onDeleted={guard.closeScreen} />}
       {guard.needsConfirmation && (
@@ -109,3 +116,7 @@ export function PassEditorScreen({ route }: ScreenProps<'PassEditor'>) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  nameField: { paddingVertical: spacing.lg },
+});

@@ -14,11 +14,7 @@ import { useAppDispatch } from '../../../hooks/useStore';
 import { previewVoice } from '../../../store/driving/voiceThunks';
 import { icons, spacing } from '../../../theme';
 
-const SOUND_MODES = [
-  { value: 'on', icon: icons.volumeHigh },
-  { value: 'alerts', icon: icons.bellRing },
-  { value: 'muted', icon: icons.volumeOff },
-] as const;
+const SOUND_MODES = ['on', 'alerts', 'muted'] as const;
 
 export function VoiceSettingsScreen() {
   const { t } = useTranslation();
@@ -37,8 +33,8 @@ export function VoiceSettingsScreen() {
     >
       <SegmentedControl
         options={SOUND_MODES.map(mode => ({
-          ...mode,
-          label: t(`settings.voice.soundModes.${mode.value}`),
+          value: mode,
+          label: t(`settings.voice.soundModes.${mode}`),
         }))}
         value={preferences.soundMode}
         onChange={soundMode => changePreferences({ soundMode })}

@@ -14,7 +14,9 @@ import {
   TEST_USER,
 } from '../../../../dev/testing/testAccount';
 import { api } from '../../../services/api.generated';
-import { changePrivacySetting } from '../privacyThunks';
+import { destinationChosen } from '../../planning/planSlice';
+import { selectRecentPlaces } from '../../planning/recentPlacesSlice';
+import { changePrivacySetting, deleteHistory } from '../privacyThunks';
 import { selectSavedPlaces } from '../savedPlacesSlice';
 import {
   selectIsSignedIn,
@@ -224,5 +226,41 @@ describe('sharing consent', () => {
 
     expect(selectUser(store.getState())?.shareLocation).toBe(false);
     expect(selectNeedsSharingConsent(store.getState())).toBe(true);
+  });
+});
+
+describe('deleting history', () => {
+  async function startAppWithHistory(deletionResponse: Failure | null) {
+    const app = await startSignedInApp();
+    app.server.respondTo('DELETE /trips', () => deletionResponse);
+    app.store.dispatch(
+      destinationChosen({
+        name: 'Teatro Solís',
+        address: '',
+        lat: -34.908,
+        lng: -56.2,
+        category: 'culture',
+      })
+    );
+    return app;
+  }
+
+  test('removes the server’s trips and the recent places', async () => {
+    const { store, server } = await startAppWithHistory(null);
+
+    await store.dispatch(deleteHistory());
+
+    expect(server.listRequests('DELETE /trips')).toHaveLength(1);
+    expect(selectRecentPlaces(store.getState())).toEqual([]);
+  });
+
+  test('keeps the recent places when the request fails', async () => {
+    const { store } = await startAppWithHistory(new Failure());
+
+    await expect(store.dispatch(deleteHistory())).rejects.toMatchObject({
+      code: 'unreachable',
+    });
+
+    expect(selectRecentPlaces(store.getState())).toHaveLength(1);
   });
 });
