@@ -4,6 +4,7 @@ import {
   AIRPORT_ROUTE_M,
   createJam,
   driveToOffset,
+  driveToRefresh,
   getActiveRoute,
   getPoseAt,
   getTripEstimate,
@@ -44,7 +45,7 @@ test('three drivers crawling ahead turn the road red and reroute a fourth', asyn
   const jammedRoute = await getActiveRoute(phone);
   await createJam(page, jammedRoute, AIRPORT_ROUTE_M.avenidaItalia + 500);
 
-  await phone.driveFor(120);
+  await driveToRefresh(phone);
   await expect(page.getByText(/^Faster route: \d+ min saved/)).toBeVisible();
   await expect(page.getByText('Traffic on Avenida Italia')).toBeVisible();
   expect((await getActiveRoute(phone)).geometry).not.toBe(jammedRoute.geometry);
@@ -91,6 +92,7 @@ test('a stop is added through Search and removed again', async ({
   await chooseFirstResult(page, 'Montevideo Shopping');
   await expect.poll(countStops).toBe(1);
 
+  await getTripEstimate(page).click();
   await page.getByRole('button', { name: /^Remove/ }).click();
   await expect.poll(countStops).toBe(0);
 });

@@ -5,6 +5,7 @@ import {
   AIRPORT_ROUTE_M,
   createJam,
   driveToOffset,
+  driveToRefresh,
   getActiveRoute,
   getPoseAt,
   getTripEstimate,
@@ -40,6 +41,8 @@ test('guidance', async ({ openPhone }) => {
   await getTripEstimate(page).click();
   await tapButton(page, 'Add stop');
   await chooseFirstResult(page, 'Portones Shopping');
+  await expect(page.getByText('New route')).toBeVisible();
+  await getTripEstimate(page).click();
   await expect(page.getByRole('button', { name: /^Remove/ })).toBeVisible();
   await captureScreen(page, 'drive-details');
 
@@ -61,7 +64,7 @@ test('faster route, speeding and audio', async ({ openPhone }) => {
     AIRPORT_ROUTE_M.avenidaItalia + 500
   );
   await phone.setSpeed(41);
-  await driveToOffset(phone, AIRPORT_ROUTE_M.limit50 - 200);
+  await driveToRefresh(phone);
   await expect(page.getByText(/^Faster route/)).toBeVisible();
   await phone.setSpeed(72);
   await phone.driveFor(4);

@@ -48,6 +48,15 @@ const measureDirectionDeg = (from: Point, to: Point): number =>
 const mirrorPoints = (points: Point[]): Point[] =>
   points.map(([x, y]) => [ARROW_VIEWBOX_SIZE - x, y]);
 
+function findCornerEnd(corner: Point, neighbor: Point): Point {
+  const length = Math.hypot(neighbor[0] - corner[0], neighbor[1] - corner[1]);
+  return offsetPoint(
+    corner,
+    measureDirectionDeg(corner, neighbor),
+    Math.min(CORNER_RADIUS, length / 2)
+  );
+}
+
 /** A line through `points` with rounded corners. */
 function drawLine(points: Point[]): string {
   const commands = points.map((point, index) => {
@@ -55,11 +64,8 @@ function drawLine(points: Point[]): string {
     const next = points[index + 1];
     if (!previous) return `M${formatPoint(point)}`;
     if (!next) return `L${formatPoint(point)}`;
-    const [entry, exit] = [previous, next].map(neighbor =>
-      formatPoint(
-        offsetPoint(point, measureDirectionDeg(point, neighbor), CORNER_RADIUS)
-      )
-    );
+    const entry = formatPoint(findCornerEnd(point, previous));
+    const exit = formatPoint(findCornerEnd(point, next));
     return `L${entry}Q${formatPoint(point)} ${exit}`;
   });
   return commands.join('');
@@ -102,9 +108,9 @@ const JUNCTIONS: Record<string, Junction> = {
 const LANE_BRANCHES: Record<string, Junction> = {
   straight: { route: [[24, 44], [24, 4]] },
   slight_right: { route: [[24, 44], [24, 33], [42, 15]] },
-  right: { route: [[24, 44], [24, 25], [45, 25]] },
+  right: { route: [[24, 44], [24, 22], [45, 22]] },
   sharp_right: { route: [[24, 44], [24, 17], [43, 36]] },
-  uturn_right: { route: [[24, 44], [24, 20], [39, 20], [39, 40]] },
+  uturn_right: { route: [[24, 44], [24, 32], [37, 32], [37, 45]] },
 };
 
 function findJunction(

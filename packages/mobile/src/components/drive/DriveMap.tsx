@@ -2,6 +2,7 @@
 
 import { useMemo } from 'react';
 import { clampValue, slicePath } from '../../guidance/geometry';
+import type { CameraMode } from '../../hooks/drive/useCameraMode';
 import { useDriveLayout } from '../../hooks/drive/useDriveLayout';
 import { useAppSelector } from '../../hooks/useStore';
 import type { MapPadding } from '../../platform/map/types';
@@ -29,8 +30,6 @@ import { LiveMap } from '../map/LiveMap';
 const OVERVIEW_STEP_M = 500;
 /** The camera zooms in on a maneuver that is fewer seconds away than this. */
 const ZOOM_IN_LEAD_S = 12;
-
-export type CameraMode = 'following' | 'overview' | 'free';
 
 function selectFollowingZoom(state: RootState): number {
   const { slowZoom, fastZoom, fastSpeedMps } = driveCamera;

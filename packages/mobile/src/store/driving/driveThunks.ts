@@ -13,6 +13,7 @@ import {
   driveStarted,
   selectActiveDrive,
   selectDriveItinerary,
+  stopReached,
   type DriveItinerary,
 } from './driveSlice';
 import { selectFix } from './locationSlice';
@@ -53,6 +54,12 @@ export const startDrive =
       })
     );
   };
+
+export const completeStop = (): AppThunk => (dispatch, getState) => {
+  const name = selectDriveItinerary(getState())?.stops[0]?.name;
+  dispatch(stopReached());
+  dispatch(toastShown(i18n.t('drive.stopReached', { name })));
+};
 
 export const completeDrive =
   (): AppThunk =>

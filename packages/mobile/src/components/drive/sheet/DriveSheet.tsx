@@ -104,6 +104,10 @@ export function DriveSheet({
             sheet.current?.collapse();
             onShowOverview();
           }}
+          onAddStop={() => {
+            sheet.current?.collapse();
+            navigation.navigate('Search', { purpose: 'stop', source: 'drive' });
+          }}
         />
       )}
     </Sheet>

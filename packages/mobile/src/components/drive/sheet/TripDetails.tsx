@@ -1,6 +1,5 @@
 // What the expanded sheet holds: trip actions, the stops and the step list.
 
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../../context/AdaptersContext';
@@ -20,9 +19,13 @@ import { ListRow } from '../../lists/ListRow';
 import { StopList } from '../../preview/StopList';
 import { StepList } from './StepList';
 
-export function TripDetails({ onShowOverview }: { onShowOverview(): void }) {
+interface TripDetailsProps {
+  onShowOverview(): void;
+  onAddStop(): void;
+}
+
+export function TripDetails({ onShowOverview, onAddStop }: TripDetailsProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { system } = useAdapters();
   const time = useEtaText();
@@ -43,9 +46,7 @@ export function TripDetails({ onShowOverview }: { onShowOverview(): void }) {
           icon={icons.mapMarkerPlus}
           label={t('drive.trip.addStop')}
           disabled={stops.length >= MAX_STOP_COUNT}
-          onPress={() =>
-            navigation.navigate('Search', { purpose: 'stop', source: 'drive' })
-          }
+          onPress={onAddStop}
         />
         <ActionTile
           icon={icons.shareVariant}

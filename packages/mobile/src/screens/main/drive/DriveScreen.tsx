@@ -5,10 +5,11 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DriveControls } from '../../../components/drive/controls/DriveControls';
 import { DriveBanners } from '../../../components/drive/DriveBanners';
-import { DriveMap, type CameraMode } from '../../../components/drive/DriveMap';
+import { DriveMap } from '../../../components/drive/DriveMap';
 import { EndDriveDialog } from '../../../components/drive/EndDriveDialog';
 import { ArrivalSheet } from '../../../components/drive/sheet/ArrivalSheet';
 import { DriveSheet } from '../../../components/drive/sheet/DriveSheet';
+import { useCameraMode } from '../../../hooks/drive/useCameraMode';
 import { useDriveLayout } from '../../../hooks/drive/useDriveLayout';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import type { ScreenProps } from '../../../navigation/types';
@@ -30,7 +31,7 @@ export function DriveScreen({ navigation }: ScreenProps<'Drive'>) {
   );
   const { coveredLeft, height, isCompact, margins, sidePanel } =
     useDriveLayout();
-  const [cameraMode, setCameraMode] = useState<CameraMode>('following');
+  const [cameraMode, setCameraMode] = useCameraMode();
   const [isAudioShown, setIsAudioShown] = useState(
     isAudioAppLinked && !isCompact
   );

@@ -5,13 +5,8 @@ import { advanceGuidance, advanceWithoutFix } from '../../../guidance/advance';
 import type { Transition } from '../../../guidance/state';
 import { appStarted } from '../../appEvents';
 import type { AppThunk, StartListening } from '../../types';
-import {
-  driveStarted,
-  planChanged,
-  selectDrivePlan,
-  stopReached,
-} from '../driveSlice';
-import { completeDrive } from '../driveThunks';
+import { driveStarted, planChanged, selectDrivePlan } from '../driveSlice';
+import { completeDrive, completeStop } from '../driveThunks';
 import {
   driveResumed,
   guidanceAdvanced,
@@ -28,7 +23,7 @@ const applyTransition =
     if (state !== selectGuidance(getState())) dispatch(guidanceAdvanced(state));
     for (const event of events) {
       dispatch(guidanceEventEmitted(event));
-      if (event.type === 'stopReached') dispatch(stopReached());
+      if (event.type === 'stopReached') dispatch(completeStop());
       if (event.type === 'arrived') dispatch(completeDrive());
     }
   };
