@@ -28,7 +28,8 @@ class EdgeShapeReader:
 
     def read_coordinates(self, edge_id: int) -> list[Coordinate]:
         with self._graph_lock:
-            return self._graph.get_edge_shape(GraphId(edge_id))
+            coordinates: list[Coordinate] = self._graph.get_edge_shape(GraphId(edge_id))
+        return coordinates
 
     def _read_shape(self, edge_id: int) -> EdgeShape:
         line = Line(self.read_coordinates(edge_id))

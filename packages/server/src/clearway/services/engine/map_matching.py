@@ -5,9 +5,9 @@ from typing import NamedTuple
 
 import numpy as np
 
-from clearway.services.engine.edge_locator import locate_edges
 from clearway.services.engine.edge_shapes import get_shape_reader
 from clearway.services.engine.path_edges import ANY_ROAD_COSTING_OPTIONS
+from clearway.services.engine.road_stretches import locate_nearest_road
 from clearway.services.engine.routing_engine import EngineError, JsonObject, RoutingEngine
 from clearway.services.geometry import Coordinate, measure_distances_m
 
@@ -15,7 +15,6 @@ from clearway.services.geometry import Coordinate, measure_distances_m
 MIN_DIRECTED_DISTANCE_M = 25
 MATCH_ATTRIBUTES = [
     "edge.id",
-    "edge.length",
     "edge.road_class",
     "edge.speed",
     "node.transition_time",
@@ -59,7 +58,7 @@ def match_fixes(engine: RoutingEngine, fixes: Sequence[Fix]) -> list[Traversal]:
     """Return the traversals of chronological `fixes`; none where they follow no road."""
     coordinates = [fix.coordinate for fix in fixes]
     if measure_distances_m(coordinates[0], coordinates).max() < MIN_DIRECTED_DISTANCE_M:
-        return _match_stationary_fixes(engine, fixes)
+        return list(_match_stationary_fixes(engine, fixes))
     try:
         trace = engine.trace_attributes(
             {
@@ -81,26 +80,25 @@ def match_fixes(engine: RoutingEngine, fixes: Sequence[Fix]) -> list[Traversal]:
     ]
 
 
-def _match_stationary_fixes(engine: RoutingEngine, fixes: Sequence[Fix]) -> list[Traversal]:
-    """Return a traversal of zero length for each direction of the road.
+def _match_stationary_fixes(engine: RoutingEngine, fixes: Sequence[Fix]) -> Iterator[Traversal]:
+    """Yield a traversal of zero length for each direction of the road.
 
     Joined with the vehicle's earlier and later traversals, only the true direction gains length.
     """
-    return [
-        Traversal(
-            edge_id=point.edge_id,
-            shape=get_shape_reader(engine).get_shape(point.edge_id).polyline,
-            road_class=point.road_class,
-            engine_speed_kph=point.engine_speed_kph,
-            edge_length_m=point.edge_length_m,
+    for edge in locate_nearest_road(engine, fixes[-1].coordinate, None):
+        shape = get_shape_reader(engine).get_shape(edge.id)
+        yield Traversal(
+            edge_id=edge.id,
+            shape=shape.polyline,
+            road_class=edge.road_class,
+            engine_speed_kph=edge.speed_kph,
+            edge_length_m=shape.length_m,
             transition_s=0,
-            start_m=point.offset_m,
-            end_m=point.offset_m,
+            start_m=edge.fraction * shape.length_m,
+            end_m=edge.fraction * shape.length_m,
             start_timestamp=fixes[0].timestamp,
             end_timestamp=fixes[-1].timestamp,
         )
-        for point in locate_edges(engine, fixes[-1].coordinate)
-    ]
 
 
 class _MatchedPoint(NamedTuple):

@@ -13,7 +13,7 @@ from sqlalchemy.orm import Session
 from clearway.models.reports import ReportRow
 from clearway.models.traffic import ClosurePassageRow, ReportStretchRow
 from clearway.schemas.reports import ReportSubtype, ReportType
-from clearway.services.engine.edge_locator import SEARCH_CUTOFF_M, EdgeSpan, locate_stretch
+from clearway.services.engine.road_stretches import MAX_ROAD_DISTANCE_M, EdgeSpan, locate_stretch
 from clearway.services.geometry import Coordinate
 from clearway.services.regions.manager import ActiveRegion
 from clearway.services.reports.filters import convert_to_degrees, is_active
@@ -135,7 +135,7 @@ def _locate_incident(region: ActiveRegion, incident: Incident) -> Incident:
 
 def _is_near_region(region: ActiveRegion) -> ColumnElement[bool]:
     west, south, east, north = region.bbox
-    margin_deg = convert_to_degrees(SEARCH_CUTOFF_M, region.center.lat)
+    margin_deg = convert_to_degrees(MAX_ROAD_DISTANCE_M, region.center.lat)
     return and_(
         ReportRow.lng.between(west - margin_deg, east + margin_deg),
         ReportRow.lat.between(south - margin_deg, north + margin_deg),

@@ -105,7 +105,7 @@ def list_traversals(
     )
     if driver_hash is not None:
         query = query.where(TraversalRow.driver_hash == driver_hash)
-    return [Traversal(*row) for row in session.execute(query)]
+    return list(map(Traversal._make, session.execute(query)))
 
 
 def list_traversed_edge_ids(session: Session, region_id: UUID) -> Collection[int]:
