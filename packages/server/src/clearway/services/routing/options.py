@@ -30,7 +30,7 @@ def find_route_options(
             id=uuid4(),
             user_id=context.user.id if context.user else None,
             trip_id=trip_id,
-            leg_polylines=[leg.polyline for leg in candidate.legs],
+            leg_polylines=[leg.path.polyline for leg in candidate.legs],
             avoid_tolls=request.avoid_tolls,
             avoid_highways=request.avoid_highways,
             uses_hov=any(edge.is_hov for edge in candidate.path.edges),

@@ -57,6 +57,11 @@ def _follow_road(engine: RoutingEngine, first_edge: LocatedEdge) -> Line:
     return Line(np.vstack(coordinates)).slice(start_m, start_m + LOOKAHEAD_M)
 
 
+def _starts_at_junction(edge: LocatedEdge) -> bool:
+    # The engine derives `fraction` from a length in whole metres, so it is not exactly 0.
+    return edge.fraction < 0.5 and edge.fraction * edge.length_m <= JUNCTION_RADIUS_M
+
+
 def _choose_branch(
     engine: RoutingEngine, edge: LocatedEdge, edge_line: Line, visited_polylines: set[str]
 ) -> LocatedEdge | None:
@@ -64,7 +69,7 @@ def _choose_branch(
     branches = [
         branch
         for branch in locate_edges(engine, edge_line.interpolate(end_m), None, JUNCTION_RADIUS_M)
-        if branch.fraction == 0 and branch.way_polyline not in visited_polylines
+        if _starts_at_junction(branch) and branch.way_polyline not in visited_polylines
     ]
     if len(branches) <= 1:
         return next(iter(branches), None)

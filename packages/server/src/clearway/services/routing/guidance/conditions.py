@@ -52,7 +52,7 @@ def _build_timeline(edges: Sequence[PathEdge], timing: PathTiming) -> list[tuple
     if len(points) > 2:
         curve = shapely.linestrings(points)
         simplified = shapely.simplify(curve, TIMELINE_TOLERANCE_S, preserve_topology=False)
-        points = shapely.get_coordinates(simplified).tolist()
+        points = [(x, y) for x, y in shapely.get_coordinates(simplified).tolist()]
     return [(offset_m, round(elapsed_s, 1)) for offset_m, elapsed_s in points]
 
 

@@ -5,6 +5,7 @@ from itertools import pairwise
 from typing import NamedTuple, Self
 
 import shapely
+import structlog
 
 from clearway.errors import ErrorCode, InvalidInputError
 from clearway.schemas.common import LatLng
@@ -29,6 +30,8 @@ EXCLUDED_POINT_CUTOFF_M = 5
 NO_PATH_CODES = {170, 442}
 NOT_COVERED_CODES = {154, 171}
 
+logger = structlog.get_logger()
+
 
 @dataclass(frozen=True)
 class Exclusions:
@@ -50,7 +53,7 @@ class Exclusions:
 
 
 class Leg(NamedTuple):
-    polyline: str
+    path: GraphPath
     maneuvers: list[JsonObject]
 
 
@@ -89,7 +92,7 @@ class EngineSearch:
         paths = []
         for rank in range(max(map(len, choices_by_leg))):
             legs = [choices[rank if rank < len(choices) else 0] for choices in choices_by_leg]
-            paths.append(EnginePath(join_legs([self._trace_leg(leg) for leg in legs]), legs))
+            paths.append(EnginePath(join_legs([leg.path for leg in legs]), legs))
         return paths
 
     def build_engine_requests(self, exclusions: Exclusions) -> list[JsonObject]:
@@ -128,15 +131,21 @@ class EngineSearch:
                 ) from error
             raise
         return [
-            Leg(leg["shape"], leg["maneuvers"])
+            Leg(path, leg["maneuvers"])
             for option in (response, *response.get("alternates", ()))
             for leg in option["trip"]["legs"]
+            if (path := self._trace_leg(leg["shape"]))
         ]
 
-    def _trace_leg(self, leg: Leg) -> GraphPath:
-        if leg.polyline not in self._traced_legs:
-            self._traced_legs[leg.polyline] = trace_path(self._region.engine, leg.polyline)
-        return self._traced_legs[leg.polyline]
+    def _trace_leg(self, polyline: str) -> GraphPath | None:
+        if polyline not in self._traced_legs:
+            try:
+                self._traced_legs[polyline] = trace_path(self._region.engine, polyline)
+            except EngineError as error:
+                # Without its edges, a leg cannot be checked for closures, passes or tolls.
+                logger.warning("route_trace_failed", engine_code=error.code)
+                return None
+        return self._traced_legs[polyline]
 
     def _build_costing_options(self, exclusions: Exclusions) -> JsonObject:
         includes_hov = self._request.use_hov and not exclusions.hov
