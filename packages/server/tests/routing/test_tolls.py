@@ -65,10 +65,19 @@ def test_charge_on_a_road_and_on_its_booth_counts_once(draw_bypass):
     assert get_toll(scenario) == (True, "90.00", "UYU")
 
 
-def test_separate_toll_sections_add_up(draw_map):
+@pytest.mark.parametrize(("gap_m", "expected"), [(100, "40.00"), (1000, "80.00")])
+def test_flat_toll_is_paid_again_only_after_a_long_gap(draw_map, gap_m, expected):
     road = TOLL | {"charge": "40 UYU"}
 
-    assert get_toll(draw_map("A-B-C-D", {"AB": road, "BC": {}, "CD": road}))[1] == "80.00"
+    scenario = draw_map("ABCD", {"AB": road, "BC": {}, "CD": road}, grid_size_m=gap_m)
+
+    assert get_toll(scenario) == (True, expected, "UYU")
+
+
+def test_parking_barrier_is_not_a_toll(draw_map):
+    scenario = draw_map("A-B-C-D", {"AB": {}, "BCD": {"highway": "service"}}, nodes={"C": BOOTH})
+
+    assert get_toll(scenario) == (False, None, None)
 
 
 def test_one_unpriced_road_makes_the_total_unknown(draw_map):

@@ -14,6 +14,9 @@ from clearway.services.geometry import Line
 from clearway.services.tolls.facilities import TollFacilities, TollFacility
 from clearway.services.tolls.tariffs import Tariff, load_tariffs
 
+# An untagged roundabout or U-turn lane within a toll road does not start a new section.
+MAX_SECTION_GAP_M = 500
+
 type TariffLookup = Callable[[TollFacility], Tariff | None]
 
 
@@ -24,7 +27,7 @@ class Money(NamedTuple):
 
 @dataclass
 class TollSection:
-    """Consecutive edges that each belong to a toll road or pass a booth."""
+    """A run of edges that each belong to a toll road or pass a booth."""
 
     edges: list[PathEdge] = field(default_factory=list)
     road_edges: list[tuple[PathEdge, TollFacility]] = field(default_factory=list)
@@ -39,16 +42,15 @@ def find_toll_sections(
         booths_by_edge_start[get_edge_at(edges, offset_m).start_m].append(booth)
 
     sections: list[TollSection] = []
-    is_in_section = False
     for edge in edges:
         booths = booths_by_edge_start.pop(edge.start_m, [])
         is_toll_road = edge.is_toll or edge.way_id in facilities.by_way_id
-        if edge.id in exempt_edge_ids or not (is_toll_road or booths):
-            is_in_section = False
+        # On a service road, a booth is the barrier of a parking lot.
+        has_toll_booth = bool(booths) and edge.road_class != "service_other"
+        if edge.id in exempt_edge_ids or not (is_toll_road or has_toll_booth):
             continue
-        if not is_in_section:
+        if not sections or edge.start_m - sections[-1].edges[-1].end_m > MAX_SECTION_GAP_M:
             sections.append(TollSection())
-            is_in_section = True
         section = sections[-1]
         section.edges.append(edge)
         section.booths += booths
