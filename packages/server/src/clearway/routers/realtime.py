@@ -126,11 +126,12 @@ class _Connection:
 
     async def _authenticate_client(self, token: str) -> None:
         try:
-            self.client.session_id = decode_session_id(self.jwt_secret, token)
+            session_id = decode_session_id(self.jwt_secret, token)
         except SessionExpiredError:
             self.client.close(CloseCode.SESSION_EXPIRED)
             return
-        self.synchronizer.invalidate_session(self.client.session_id)
+        self.hub.attach_session(self.client, session_id)
+        self.synchronizer.invalidate_session(session_id)
         await self._refresh_hub()
 
     async def _refresh_hub(self) -> None:

@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import get_args
+from uuid import UUID
 
 from clearway.schemas.realtime import ReportMessage, ResyncMessage, SubscriptionArea
 from clearway.services.countries import find_country
@@ -14,6 +15,7 @@ from clearway.services.realtime.client import Client
 class Hub:
     def __init__(self) -> None:
         self.clients: set[Client] = set()
+        self.clients_by_session_id: dict[UUID, set[Client]] = {}
         self.subscriptions = AreaIndex[tuple[Client, SubscriptionArea]]()
         self.country_rules = CountryRules({})
 
@@ -24,8 +26,14 @@ class Hub:
             yield
         finally:
             self.clients.remove(client)
+            self._detach_session(client)
             for area in get_args(SubscriptionArea.__value__):
                 self.subscriptions.remove_area((client, area))
+
+    def attach_session(self, client: Client, session_id: UUID) -> None:
+        self._detach_session(client)
+        client.session_id = session_id
+        self.clients_by_session_id.setdefault(session_id, set()).add(client)
 
     def deliver_report(self, payload: str) -> None:
         """Forward `payload`, a serialized ReportMessage, as it is."""
@@ -40,3 +48,9 @@ class Hub:
         text = ResyncMessage(type="resync").model_dump_json()
         for client in self.clients:
             client.send_text(text)
+
+    def _detach_session(self, client: Client) -> None:
+        if client.session_id is not None:
+            self.clients_by_session_id[client.session_id].remove(client)
+            if not self.clients_by_session_id[client.session_id]:
+                del self.clients_by_session_id[client.session_id]

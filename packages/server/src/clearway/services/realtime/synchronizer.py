@@ -33,9 +33,8 @@ class HubSynchronizer:
         self._invalidated.set()
 
     def invalidate_all_sessions(self) -> None:
-        for client in self._hub.clients:
-            if client.session_id is not None:
-                self.invalidate_session(client.session_id)
+        for session_id in self._hub.clients_by_session_id:
+            self.invalidate_session(session_id)
 
     def invalidate_rules(self) -> None:
         """Reload the country rules, and then make every client fetch its areas again."""
@@ -69,11 +68,12 @@ class HubSynchronizer:
 
     async def _refresh_sessions(self, session_ids: set[UUID]) -> None:
         country_by_session_id = await asyncio.to_thread(self._load_countries, session_ids)
-        for client in self._hub.clients:
-            if client.session_id in country_by_session_id:
-                client.chosen_country = country_by_session_id[client.session_id]
-            elif client.session_id in session_ids:
-                client.close(CloseCode.SESSION_EXPIRED)
+        for session_id in session_ids:
+            for client in self._hub.clients_by_session_id.get(session_id, ()):
+                if session_id in country_by_session_id:
+                    client.chosen_country = country_by_session_id[session_id]
+                else:
+                    client.close(CloseCode.SESSION_EXPIRED)
 
     def _load_countries(self, session_ids: set[UUID]) -> dict[UUID, str | None]:
         with self._session_factory() as session:
