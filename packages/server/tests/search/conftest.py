@@ -1,18 +1,11 @@
 """One imported town that the search tests share, since none of them changes it."""
 
 import pytest
-from fastapi.testclient import TestClient
 
-from clearway.app import create_app
-from clearway.config import Settings
-from clearway.database import migrate_database
-from clearway.runtime import open_runtime
-from clearway.services.regions.importer import import_region
-from dev.databases import create_temporary_database
-from tests.support.regions import write_map
+from tests.support.regions import open_region_client, write_map
 
 GRID = """
-      1 2 3 4     t b   f                   s               g
+      1 2 3 4   t   b   f                   s               g
     A-------------B-------------------------C-----------------D   P-----------Q
           c       |     p                                         | T-U       |
       n           |     q                   G--H-I-J              | W-V       |
@@ -69,20 +62,8 @@ def town(town_path):
 
 @pytest.fixture(scope="module")
 def town_client(town, town_path):
-    with create_temporary_database() as database_url:
-        settings = Settings(
-            database_url=database_url,
-            data_directory=town_path.parent,
-            jwt_secret="a-test-secret-of-at-least-32-bytes",
-            smtp_host="127.0.0.1",
-            smtp_sender="clearway@example.com",
-        )
-        with open_runtime(settings) as runtime:
-            migrate_database(runtime.database)
-            with runtime.session_factory.begin() as session:
-                import_region(session, runtime.data_directory, town_path, runtime.clock())
-        with TestClient(create_app(settings)) as client:
-            yield client
+    with open_region_client(town_path, data_directory=town_path.parent) as client:
+        yield client
 
 
 @pytest.fixture

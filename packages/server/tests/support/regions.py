@@ -24,15 +24,22 @@ whose value is None is omitted.
 
 import math
 import textwrap
+from contextlib import contextmanager
 from dataclasses import dataclass
 from typing import NamedTuple
 
 import osmium
 import pytest
+from fastapi.testclient import TestClient
 from osmium.osm import mutable
 
+from clearway.app import create_app
+from clearway.config import Settings
+from clearway.database import migrate_database
+from clearway.runtime import open_runtime
 from clearway.services.geometry import METERS_PER_DEGREE
 from clearway.services.regions.importer import import_region
+from dev.databases import create_temporary_database
 
 # (lat, lng) of a map's top left corner.
 URUGUAY = (-34.70, -56.20)
@@ -94,6 +101,25 @@ def write_map(path, grid, ways, nodes=None, relations=(), anchor=URUGUAY, grid_s
             ]
             writer.add_relation(mutable.Relation(id=relation_id, members=members, tags=tags))
     return RoadMap(positions, node_ids, way_ids)
+
+
+@contextmanager
+def open_region_client(extract_path, data_directory):
+    """Serve an extract from its own database, so that read-only tests can share one import."""
+    with create_temporary_database() as database_url:
+        settings = Settings(
+            database_url=database_url,
+            data_directory=data_directory,
+            jwt_secret="a-test-secret-of-at-least-32-bytes",
+            smtp_host="127.0.0.1",
+            smtp_sender="clearway@example.com",
+        )
+        with open_runtime(settings) as runtime:
+            migrate_database(runtime.database)
+            with runtime.session_factory.begin() as session:
+                import_region(session, runtime.data_directory, extract_path, runtime.clock())
+        with TestClient(create_app(settings)) as client:
+            yield client
 
 
 @pytest.fixture

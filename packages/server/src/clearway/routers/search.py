@@ -3,8 +3,10 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Query
+from sqlalchemy.orm import Session
 
-from clearway.routers.dependencies import RuntimeDep, SessionDep
+from clearway.routers.dependencies import RuntimeDep
+from clearway.runtime import Runtime
 from clearway.schemas.common import Latitude, Longitude, TextLine
 from clearway.schemas.search import SearchResult, SearchResults
 from clearway.services.search.place_search import search_region
@@ -15,18 +17,24 @@ router = APIRouter(tags=["search"])
 
 @router.get("/search")
 def search_places(
-    session: SessionDep,
     runtime: RuntimeDep,
     q: Annotated[TextLine, Query()],
     lat: Latitude | None = None,
     lng: Longitude | None = None,
 ) -> SearchResults:
+    region = runtime.regions.get_active()
     position = None if lat is None or lng is None else (lng, lat)
-    return SearchResults(results=search_region(session, runtime.regions.get_active(), q, position))
+    with _open_snapshot(runtime) as session:
+        return SearchResults(results=search_region(session, region, q, position))
 
 
 @router.get("/search/reverse")
-def find_nearest_address(
-    session: SessionDep, runtime: RuntimeDep, lat: Latitude, lng: Longitude
-) -> SearchResult:
-    return describe_position(session, (lng, lat), runtime.regions.get_active().country)
+def find_nearest_address(runtime: RuntimeDep, lat: Latitude, lng: Longitude) -> SearchResult:
+    region = runtime.regions.get_active()
+    with _open_snapshot(runtime) as session:
+        return describe_position(session, (lng, lat), region.country)
+
+
+def _open_snapshot(runtime: Runtime) -> Session:
+    """Place ids change with each import, so all statements of a search must read one region."""
+    return Session(runtime.database.execution_options(isolation_level="REPEATABLE READ"))

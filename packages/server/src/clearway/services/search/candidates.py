@@ -13,7 +13,7 @@ from clearway.services.search.query_words import QueryWord, count_places_by_term
 
 MAX_CANDIDATE_COUNT = 50
 # When every word is in more places than this, the search starts near the driver and widens
-# only until it has enough candidates. So its cost does not grow with the size of the region.
+# only until it has enough candidates. That bounds the rows to sort in a large region.
 MAX_UNRESTRICTED_PLACE_COUNT = 1500
 
 # A perfect text match scores 1, and these are added to it.
