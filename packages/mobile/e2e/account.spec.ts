@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import type { Map as BrowserMap } from 'maplibre-gl';
 import { DEMO_POSES } from '../dev/device/demoPoses';
+import type { MapContainer } from '../dev/map/BrowserMap';
 import {
   answerDialog,
   choosePlaceToSave,
@@ -11,6 +11,7 @@ import {
   readAuthorization,
 } from './support/account';
 import { expect, test } from './support/fixtures';
+import { getMap } from './support/map';
 import {
   completeSignIn,
   createEmail,
@@ -33,11 +34,9 @@ test.describe('onboarding', () => {
     await findButton(page, 'Continue as guest').click();
 
     const readCenter = () =>
-      page
-        .getByTestId('map')
-        .evaluate((map: HTMLElement & { browserMap?: BrowserMap }) =>
-          map.browserMap?.getCenter().toArray()
-        );
+      getMap(page).evaluate(({ browserMap }: MapContainer) =>
+        browserMap!.map.getCenter().toArray()
+      );
     await expect
       .poll(readCenter)
       .toEqual([expect.closeTo(pose.lng, 3), expect.closeTo(pose.lat, 3)]);

@@ -14,8 +14,10 @@ import {
   TEST_USER,
 } from '../../../../dev/testing/testAccount';
 import { api } from '../../../services/api.generated';
-import { destinationChosen } from '../../planning/planSlice';
-import { selectRecentPlaces } from '../../planning/recentPlacesSlice';
+import {
+  recentPlaceAdded,
+  selectRecentPlaces,
+} from '../../planning/recentPlacesSlice';
 import { changePrivacySetting, deleteHistory } from '../privacyThunks';
 import { selectSavedPlaces } from '../savedPlacesSlice';
 import {
@@ -234,7 +236,7 @@ describe('deleting history', () => {
     const app = await startSignedInApp();
     app.server.respondTo('DELETE /trips', () => deletionResponse);
     app.store.dispatch(
-      destinationChosen({
+      recentPlaceAdded({
         name: 'Teatro Solís',
         address: '',
         lat: -34.908,
