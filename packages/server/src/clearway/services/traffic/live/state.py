@@ -17,7 +17,7 @@ from clearway.services.traffic.probes.speeds import ProbeSpeed, load_probe_speed
 from clearway.services.traffic.probes.traversals import list_traversed_edge_ids
 
 # After an import every report must be located again. Small batches keep each update short.
-BACKLOG_BATCH_SIZE = 100
+BACKLOG_BATCH_SIZE = 50
 
 
 class LiveState:
