@@ -1,0 +1,76 @@
+import type { Page } from '@playwright/test';
+import { DEMO_POSES } from '../dev/device/demoPoses';
+import { answerDialog, findButton, goBack } from './support/account';
+import { expect, test } from './support/fixtures';
+import {
+  chooseDestination,
+  getRouteCards,
+  openPreview,
+  returnToMap,
+} from './support/planning';
+import { completeSignIn, openMenuPage } from './support/signIn';
+
+const HOV_DESTINATION_QUERY = 'Fortaleza General Artigas';
+
+/** From the note on a hidden route, as a guest, back to Route Preview. */
+async function addMissingPass(page: Page): Promise<void> {
+  await findButton(page, 'Add pass').click();
+  await completeSignIn(page);
+  await findButton(page, 'Save pass').click();
+}
+
+test('an HOV route is selectable with a pass, and hidden once the pass is deleted', async ({
+  openPhone,
+}) => {
+  const { page } = await openPhone({ pose: DEMO_POSES.plazaIndependencia });
+  const hovCards = getRouteCards(page).filter({ hasText: 'HOV lane' });
+  const note = page.getByText(/\d+ min faster is hidden.*Carpool permit/);
+  await openPreview(page, HOV_DESTINATION_QUERY);
+  await expect(note).toBeVisible();
+  await expect(hovCards).toHaveCount(0);
+
+  await addMissingPass(page);
+  await hovCards.first().click();
+  await expect(hovCards.first()).toBeChecked();
+  await expect(note).toBeHidden();
+
+  await returnToMap(page);
+  await openMenuPage(page, 'Passes');
+  await findButton(page, /^Carpool permit/).click();
+  await findButton(page, 'Delete pass').click();
+  await answerDialog(page, 'Delete');
+  await expect(findButton(page, 'Add a pass')).toBeVisible();
+  await goBack(page);
+  await openPreview(page, HOV_DESTINATION_QUERY);
+  await expect(note).toBeVisible();
+  await expect(hovCards).toHaveCount(0);
+});
+
+test('a zone pass opens the routes into a restricted zone', async ({
+  openPhone,
+}) => {
+  const { page } = await openPhone({ pose: DEMO_POSES.tresCruces });
+  await chooseDestination(page, 'Plaza Cagancha');
+  await expect(findButton(page, 'Park at its edge')).toBeVisible();
+  await expect(findButton(page, 'Go')).toBeDisabled();
+
+  await addMissingPass(page);
+
+  await expect(getRouteCards(page).first()).toContainText('Restricted zone');
+  await expect(findButton(page, 'Go')).toBeEnabled();
+});
+
+test('a vignette opens its road, which then counts as toll-free', async ({
+  openPhone,
+}) => {
+  const { page } = await openPhone({
+    pose: { lat: -34.86, lng: -56.25, headingDeg: 0 },
+  });
+  await chooseDestination(page, '-34.816, -56.255');
+  await expect(page.getByText(/needs: Ruta 5 .* vignette/)).toBeVisible();
+
+  await addMissingPass(page);
+
+  const vignetteCards = getRouteCards(page).filter({ hasText: 'Vignette' });
+  await expect(vignetteCards.first()).toContainText('No tolls');
+});

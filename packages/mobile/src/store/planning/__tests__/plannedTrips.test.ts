@@ -1,0 +1,126 @@
+import { Failure } from '../../../../dev/testing/FixedJsonServer';
+import {
+  dispatchAndFlush,
+  serveRoutes,
+  startWithPlan,
+} from '../../../../dev/testing/planningActions';
+import {
+  flushPromises,
+  startTestApp,
+  type TestApp,
+} from '../../../../dev/testing/startTestApp';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../helpers/units';
+import { signedOut } from '../../appEvents';
+import { cancelPlannedTrip, savePlannedTrip } from '../plannedTrips';
+import { selectPlannedTrips } from '../plannedTripsSlice';
+import { plannedTimeChosen } from '../planSlice';
+
+const DURATION_MS = 30 * MINUTE_MS;
+
+async function startWithTripServer(): Promise<TestApp> {
+  const app = await startWithPlan();
+  app.server.respondTo('POST /trips', () => ({
+    id: `trip${app.server.listRequests('POST /trips').length}`,
+  }));
+  return app;
+}
+
+/** Saves a 30-minute trip that arrives `delayMs` from now, and returns that time. */
+async function saveTrip(app: TestApp, delayMs = DAY_MS): Promise<number> {
+  const timeMs = app.device.timeMs + delayMs;
+  serveRoutes(app, [
+    {
+      departAt: new Date(timeMs - DURATION_MS).toISOString(),
+      arriveAt: new Date(timeMs).toISOString(),
+    },
+  ]);
+  await dispatchAndFlush(app, plannedTimeChosen({ kind: 'arriveBy', timeMs }));
+  await app.store.dispatch(savePlannedTrip());
+  await flushPromises();
+  return timeMs;
+}
+
+const listReminders = ({ device }: TestApp) => [
+  ...device.scheduledNotifications.values(),
+];
+
+test('the reminder comes 10 minutes before the departure', async () => {
+  const app = await startWithTripServer();
+
+  const arrivalMs = await saveTrip(app);
+
+  expect(listReminders(app)).toMatchObject([
+    {
+      title: 'Time to leave for Museum',
+      timeMs: arrivalMs - DURATION_MS - 10 * MINUTE_MS,
+    },
+  ]);
+});
+
+test('a departure within 10 minutes is announced at once', async () => {
+  const app = await startWithTripServer();
+
+  await saveTrip(app, DURATION_MS + 5 * MINUTE_MS);
+
+  expect(app.device.notifications).toHaveLength(1);
+  expect(listReminders(app)).toEqual([]);
+});
+
+test('saving another time replaces the earlier trip', async () => {
+  const app = await startWithTripServer();
+  await saveTrip(app);
+
+  await saveTrip(app, 2 * DAY_MS);
+
+  expect(listReminders(app)).toHaveLength(1);
+  expect(app.server.listRequests('PATCH /trips/trip1')).toMatchObject([
+    { body: { status: 'cancelled' } },
+  ]);
+});
+
+test('a trip that the server refuses gets no reminder', async () => {
+  const app = await startWithPlan();
+  app.server.respondTo('POST /trips', () => new Failure(422, 'limit_reached'));
+
+  await saveTrip(app);
+
+  expect(listReminders(app)).toEqual([]);
+  expect(app.store.getState().toast.current?.tone).toBe('error');
+});
+
+test('cancelling offline still removes the reminder', async () => {
+  const app = await startWithTripServer();
+  await saveTrip(app);
+  app.device.isOnline.set(false);
+
+  app.store.dispatch(cancelPlannedTrip('trip1'));
+  await flushPromises();
+
+  expect(listReminders(app)).toEqual([]);
+});
+
+test('signing out removes the reminder', async () => {
+  const app = await startWithTripServer();
+  await saveTrip(app);
+
+  await dispatchAndFlush(app, signedOut({ reason: 'requested' }));
+
+  expect(listReminders(app)).toEqual([]);
+});
+
+test.each([
+  [23, 1],
+  [25, 0],
+])(
+  'a restart %d h after saving a trip for tomorrow keeps %d trips',
+  async (hourCount, expectedCount) => {
+    const app = await startWithTripServer();
+    await saveTrip(app);
+    await app.stop();
+    app.device.timeMs += hourCount * HOUR_MS;
+
+    const { store } = await startTestApp({ device: app.device });
+
+    expect(selectPlannedTrips(store.getState())).toHaveLength(expectedCount);
+  }
+);
