@@ -15,6 +15,7 @@ import {
   mapLabelColors,
   mapLabelWidths,
   MARKER_PIXEL_RATIO,
+  turnArrowColors,
 } from '../src/theme/map';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../src/assets/markers');
@@ -94,6 +95,13 @@ const svgByName: Record<string, string> = {
   origin: drawDisc(6, palette.slate),
   stop: drawDisc(11, ink),
   count: drawDisc(9, ink),
+  turn_arrow_head: drawSvg(
+    44,
+    44,
+    `<path d="M22 3l15 19H7z" fill="${turnArrowColors.fill}"
+      stroke="${turnArrowColors.casing}" stroke-width="2" stroke-linejoin="round"/>
+    <path d="M16.5 19h11v5h-11z" fill="${turnArrowColors.fill}"/>`
+  ),
   puck_dot: drawSvg(
     52,
     52,

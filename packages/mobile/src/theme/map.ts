@@ -23,12 +23,19 @@ export const mapLabelColors = {
   selected: { background: palette.blue, text: palette.white },
 };
 
+export const turnArrowColors = {
+  fill: palette.white,
+  casing: lightColors.maneuverBanner,
+};
+
 /** Line widths at the zoom levels of a city, a district and a street. */
 export type LineWidths = readonly [number, number, number];
 
 export const mapLineWidths = {
   route: [4.5, 7.5, 17],
   routeCasing: [7, 10.5, 22],
+  turnArrow: [3, 5, 11],
+  turnArrowCasing: [4.5, 7.5, 15],
   traffic: [1.2, 3.2, 7],
   trafficCasing: [2, 5, 10],
   trafficOffset: [0.8, 2.2, 7],

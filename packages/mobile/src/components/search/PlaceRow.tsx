@@ -47,6 +47,7 @@ export function PlaceRow({
       leading={badge}
       title={place.name}
       detail={place.address}
+      detailLineCount={1}
       trailing={
         position && (
           <AppText variant="detail" color="secondaryText">

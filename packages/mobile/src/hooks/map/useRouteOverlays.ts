@@ -8,6 +8,7 @@ import {
   buildDrivenOverlay,
   buildRouteSectionOverlay,
 } from '../../components/map/overlays/routeOverlays';
+import { buildTurnArrowOverlay } from '../../components/map/overlays/turnArrowOverlay';
 import { useTheme } from '../../context/ThemeContext';
 import { decodePath, type Path } from '../../guidance/geometry';
 import type { MapOverlay } from '../../platform/map/types';
@@ -20,6 +21,8 @@ export interface RouteLineProps {
   route?: Route | null;
   /** The offset up to which `route` is faded. */
   drivenM?: number;
+  /** The offset of the turn that an arrow marks on `route`. */
+  turnOffsetM?: number | null;
   alternatives?: Route[];
   onPressRoute?(routeId: string): void;
 }
@@ -55,6 +58,7 @@ function useSectionOverlay(
 export function useRouteOverlays({
   route,
   drivenM = 0,
+  turnOffsetM = null,
   alternatives,
   onPressRoute,
 }: RouteLineProps): MapOverlay[] {
@@ -75,6 +79,10 @@ export function useRouteOverlays({
     () => buildDrivenOverlay(drivenPath, theme),
     [drivenPath, theme]
   );
+  const turnArrow = useMemo(
+    () => buildTurnArrowOverlay(path, turnOffsetM),
+    [path, turnOffsetM]
+  );
 
   const alternativeLines = useMemo(() => {
     const lines = (alternatives ?? []).map(alternative => ({
@@ -88,7 +96,7 @@ export function useRouteOverlays({
   );
 
   return useMemo(
-    () => [others, driven, far, near],
-    [others, driven, far, near]
+    () => [others, driven, far, near, turnArrow],
+    [others, driven, far, near, turnArrow]
   );
 }

@@ -149,6 +149,14 @@ describe('the route line', () => {
     expect(listLineEndsM('route')[0]).toEqual([1000, 5000]);
   });
 
+  test('the turn arrow points along the road after the turn', async () => {
+    const rightTurn = buildRoute('0,0 0,500 500,500');
+
+    await renderMap({ route: rightTurn, turnOffsetM: 500 });
+
+    expect(listProperties('turn-arrow').at(-1)?.bearingDeg).toBeCloseTo(90, 0);
+  });
+
   test('a fix does not rebuild the distant part', async () => {
     const rerender = await renderMap({ route, drivenM: 300 });
     const distantPart = getOverlay('route');
