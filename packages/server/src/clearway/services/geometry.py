@@ -4,8 +4,8 @@ A coordinate is `(lng, lat)` in degrees, as in GeoJSON, Shapely and PostGIS.
 """
 
 import math
-from functools import cached_property
-from typing import NamedTuple, Self
+from functools import cached_property, lru_cache
+from typing import NamedTuple
 
 import numpy as np
 from numpy.typing import ArrayLike, NDArray
@@ -90,7 +90,7 @@ class Projection(NamedTuple):
 
 
 class Line:
-    """A path of at least two coordinates, addressed by haversine offset from its start."""
+    """An immutable path of at least two coordinates, addressed by haversine offset."""
 
     def __init__(self, coordinates: ArrayLike) -> None:
         self.coordinates: FloatArray = np.asarray(coordinates, np.float64)
@@ -98,9 +98,11 @@ class Line:
         self.offsets_m: FloatArray = np.concatenate(([0], np.cumsum(segment_lengths_m)))
         self.length_m = float(self.offsets_m[-1])
 
-    @classmethod
-    def from_polyline(cls, polyline: str) -> Self:
-        return cls(decode_polyline(polyline))
+    # Cached because a route's polyline is decoded again for its trace and the trace's result.
+    @staticmethod
+    @lru_cache(maxsize=16)
+    def from_polyline(polyline: str) -> "Line":
+        return Line(decode_polyline(polyline))
 
     @cached_property
     def shape(self) -> LineString:
@@ -114,10 +116,18 @@ class Line:
         bearings_deg: FloatArray = np.degrees(np.arctan2(east, north)) % 360
         return bearings_deg
 
+    @cached_property
+    def _axes(self) -> tuple[FloatArray, FloatArray]:
+        """Contiguous longitudes and latitudes, which `np.interp` would otherwise copy each time."""
+        return self.coordinates[:, 0].copy(), self.coordinates[:, 1].copy()
+
     def interpolate(self, offset_m: float) -> Coordinate:
         """Return the coordinate at `offset_m`, clamped to the ends of the line."""
-        lng, lat = (float(np.interp(offset_m, self.offsets_m, axis)) for axis in self.coordinates.T)
-        return lng, lat
+        lngs, lats = self._axes
+        return (
+            float(np.interp(offset_m, self.offsets_m, lngs)),
+            float(np.interp(offset_m, self.offsets_m, lats)),
+        )
 
     def measure_bearing_deg(self, start_m: float, end_m: float) -> float:
         """Return the direction of the chord between two offsets."""

@@ -1,13 +1,16 @@
 """Builds and stores the route options for a request."""
 
 from collections import defaultdict
+from collections.abc import Sequence
 from uuid import UUID, uuid4
 
+from clearway.models.reports import ReportRow
 from clearway.models.routing import RouteRow
 from clearway.schemas.route_requests import RouteRequest
 from clearway.schemas.routes import Route, RouteOptions
 from clearway.services.routing.context import RoutingContext
 from clearway.services.routing.guidance.conditions import build_conditions
+from clearway.services.routing.guidance.path_reports import load_nearby_reports
 from clearway.services.routing.guidance.road_path import build_road_path, list_intervals
 from clearway.services.routing.guidance.steps import build_steps
 from clearway.services.routing.path import choose_road_name
@@ -23,6 +26,8 @@ def find_route_options(
     context: RoutingContext, request: RouteRequest, trip_id: UUID | None = None
 ) -> RouteOptions:
     candidates = find_candidates(context, request)
+    paths = [candidate.path for candidate in candidates]
+    reports = load_nearby_reports(context, paths, candidates[0].schedule.depart_at)
     routes = []
     rows = []
     for candidate, via in zip(candidates, _choose_via_names(candidates), strict=True):
@@ -37,17 +42,23 @@ def find_route_options(
             last_used_at=context.now,
         )
         rows.append(row)
-        routes.append(_build_route(context, candidate, row, via))
+        routes.append(_build_route(context, candidate, row, via, reports))
     context.session.add_all(rows)
     return RouteOptions(routes=routes, warnings=list_warnings(context, request, candidates))
 
 
-def _build_route(context: RoutingContext, candidate: Candidate, row: RouteRow, via: str) -> Route:
+def _build_route(
+    context: RoutingContext,
+    candidate: Candidate,
+    row: RouteRow,
+    via: str,
+    nearby_reports: Sequence[ReportRow],
+) -> Route:
     path, schedule = candidate.path, candidate.schedule
     toll = price_toll_sections(context.session, context.region.country, candidate.toll_sections)
     return Route(
         **dict(build_road_path(context, path)),
-        **dict(build_conditions(context, path, schedule, candidate.closed_edges)),
+        **dict(build_conditions(path, schedule, candidate.closed_edges, nearby_reports)),
         id=row.id,
         trip_id=row.trip_id,
         via=via,

@@ -56,4 +56,6 @@ def group_edges[T](edges: Iterable[PathEdge], values: Iterable[T | None]) -> Ite
 
 def choose_road_name(names: Sequence[str]) -> str:
     """Return the first name, preferring words to a ref such as `A2`, and that to `101`."""
+    if len(names) == 1:
+        return names[0]
     return min(names, key=lambda name: (name.isdigit(), name.isupper()), default="")

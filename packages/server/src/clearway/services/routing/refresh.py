@@ -11,6 +11,7 @@ from clearway.services.engine.path_edges import get_edge_at
 from clearway.services.engine.routing_engine import EngineError
 from clearway.services.routing.context import RoutingContext
 from clearway.services.routing.guidance.conditions import build_conditions
+from clearway.services.routing.guidance.path_reports import load_nearby_reports
 from clearway.services.routing.options import find_route_options
 from clearway.services.routing.path import GraphPath, join_legs, trace_path
 from clearway.services.routing.schedule import schedule_path
@@ -30,8 +31,9 @@ def refresh_route(
     schedule = schedule_path(context.traffic, context.now, path.edges, request)
     closed_ids = {edge.id for edge in Closures(context, context.now).find_closed_edges(whole_path)}
     closed_edges = [edge for edge in path.edges if edge.id in closed_ids]
+    reports = load_nearby_reports(context, [path], context.now)
     current = RemainingRoute(
-        **dict(build_conditions(context, path, schedule, closed_edges)),
+        **dict(build_conditions(path, schedule, closed_edges, reports)),
         remaining_duration_s=schedule.duration_s,
         is_closed=bool(closed_edges),
     )

@@ -5,12 +5,12 @@ from collections.abc import Sequence
 
 import shapely
 
+from clearway.models.reports import ReportRow
 from clearway.schemas.reports import ReportType
 from clearway.schemas.routes import DelayCause, RouteConditions, TrafficInterval
 from clearway.schemas.traffic import TrafficLevel
 from clearway.services.engine.path_edges import PathEdge
-from clearway.services.routing.context import RoutingContext
-from clearway.services.routing.guidance.path_reports import list_path_reports
+from clearway.services.routing.guidance.path_reports import select_path_reports
 from clearway.services.routing.path import GraphPath, choose_road_name, group_edges
 from clearway.services.routing.schedule import Schedule
 from clearway.services.traffic.snapshot import PathTiming
@@ -20,7 +20,10 @@ TIMELINE_TOLERANCE_S = 1
 
 
 def build_conditions(
-    context: RoutingContext, path: GraphPath, schedule: Schedule, closed_edges: Sequence[PathEdge]
+    path: GraphPath,
+    schedule: Schedule,
+    closed_edges: Sequence[PathEdge],
+    nearby_reports: Sequence[ReportRow],
 ) -> RouteConditions:
     """Describe `path.edges`, which may omit the part of the line that has been driven."""
     edges, timing = path.edges, schedule.timing
@@ -36,7 +39,7 @@ def build_conditions(
         ],
         traffic_delay_s=round(timing.duration_s - timing.clear_duration_s),
         delay_cause=_find_delay_cause(edges, timing, closed_edges),
-        reports=list_path_reports(context, path, schedule.depart_at, edges[0].start_m),
+        reports=select_path_reports(path, nearby_reports),
     )
 
 

@@ -1,6 +1,7 @@
 """Finds curves that are too sharp for the speed of their road."""
 
 import math
+from bisect import bisect_left, bisect_right
 from collections.abc import Iterator
 
 import numpy as np
@@ -51,7 +52,9 @@ def find_sharp_curves(path: GraphPath) -> Iterator[MappedHazard]:
 
 def _is_sharp_curve(path: GraphPath, apex_m: float, angle_deg: float) -> bool:
     start_m, end_m = apex_m - CURVE_LENGTH_M / 2, apex_m + CURVE_LENGTH_M / 2
-    edges = [edge for edge in path.edges if edge.end_m >= start_m and edge.start_m <= end_m]
+    start_index = bisect_left(path.edges, start_m, key=lambda edge: edge.end_m)
+    end_index = bisect_right(path.edges, end_m, key=lambda edge: edge.start_m)
+    edges = path.edges[start_index:end_index]
     road_speed_kph = min(edge.speed_kph for edge in edges)
     radius_m = CURVE_LENGTH_M / math.radians(angle_deg)
     comfortable_speed_kph = 3.6 * math.sqrt(COMFORTABLE_LATERAL_ACCELERATION_MPS2 * radius_m)

@@ -1,5 +1,6 @@
 """Asks the engine for paths that avoid a set of roads."""
 
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from itertools import pairwise
 from typing import NamedTuple, Self
@@ -130,12 +131,11 @@ class EngineSearch:
                     f"A waypoint is too far from every road of the region {self._region.name!r}.",
                 ) from error
             raise
-        return [
-            Leg(path, leg["maneuvers"])
-            for option in (response, *response.get("alternates", ()))
-            for leg in option["trip"]["legs"]
-            if (path := self._trace_leg(leg["shape"]))
-        ]
+        legs = [option["trip"]["legs"][0] for option in (response, *response.get("alternates", ()))]
+        # Engine calls release the GIL, so the traces run in parallel.
+        with ThreadPoolExecutor(len(legs)) as executor:
+            paths = executor.map(self._trace_leg, [leg["shape"] for leg in legs])
+        return [Leg(path, leg["maneuvers"]) for path, leg in zip(paths, legs, strict=True) if path]
 
     def _trace_leg(self, polyline: str) -> GraphPath | None:
         if polyline not in self._traced_legs:
