@@ -59,6 +59,16 @@ export function driveToOffset(phone: Phone, offsetM: number): Promise<void> {
   }, offsetM);
 }
 
+/** Like `driveToOffset`, but in the background, where no map is drawn. */
+export async function skipToOffset(
+  phone: Phone,
+  offsetM: number
+): Promise<void> {
+  await phone.evaluate(({ device }) => device.isForeground.set(false));
+  await driveToOffset(phone, offsetM);
+  await phone.evaluate(({ device }) => device.isForeground.set(true));
+}
+
 /** Drives the two minutes up to the next refresh, with one render at the end. */
 export function driveToRefresh(phone: Phone): Promise<void> {
   return phone.evaluate(({ car }) => {
