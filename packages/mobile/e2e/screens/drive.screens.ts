@@ -2,8 +2,8 @@
 
 import { captureScreen, scaleText } from '../support/captureScreen';
 import {
-  AIRPORT_ROUTE_M,
   createJam,
+  findLaneTurn,
   skipToOffset,
   driveToRefresh,
   getActiveRoute,
@@ -20,9 +20,7 @@ import { reportAsAnotherDriver, tapButton } from '../support/reports';
 async function approachTurn(phone: Phone): Promise<void> {
   await startAirportDrive(phone);
   const route = await getActiveRoute(phone);
-  const { startM } = route.steps.find(
-    step => step.spokenText && step.lanes.length > 1
-  )!;
+  const { startM } = (await findLaneTurn(phone)).turn;
   await reportAsAnotherDriver(phone.page, {
     type: 'police',
     ...getPoseAt(route, startM - 150),
@@ -58,11 +56,7 @@ test('faster route, speeding and audio', async ({ openPhone }) => {
   const phone = await openPhone({ preferences: { isAudioAppLinked: true } });
   const { page } = phone;
   await startAirportDrive(phone);
-  await createJam(
-    page,
-    await getActiveRoute(phone),
-    AIRPORT_ROUTE_M.avenidaItalia + 500
-  );
+  await createJam(page, await getActiveRoute(phone));
   await phone.setSpeed(41);
   await driveToRefresh(phone);
   await expect(page.getByText(/^Faster route/)).toBeVisible();

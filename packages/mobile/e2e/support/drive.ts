@@ -6,20 +6,12 @@ import {
   getBearingAt,
   getPointAt,
 } from '../../src/guidance/geometry';
-import type { Route } from '../../src/services/api.generated';
+import type { Route, Step } from '../../src/services/api.generated';
 import type { Phone } from './Phone';
 import { AIRPORT_QUERY, openPreview, tapGo } from './planning';
 import { createEmail, readMailedCode } from './signIn';
 
-/** Offsets along the fastest route from Pocitos to the airport. */
-export const AIRPORT_ROUTE_M = {
-  limit50: 1579,
-  turnWithLanes: 5075,
-  avenidaItalia: 6080,
-  roundabout: 17_871,
-};
-
-const CRAWL = { speedMps: 2, intervalS: 5, fixCount: 120 };
+const CRAWL = { startM: 6600, speedMps: 2, intervalS: 5, fixCount: 120 };
 
 export const getManeuverBanner = (page: Page): Locator =>
   page.getByRole('region', { name: 'Next maneuver' });
@@ -76,6 +68,17 @@ export function driveToRefresh(phone: Phone): Promise<void> {
   });
 }
 
+/** The route's first turn with lanes, and the maneuver after it. */
+export async function findLaneTurn(
+  phone: Phone
+): Promise<{ turn: Step; next: Step }> {
+  const maneuvers = (await getActiveRoute(phone)).steps.filter(
+    step => step.spokenText
+  );
+  const index = maneuvers.findIndex(step => step.lanes.length > 1);
+  return { turn: maneuvers[index]!, next: maneuvers[index + 1]! };
+}
+
 export function getPoseAt(route: Route, offsetM: number) {
   const path = decodePath(route.geometry);
   return {
@@ -84,12 +87,8 @@ export function getPoseAt(route: Route, offsetM: number) {
   };
 }
 
-/** A new driver uploads ten minutes at walking pace along `route` from `startM`. */
-export async function uploadCrawl(
-  page: Page,
-  route: Route,
-  startM: number
-): Promise<void> {
+/** A new driver uploads ten minutes at walking pace along `route`. */
+async function uploadCrawl(page: Page, route: Route): Promise<void> {
   const email = createEmail();
   await page.request.post('/api/auth/codes', { data: { email } });
   const code = await readMailedCode(page, email);
@@ -103,7 +102,7 @@ export async function uploadCrawl(
   });
 
   const path = decodePath(route.geometry);
-  const { speedMps, intervalS, fixCount } = CRAWL;
+  const { startM, speedMps, intervalS, fixCount } = CRAWL;
   const fixes = Array.from({ length: fixCount }, (_, index) => ({
     ...getPointAt(path, startM + index * intervalS * speedMps),
     recordedAt: new Date(
@@ -115,13 +114,9 @@ export async function uploadCrawl(
   ).toBeOK();
 }
 
-/** Three drivers crawl from `startM`. Resolves once routing knows of the jam. */
-export async function createJam(
-  page: Page,
-  route: Route,
-  startM: number
-): Promise<void> {
-  await Promise.all([1, 2, 3].map(() => uploadCrawl(page, route, startM)));
+/** Three drivers crawl along `route`. Resolves once routing knows of the jam. */
+export async function createJam(page: Page, route: Route): Promise<void> {
+  await Promise.all([1, 2, 3].map(() => uploadCrawl(page, route)));
   const { points } = decodePath(route.geometry);
   const data = { origin: points[0], destination: points.at(-1), offsetM: 0 };
   await expect

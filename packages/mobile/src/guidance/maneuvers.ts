@@ -8,7 +8,7 @@ const LANE_DISTANCE_M = { highway: 1200, other: 400 };
 const FOLLOW_UP_DISTANCE_M = { highway: 400, other: 150 };
 
 /** A roundabout remains the next maneuver until the car has left it. */
-const getCompletionM = (step: Step): number =>
+export const getCompletionM = (step: Step): number =>
   step.roundabout?.exitM ?? step.startM;
 
 export const getRoadKind = (

@@ -19,12 +19,13 @@ export const driveColors = {
 export const driveSizes = {
   maneuverIcon: 64,
   maneuverIconCompact: 48,
-  laneIcon: 32,
+  laneIcon: 36,
   stepIcon: 30,
   hintIcon: 22,
   /** In the units of an arrow's view box. */
-  exitNumberText: 12,
+  exitNumberText: 14,
   limitSign: 52,
+  limitSignCompact: 44,
   limitSignSmall: 34,
   gaugePadding: 6,
   tripBarHeight: 6,
@@ -70,6 +71,8 @@ export const driveCamera = {
   slowZoom: 17,
   fastZoom: 15.2,
   fastSpeedMps: 33,
+  /** A short screen zooms out, to keep the next turn clear of the banners. */
+  compactZoomOffset: -0.7,
   arrivalZoom: 16,
   /** How far down the uncovered map the car is drawn. */
   carPositionRatio: 0.74,

@@ -18,18 +18,20 @@ export interface ArrowShape {
   inactivePath: string;
   strokeWidth: number;
   /** Drawn in the middle of a roundabout. */
-  exitNumber?: number;
+  exitLabel?: { text: string; center: Point };
 }
 
 type Point = readonly [x: number, y: number];
 
 const CENTER = ARROW_VIEWBOX_SIZE / 2;
-const BOTTOM = 44;
+const BOTTOM = 45.5;
 const BOLD = { strokeWidth: 6, headLength: 13 };
 const FINE = { strokeWidth: 4.5, headLength: 9 };
 const CORNER_RADIUS = 11;
-const RING_RADIUS = 10;
-const EXIT_RADIUS = 21.5;
+const RING_RADIUS = 11;
+const EXIT_RADIUS = 25.5;
+/** The ring moves away from its exit, to make room for the arrowhead. */
+const RING_SHIFT = 5;
 /** Keeps a roundabout's exit clear of its entry. */
 const MAX_EXIT_DEG = 130;
 
@@ -141,7 +143,6 @@ function drawRoundabout(
   roundabout: Step['roundabout'],
   drivingSide: DrivingSide
 ): ArrowShape {
-  const center: Point = [CENTER, CENTER];
   const isClockwise = drivingSide === 'left';
   const turnDeg = roundabout?.turnDeg ?? 0;
   // A reversal has either sign, but is always the last exit.
@@ -151,6 +152,7 @@ function drawRoundabout(
   const exitDeg = isReversal
     ? lastExitDeg
     : Math.sign(turnDeg) * Math.min(Math.abs(turnDeg), MAX_EXIT_DEG);
+  const center = offsetPoint([CENTER, CENTER - 1], exitDeg + 180, RING_SHIFT);
   const arcDeg = isClockwise ? 180 + exitDeg : 180 - exitDeg;
   const entry = formatPoint(offsetPoint(center, 180, RING_RADIUS));
   const exit = formatPoint(offsetPoint(center, exitDeg, RING_RADIUS));
@@ -159,11 +161,13 @@ function drawRoundabout(
     `A${RING_RADIUS} ${RING_RADIUS} 0 ${Number(isLarge)} ${Number(isClockwise)} ${end}`;
   return {
     activePath:
-      `M${CENTER} ${BOTTOM}L${entry}${drawArc(arcDeg > 180, exit)}L${formatPoint(tip)}` +
+      `M${formatPoint([center[0], BOTTOM])}L${entry}${drawArc(arcDeg > 180, exit)}L${formatPoint(tip)}` +
       drawHead(tip, exitDeg, FINE.headLength),
     inactivePath: `M${exit}${drawArc(arcDeg < 180, entry)}`,
     strokeWidth: FINE.strokeWidth,
-    exitNumber: roundabout?.exitNumber,
+    ...(roundabout && {
+      exitLabel: { text: String(roundabout.exitNumber), center },
+    }),
   };
 }
 

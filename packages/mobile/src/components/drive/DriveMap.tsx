@@ -1,7 +1,9 @@
 // The map of a drive, and the only part of the screen that every fix redraws.
 
 import { useMemo } from 'react';
+import { isArrivalStep } from '../../guidance/course';
 import { clampValue, slicePath } from '../../guidance/geometry';
+import { getCompletionM } from '../../guidance/maneuvers';
 import type { CameraMode } from '../../hooks/drive/useCameraMode';
 import { useDriveLayout } from '../../hooks/drive/useDriveLayout';
 import { useAppSelector } from '../../hooks/useStore';
@@ -18,6 +20,7 @@ import {
   selectActivePath,
   selectCarPose,
   selectManeuverDistanceM,
+  selectNextManeuver,
   selectRouteOffsetM,
 } from '../../store/driving/selectors';
 import type { RootState } from '../../store/types';
@@ -50,14 +53,17 @@ interface DriveMapProps {
 }
 
 export function DriveMap({ cameraMode, covered, onUserMove }: DriveMapProps) {
-  const { height } = useDriveLayout();
+  const { height, isCompact } = useDriveLayout();
   const route = useAppSelector(selectActiveRoute);
   const itinerary = useAppSelector(selectDriveItinerary);
   const summary = useAppSelector(selectTripSummary);
   const path = useAppSelector(selectActivePath);
   const offsetM = useAppSelector(selectRouteOffsetM);
   const pose = useAppSelector(selectCarPose);
-  const zoom = useAppSelector(selectFollowingZoom);
+  const maneuver = useAppSelector(selectNextManeuver);
+  const zoom =
+    useAppSelector(selectFollowingZoom) +
+    (isCompact ? driveCamera.compactZoomOffset : 0);
 
   const overviewStartM = offsetM - (offsetM % OVERVIEW_STEP_M);
   const bounds = useMemo(
@@ -94,6 +100,9 @@ export function DriveMap({ cameraMode, covered, onUserMove }: DriveMapProps) {
       padding={padding}
       route={route}
       drivenM={offsetM}
+      turnOffsetM={
+        maneuver && !isArrivalStep(maneuver) ? getCompletionM(maneuver) : null
+      }
       destination={itinerary?.destination ?? summary?.destination}
       stops={itinerary?.stops}
       puck={pose && { ...pose, variant: 'arrow' }}

@@ -7,6 +7,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useTheme } from '../../context/ThemeContext';
 import { convertSpeed } from '../../helpers/units';
 import { useDistanceAhead } from '../../hooks/drive/useDistanceAhead';
+import { useDriveLayout } from '../../hooks/drive/useDriveLayout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../hooks/useStore';
@@ -28,6 +29,9 @@ export function Speedometer() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { units, speedUnit } = useFormatter();
+  const size = useDriveLayout().isCompact
+    ? driveSizes.limitSignCompact
+    : driveSizes.limitSign;
   const country = useAppSelector(state => selectRoadPath(state)?.country ?? '');
   const limit = useAppSelector(selectSpeedLimit);
   const nextLimit = useAppSelector(selectLimitChange);
@@ -65,10 +69,10 @@ export function Speedometer() {
             limit={limit}
             country={country}
             units={units}
-            size={driveSizes.limitSign}
+            size={size}
           />
         )}
-        <View style={styles.readout}>
+        <View style={[styles.readout, { minWidth: size, minHeight: size }]}>
           <AppText
             tabular
             color={isSpeeding ? 'onPrimary' : 'text'}
@@ -139,7 +143,5 @@ const styles = StyleSheet.create({
   readout: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: driveSizes.limitSign,
-    minHeight: driveSizes.limitSign,
   },
 });

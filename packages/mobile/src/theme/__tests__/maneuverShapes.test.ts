@@ -32,7 +32,7 @@ test.each<
       /A[\d.]+ [\d.]+ 0 (\d) (\d)/
     )!;
     expect({
-      exitNumber: shape.exitNumber,
+      exitNumber: Number(shape.exitLabel?.text),
       tipSide: getTipSide(shape.activePath),
       isLargeArc: largeArcFlag === '1',
       isClockwise: sweepFlag === '1',

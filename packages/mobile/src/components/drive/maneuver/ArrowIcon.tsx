@@ -9,7 +9,6 @@ import {
   type ArrowShape,
 } from '../../../theme/maneuverShapes';
 
-const CENTER = ARROW_VIEWBOX_SIZE / 2;
 /** Half the height of Inter's digits, as a fraction of the font size. */
 const BASELINE_RATIO = 0.364;
 
@@ -42,16 +41,19 @@ export function ArrowIcon({
           <Path d={shape.inactivePath} stroke={inactiveColor} />
           <Path d={shape.activePath} stroke={color} />
         </G>
-        {shape.exitNumber !== undefined && (
+        {shape.exitLabel && (
           <Text
-            x={CENTER}
-            y={CENTER + driveSizes.exitNumberText * BASELINE_RATIO}
+            x={shape.exitLabel.center[0]}
+            y={
+              shape.exitLabel.center[1] +
+              driveSizes.exitNumberText * BASELINE_RATIO
+            }
             textAnchor="middle"
             fontFamily={fonts.bold}
             fontSize={driveSizes.exitNumberText}
             fill={color}
           >
-            {shape.exitNumber}
+            {shape.exitLabel.text}
           </Text>
         )}
       </Svg>

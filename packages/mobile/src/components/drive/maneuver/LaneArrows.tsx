@@ -38,7 +38,12 @@ export function LaneArrows({ lanes, drivingSide }: LaneArrowsProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    paddingVertical: spacing.xxs,
+  },
   lane: {
     flexShrink: 1,
     alignItems: 'center',

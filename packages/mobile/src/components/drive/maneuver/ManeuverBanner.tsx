@@ -178,7 +178,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,
     backgroundColor: driveColors.bannerStrip,
