@@ -15,10 +15,15 @@ const DARK_THEME: Theme = { colorScheme: 'dark', colors: darkColors };
 
 const ThemeContext = createContext(LIGHT_THEME);
 
-export function AppearanceProvider({ children }: PropsWithChildren) {
+/** `colorScheme` overrides the setting: a car decides its own day and night. */
+export function AppearanceProvider({
+  colorScheme,
+  children,
+}: PropsWithChildren<{ colorScheme?: Theme['colorScheme'] }>) {
   const systemScheme = useColorScheme();
   const appearance = useAppSelector(state => state.preferences.appearance);
-  const scheme = appearance === 'system' ? systemScheme : appearance;
+  const scheme =
+    colorScheme ?? (appearance === 'system' ? systemScheme : appearance);
   return (
     <ThemeContext value={scheme === 'dark' ? DARK_THEME : LIGHT_THEME}>
       {children}
