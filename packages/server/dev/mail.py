@@ -58,9 +58,9 @@ class MailSink:
 
 
 @contextmanager
-def run_mail_sink() -> Iterator[MailSink]:
+def run_mail_sink(port: int = 0) -> Iterator[MailSink]:
     # The controller connects to its own port on start, so it cannot be given port 0.
-    with socket.create_server((SMTP_HOST, 0)) as probe:
+    with socket.create_server((SMTP_HOST, port)) as probe:
         sink = MailSink(probe.getsockname()[1])
     controller = Controller(sink, SMTP_HOST, sink.port, server_hostname="localhost")
     controller.start()

@@ -14,6 +14,7 @@ from clearway.database import POOL_SIZE
 from clearway.jobs.scheduler import run_scheduler
 from clearway.routers.api import api_router
 from clearway.routers.error_handlers import register_error_handlers
+from clearway.routers.limits.body_size import BodySizeErrorMiddleware
 from clearway.runtime import open_runtime
 
 
@@ -36,7 +37,10 @@ def create_app(settings: Settings, clock: Clock = read_system_clock) -> FastAPI:
         docs_url=None,
         redoc_url=None,
         separate_input_output_schemas=False,
+        # FastAPI's OpenTelemetry spans would export URLs, which hold coordinates and search text.
+        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
     )
+    app.add_middleware(BodySizeErrorMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=4)
     register_error_handlers(app)
     app.include_router(api_router)

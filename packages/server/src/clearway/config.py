@@ -6,6 +6,8 @@ from typing import Annotated, Literal
 from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+Port = Annotated[int, Field(ge=0, le=65_535)]
+
 
 class StorageSettings(BaseSettings):
     """Locations of the server's state. Every command needs them."""
@@ -20,11 +22,16 @@ class Settings(StorageSettings):
     """Everything that serving requests needs."""
 
     jwt_secret: Annotated[SecretStr, Field(min_length=32)]
-    smtp_host: str
-    smtp_port: int = 587
+    smtp_host: Annotated[str, Field(min_length=1)]
+    smtp_port: Port = 587
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
-    smtp_sender: str
+    smtp_sender: Annotated[str, Field(pattern="@")]
     api_host: str = "127.0.0.1"
-    api_port: int = 8000
+    api_port: Port = 8000
+    metrics_port: Port = 9464
+    log_level: Literal["info", "warning"] = "info"
+    trusted_proxies: str = "127.0.0.1,::1"
+    """Comma-separated addresses or networks whose X-Forwarded-For header names the client."""
+    rate_limit_multiplier: Annotated[float, Field(gt=0, allow_inf_nan=False)] = 1

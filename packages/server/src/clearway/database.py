@@ -2,6 +2,8 @@
 
 from alembic import command
 from alembic.config import Config
+from alembic.migration import MigrationContext
+from alembic.script import ScriptDirectory
 from sqlalchemy import Engine, create_engine, make_url, text
 
 from clearway.errors import ErrorCode, UnavailableError
@@ -10,6 +12,7 @@ POOL_SIZE = 12
 # Beyond the pool, for jobs and background tasks while requests hold every pooled connection.
 OVERFLOW_SIZE = 6
 CONNECT_TIMEOUT_S = 5
+CONNECTION_MAX_AGE_S = 900
 
 
 def create_database_engine(database_url: str) -> Engine:
@@ -17,7 +20,11 @@ def create_database_engine(database_url: str) -> Engine:
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=POOL_SIZE,
         max_overflow=OVERFLOW_SIZE,
-        pool_pre_ping=True,
+        # The first failure on a lost connection replaces the whole pool, so no request pays for
+        # a ping. Recycling precedes the idle timeout of firewalls.
+        pool_recycle=CONNECTION_MAX_AGE_S,
+        # The connection used last has its statements prepared.
+        pool_use_lifo=True,
         # Exception messages reach the log, and parameters hold coordinates and email addresses.
         hide_parameters=True,
         connect_args={
@@ -44,3 +51,18 @@ def migrate_database(engine: Engine) -> None:
             "PostGIS is not installed on the PostgreSQL server at DATABASE_URL.",
         )
     command.upgrade(create_alembic_config(engine), "head")
+
+
+def check_schema_version(engine: Engine) -> None:
+    scripts = ScriptDirectory.from_config(create_alembic_config(engine))
+    with engine.connect() as connection:
+        revision = MigrationContext.configure(connection).get_current_revision()
+    if revision == scripts.get_current_head():
+        return
+    is_older = revision in {None, *(script.revision for script in scripts.walk_revisions())}
+    raise UnavailableError(
+        ErrorCode.SERVICE_UNAVAILABLE,
+        f"The database schema is at revision {revision or 'none'}, not "
+        f"{scripts.get_current_head()}. "
+        + ("Run `clearway migrate`." if is_older else "Install the newer Clearway that wrote it."),
+    )

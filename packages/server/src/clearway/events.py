@@ -9,13 +9,15 @@ from enum import StrEnum, auto
 import psycopg
 import structlog
 from psycopg import sql
-from sqlalchemy import URL, func, select
+from sqlalchemy import URL, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from clearway.database import CONNECT_TIMEOUT_S
 from clearway.tasks import run_in_background
 
 RECONNECT_DELAY_S = 0.5
+
+_NOTIFY = select(func.pg_notify(bindparam("channel"), bindparam("payload")))
 
 logger = structlog.get_logger()
 
@@ -30,7 +32,7 @@ class Channel(StrEnum):
 
 def publish_event(session: Session, channel: Channel, payload: str = "") -> None:
     """Deliver `payload` (under 8,000 bytes) to every worker once `session` commits."""
-    session.execute(select(func.pg_notify(channel.value, payload)))
+    session.execute(_NOTIFY, {"channel": channel.value, "payload": payload})
 
 
 @dataclass(frozen=True)

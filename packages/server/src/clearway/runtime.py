@@ -12,6 +12,7 @@ from clearway.clock import Clock, read_system_clock
 from clearway.config import StorageSettings
 from clearway.database import create_database_engine
 from clearway.events import EventListener
+from clearway.services.rate_limits import LocalRateLimiter
 from clearway.services.regions.manager import RegionManager
 
 
@@ -23,6 +24,7 @@ class Runtime:
     session_factory: sessionmaker[Session]
     events: EventListener
     regions: RegionManager
+    rate_limiter: LocalRateLimiter
 
 
 @contextmanager
@@ -32,8 +34,11 @@ def open_runtime(settings: StorageSettings, clock: Clock = read_system_clock) ->
     events = EventListener(database.url)
     data_directory = settings.data_directory.resolve()
     regions = RegionManager(data_directory, session_factory, events)
+    rate_limiter = LocalRateLimiter(clock)
     try:
-        yield Runtime(clock, data_directory, database, session_factory, events, regions)
+        yield Runtime(
+            clock, data_directory, database, session_factory, events, regions, rate_limiter
+        )
     finally:
         regions.close()
         database.dispose()

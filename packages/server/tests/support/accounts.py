@@ -1,6 +1,7 @@
 """Fixtures that create signed-in users."""
 
 from dataclasses import dataclass
+from functools import partial
 from uuid import uuid4
 
 import pytest
@@ -22,14 +23,17 @@ class Account:
         return {"Authorization": f"Bearer {self.token}"}
 
 
-@pytest.fixture
-def sign_in(runtime, settings, clock):
-    def create_account(email=None, **columns):
-        """Start a session for `email`, or for a new user. `columns` are set on the UserRow."""
-        with runtime.session_factory.begin() as session:
-            user = get_or_create_user(session, clock(), email or f"{uuid4().hex}@example.com")
-            for name, value in columns.items():
-                setattr(user, name, value)
-            return Account(user, issue_token(session, clock(), settings.jwt_secret, user))
+def create_account(runtime, settings, email=None, **columns):
+    """Start a session for `email`, or for a new user. `columns` are set on the UserRow."""
+    now = runtime.clock()
+    with runtime.session_factory.begin() as session:
+        user = get_or_create_user(session, now, email or f"{uuid4().hex}@example.com")
+        for name, value in columns.items():
+            setattr(user, name, value)
+        return Account(user, issue_token(session, now, settings.jwt_secret, user))
 
-    return create_account
+
+@pytest.fixture
+def sign_in(runtime, settings):
+    """Takes the arguments of `create_account` after `settings`."""
+    return partial(create_account, runtime, settings)

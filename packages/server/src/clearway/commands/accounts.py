@@ -7,8 +7,7 @@ from typing import Annotated, Literal
 import typer
 from pydantic import TypeAdapter, ValidationError
 
-from clearway.config import StorageSettings
-from clearway.runtime import open_runtime
+from clearway.commands.startup import open_migrated_runtime
 from clearway.schemas.common import Label, LanguageTag
 from clearway.services.accounts.users import set_role
 from clearway.services.features import Feature, set_feature
@@ -22,7 +21,7 @@ commands = typer.Typer()
 @commands.command("set-role")
 def set_user_role(email: str, role: Literal["driver", "moderator"]) -> None:
     """Set the ROLE of the account with EMAIL."""
-    with open_runtime(StorageSettings()) as runtime, runtime.session_factory.begin() as session:
+    with open_migrated_runtime() as runtime, runtime.session_factory.begin() as session:
         set_role(session, email, role)
     typer.echo(f"The account is now a {role}.")
 
@@ -30,7 +29,7 @@ def set_user_role(email: str, role: Literal["driver", "moderator"]) -> None:
 @commands.command("set-feature")
 def set_country_feature(country: str, feature: Feature, state: Literal["on", "off"]) -> None:
     """Turn FEATURE on or off in COUNTRY, an ISO 3166-1 alpha-2 code."""
-    with open_runtime(StorageSettings()) as runtime, runtime.session_factory.begin() as session:
+    with open_migrated_runtime() as runtime, runtime.session_factory.begin() as session:
         set_feature(session, country.upper(), feature, enabled=state == "on")
     typer.echo(f"{feature} is {state} in {country.upper()}.")
 
@@ -47,7 +46,7 @@ def import_voice_pack(
     paths = [path for path in sorted(directory.glob("[!.]*")) if path.is_file()]
     check_pack_size(sum(path.stat().st_size for path in paths))
     clips = [Upload(path.name, path.read_bytes()) for path in paths]
-    with open_runtime(StorageSettings()) as runtime:
+    with open_migrated_runtime() as runtime:
         store = VoicePackStore(runtime.session_factory, runtime.data_directory)
         pack = asyncio.run(store.create_pack(name, language, clips))
     typer.echo(f"Imported {len(clips)} clips as voice pack {pack.id}.")

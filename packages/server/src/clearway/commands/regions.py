@@ -5,12 +5,9 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
-from sqlalchemy import inspect
 
-from clearway.config import StorageSettings
-from clearway.errors import ErrorCode, UnavailableError
-from clearway.models.regions import RegionRow
-from clearway.runtime import Runtime, open_runtime
+from clearway.commands.startup import open_migrated_runtime
+from clearway.runtime import Runtime
 from clearway.services.regions.importer import import_region
 
 commands = typer.Typer()
@@ -28,11 +25,7 @@ def import_region_file(
     """Replace the road region with an OpenStreetMap extract. Running servers switch to it."""
     # SIGTERM then unwinds like Ctrl+C, which stops the tile build and removes its files.
     signal.signal(signal.SIGTERM, signal.default_int_handler)
-    with open_runtime(StorageSettings()) as runtime:
-        if not inspect(runtime.database).has_table(RegionRow.__tablename__):
-            raise UnavailableError(
-                ErrorCode.SERVICE_UNAVAILABLE, "The database has no schema. Run `clearway migrate`."
-            )
+    with open_migrated_runtime() as runtime:
         try:
             import_region_with_progress(runtime, extract_file, name)
         except KeyboardInterrupt:

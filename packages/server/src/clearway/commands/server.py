@@ -1,17 +1,20 @@
-"""Commands that prepare and run the server."""
+"""Commands that prepare and run the server.
+
+The web application is the slowest import, so only the commands that need it load it.
+"""
 
 import json
+import resource
+import signal
 from pathlib import Path
 from typing import Annotated, Any
 
 import typer
-import uvicorn
-from fastapi import FastAPI
 
-from clearway.app import create_app
 from clearway.config import Settings, StorageSettings
-from clearway.database import migrate_database
-from clearway.openapi import build_openapi_document
+from clearway.database import check_schema_version, migrate_database
+from clearway.monitoring.logs import configure_logging
+from clearway.monitoring.metrics_server import serve_metrics
 from clearway.runtime import open_runtime
 
 UVICORN_OPTIONS: dict[str, Any] = {
@@ -22,12 +25,9 @@ UVICORN_OPTIONS: dict[str, Any] = {
     "ws_per_message_deflate": False,
     "timeout_graceful_shutdown": 15,
 }
+OPEN_FILE_LIMIT = 65_536
 
 commands = typer.Typer()
-
-
-def create_production_app() -> FastAPI:
-    return create_app(Settings())
 
 
 @commands.command("migrate")
@@ -41,20 +41,41 @@ def migrate_schema() -> None:
 @commands.command("serve")
 def serve_api(workers: Annotated[int, typer.Option(min=1, help="Worker processes.")] = 1) -> None:
     """Serve the API."""
+    import uvicorn
+
     settings = Settings()
-    uvicorn.run(
-        f"{__name__}:{create_production_app.__name__}",
-        factory=True,
-        host=settings.api_host,
-        port=settings.api_port,
-        workers=workers,
-        # On a busy host a worker needs more than the default 5 s to import its libraries.
-        timeout_worker_healthcheck=60,
-        **UVICORN_OPTIONS,
-    )
+    with open_runtime(settings) as runtime:
+        check_schema_version(runtime.database)
+    configure_logging(settings.log_level)
+    _raise_open_file_limit()
+    # Uvicorn raises SIGTERM again after its shutdown, which would skip the cleanup below.
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
+    with serve_metrics(settings.metrics_port):
+        uvicorn.run(
+            "clearway.worker:create_worker_app",
+            factory=True,
+            host=settings.api_host,
+            port=settings.api_port,
+            workers=workers,
+            forwarded_allow_ips=settings.trusted_proxies,
+            log_config=None,
+            # On a busy host a worker needs more than the default 5 s to import its libraries.
+            timeout_worker_healthcheck=60,
+            **UVICORN_OPTIONS,
+        )
 
 
 @commands.command("export-openapi")
 def export_openapi(output_file: Path) -> None:
     """Write the OpenAPI document to OUTPUT_FILE."""
+    from clearway.openapi import build_openapi_document
+
     output_file.write_text(json.dumps(build_openapi_document(), indent=2) + "\n")
+
+
+def _raise_open_file_limit() -> None:
+    """Each socket takes a file descriptor, and the soft limit is commonly 1,024."""
+    soft_limit, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
+    is_unlimited = hard_limit == resource.RLIM_INFINITY
+    limit = OPEN_FILE_LIMIT if is_unlimited else min(OPEN_FILE_LIMIT, hard_limit)
+    resource.setrlimit(resource.RLIMIT_NOFILE, (max(soft_limit, limit), hard_limit))

@@ -6,8 +6,7 @@ from zoneinfo import ZoneInfo, available_timezones
 
 import typer
 
-from clearway.config import StorageSettings
-from clearway.runtime import open_runtime
+from clearway.commands.startup import open_migrated_runtime
 from clearway.services.traffic.history.trace_import import import_traces, read_traces
 
 commands = typer.Typer()
@@ -30,7 +29,7 @@ def import_trace_file(
     ] = None,
 ) -> None:
     """Learn speeds from CSV_FILE, which has the columns trace_id, recorded_at, lat and lng."""
-    with open_runtime(StorageSettings()) as runtime:
+    with open_migrated_runtime() as runtime:
         region, now = runtime.regions.get_active(), runtime.clock()
         traces = read_traces(csv_file, now, time_zone)
         with runtime.session_factory.begin() as session:

@@ -23,30 +23,34 @@ from clearway.routers import (
     trips,
     voice_packs,
 )
+from clearway.routers.limits import request_rates
+from clearway.routers.limits.body_size import MAX_BODY_BYTES
 from clearway.schemas.common import ErrorBody
 
 api_router = APIRouter(
     generate_unique_id_function=lambda route: to_camel(route.name),
     responses={"4XX": {"model": ErrorBody}, 503: {"model": ErrorBody}},
+    max_body_size=MAX_BODY_BYTES,
 )
-for module in (
-    health,
-    region,
-    search,
-    routes,
-    roads,
-    trips,
-    passes,
-    auth,
-    me,
-    places,
-    features,
-    reports,
-    moderation,
-    realtime,
-    traffic,
-    pois,
-    price_imports,
-    voice_packs,
+for module, rate_limit in (
+    (health, None),
+    (region, None),
+    (search, request_rates.SEARCH_LIMIT),
+    (routes, request_rates.ROUTE_LIMIT),
+    (roads, request_rates.MAP_LIMIT),
+    (trips, request_rates.TRIP_LIMIT),
+    (passes, None),
+    (auth, None),
+    (me, None),
+    (places, None),
+    (features, request_rates.MAP_LIMIT),
+    (reports, request_rates.MAP_LIMIT),
+    (moderation, None),
+    (realtime, request_rates.SOCKET_LIMIT),
+    (traffic, request_rates.MAP_LIMIT),
+    (pois, request_rates.POI_LIMIT),
+    (price_imports, None),
+    (voice_packs, None),
 ):
-    api_router.include_router(module.router)
+    dependencies = [request_rates.limit_client_rate(rate_limit)] if rate_limit else []
+    api_router.include_router(module.router, dependencies=dependencies)

@@ -10,12 +10,10 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from clearway.errors import ErrorCode, ForbiddenError, UnauthorizedError
 from clearway.models.accounts import UserRow
 from clearway.routers.dependencies import RuntimeDep, SessionDep, SettingsDep
-from clearway.runtime import Runtime
 from clearway.services.auth.sessions import decode_session_id, get_session_user
 
-CredentialsDep = Annotated[
-    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-]
+bearer_scheme = HTTPBearer(auto_error=False)
+CredentialsDep = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 
 
 async def find_session_id(credentials: CredentialsDep, settings: SettingsDep) -> UUID | None:
@@ -34,19 +32,10 @@ async def require_session_id(session_id: OptionalSessionIdDep) -> UUID:
 SessionIdDep = Annotated[UUID, Depends(require_session_id)]
 
 
-def load_user(runtime: Runtime, session_id: UUID) -> UserRow:
-    # A separate transaction returns its connection at once. Requests that held one while
-    # waiting for a thread would deadlock with threads that wait for a connection.
-    with runtime.session_factory() as session:
-        return get_session_user(session, runtime.clock(), session_id)
-
-
 async def require_user(
     session_id: SessionIdDep, session: SessionDep, runtime: RuntimeDep
 ) -> UserRow:
-    user = await run_in_threadpool(load_user, runtime, session_id)
-    session.add(user)
-    return user
+    return await run_in_threadpool(get_session_user, session, runtime.clock(), session_id)
 
 
 UserDep = Annotated[UserRow, Depends(require_user)]

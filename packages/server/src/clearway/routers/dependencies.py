@@ -1,10 +1,11 @@
 """Dependencies that endpoints share."""
 
-from collections.abc import AsyncIterator, Iterator
+from collections.abc import AsyncIterator
 from datetime import datetime
 from typing import Annotated
 
 from fastapi import Depends, Query
+from fastapi.concurrency import run_in_threadpool
 from pydantic import TypeAdapter, ValidationError
 from sqlalchemy.orm import Session
 from starlette.requests import HTTPConnection
@@ -36,21 +37,25 @@ async def get_current_time(runtime: RuntimeDep) -> datetime:
     return runtime.clock()
 
 
-async def acquire_transaction_slot(connection: HTTPConnection) -> AsyncIterator[None]:
-    """Wait for a database connection on the event loop.
+async def open_transaction(connection: HTTPConnection) -> AsyncIterator[Session]:
+    """Wait for a database connection on the event loop, and commit unless the endpoint raises.
 
     Waiting in the thread pool would deadlock: requests that hold a connection need a thread to
     finish, while every thread waits for a connection.
     """
     async with connection.app.state.transaction_slots:
-        yield
+        session = (await get_runtime(connection)).session_factory()
+        try:
+            yield session
+        except BaseException:
+            await run_in_threadpool(session.close)
+            raise
+        await run_in_threadpool(_commit_and_close, session)
 
 
-def open_transaction(
-    runtime: RuntimeDep, _: Annotated[None, Depends(acquire_transaction_slot, scope="function")]
-) -> Iterator[Session]:
-    with runtime.session_factory.begin() as session:
-        yield session
+def _commit_and_close(session: Session) -> None:
+    with session:
+        session.commit()
 
 
 async def parse_bbox(

@@ -7,6 +7,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, FastAPI, Request, Response
 
+from clearway.errors import ErrorCode, InvalidInputError
 from clearway.routers.authorization import UserDep
 from clearway.routers.dependencies import (
     BoundingBoxDep,
@@ -18,10 +19,12 @@ from clearway.routers.dependencies import (
 from clearway.runtime import Runtime
 from clearway.schemas.traffic import ProbeBatch, TrafficLayer
 from clearway.services.traffic.monitor import TrafficMonitor
-from clearway.services.traffic.probes.ingestion import upload_fixes
+from clearway.services.traffic.probes.ingestion import UPLOAD_LIMIT, upload_fixes
 from clearway.services.traffic.snapshot import TrafficSnapshot
 
 LAYER_MAX_AGE_S = 5
+# The app draws traffic from zoom 10, where a phone shows less than one square degree.
+MAX_LAYER_AREA_SQUARE_DEG = 400
 
 
 @asynccontextmanager
@@ -54,6 +57,7 @@ def upload_probes(
     runtime: RuntimeDep,
     settings: SettingsDep,
 ) -> None:
+    runtime.rate_limiter.consume(UPLOAD_LIMIT, str(user.id))
     region, traffic = runtime.regions.get_active(), get_traffic_snapshot(request)
     upload_fixes(session, now, region, traffic, settings.jwt_secret, user, body.fixes)
 
@@ -64,6 +68,12 @@ def upload_probes(
     responses={304: {"description": "`If-None-Match` holds the current ETag."}},
 )
 def get_traffic(bbox: BoundingBoxDep, request: Request) -> Response:
+    if bbox.area_square_deg > MAX_LAYER_AREA_SQUARE_DEG:
+        raise InvalidInputError(
+            ErrorCode.AREA_TOO_LARGE,
+            f"bbox covers {bbox.area_square_deg:.0f} square degrees; "
+            f"the limit is {MAX_LAYER_AREA_SQUARE_DEG}.",
+        )
     body = get_traffic_snapshot(request).layer.serialize_area(bbox)
     entity_tag = f'"{blake2b(body, digest_size=12).hexdigest()}"'
     # The tag is weak because the same one stands for the compressed body.

@@ -9,15 +9,24 @@ from fastapi.responses import FileResponse
 from clearway.models.voice_packs import VoicePackRow
 from clearway.routers.authorization import require_moderator
 from clearway.routers.dependencies import RuntimeDep
+from clearway.routers.upload_route import MULTIPART_OVERHEAD_BYTES, ModeratorUploadRoute
 from clearway.schemas.common import Label, LanguageTag
 from clearway.schemas.voice_packs import VoiceClip, VoicePack, VoicePackList
 from clearway.services.uploads import Upload
 from clearway.services.voice_packs.store import VoicePackStore
-from clearway.services.voice_packs.validation import AUDIO_FORMATS, check_pack_size, split_file_name
+from clearway.services.voice_packs.validation import (
+    AUDIO_FORMATS,
+    MAX_PACK_BYTES,
+    check_pack_size,
+    split_file_name,
+)
 
 CLIP_PATH = "/voice-packs/{pack_id}/clips/{file_name}"
 
 router = APIRouter(tags=["voicePacks"])
+upload_router = APIRouter(
+    route_class=ModeratorUploadRoute, max_body_size=MAX_PACK_BYTES + MULTIPART_OVERHEAD_BYTES
+)
 
 
 async def get_store(runtime: RuntimeDep) -> VoicePackStore:
@@ -43,7 +52,7 @@ def download_voice_clip(pack_id: UUID, file_name: str, store: StoreDep) -> FileR
     )
 
 
-@router.post("/voice-packs", status_code=201, dependencies=[Depends(require_moderator)])
+@upload_router.post("/voice-packs", status_code=201, dependencies=[Depends(require_moderator)])
 async def create_voice_pack(
     name: Annotated[Label, Form()],
     language: Annotated[LanguageTag, Form()],
@@ -53,6 +62,9 @@ async def create_voice_pack(
     check_pack_size(sum(file.size or 0 for file in files))
     clips = [Upload(file.filename or "", await file.read()) for file in files]
     return _build_voice_pack(await store.create_pack(name, language, clips))
+
+
+router.include_router(upload_router)
 
 
 @router.delete("/voice-packs/{pack_id}", status_code=204, dependencies=[Depends(require_moderator)])

@@ -55,6 +55,11 @@ class BoundingBox(NamedTuple):
     east: Longitude
     north: Latitude
 
+    @property
+    def area_square_deg(self) -> float:
+        width_deg = self.east - self.west + (360 if self.west > self.east else 0)
+        return width_deg * (self.north - self.south)
+
 
 def _check_latitude_order(bbox: BoundingBox) -> BoundingBox:
     if bbox.south > bbox.north:

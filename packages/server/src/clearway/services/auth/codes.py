@@ -3,7 +3,6 @@
 import hmac
 import secrets
 from datetime import datetime, timedelta
-from ipaddress import ip_network
 
 from pydantic import SecretStr
 from sqlalchemy import delete
@@ -12,7 +11,7 @@ from sqlalchemy.orm import Session
 
 from clearway.models.accounts import SignInCodeRow
 from clearway.services.accounts.users import normalize_email
-from clearway.services.rate_limits import RateLimit, consume_rate_limit
+from clearway.services.rate_limits import RateLimit, consume_rate_limit, get_client_network
 
 CODE_DIGIT_COUNT = 6
 CODE_LIFETIME = timedelta(minutes=10)
@@ -29,7 +28,7 @@ def issue_code(
 ) -> str:
     """Return a new code for `email`, which replaces its previous one."""
     email_hash = _compute_hash(secret, normalize_email(email))
-    client_hash = _compute_hash(secret, _get_client_network(client_host))
+    client_hash = _compute_hash(secret, get_client_network(client_host))
     consume_rate_limit(session, now, CLIENT_LIMIT, client_hash)
     consume_rate_limit(session, now, EMAIL_LIMIT, email_hash)
     consume_rate_limit(session, now, DAILY_EMAIL_LIMIT, email_hash)
@@ -69,9 +68,3 @@ def _compute_hash(secret: SecretStr, value: str) -> str:
     # The prefix separates these hashes from token signatures, which use the same key.
     message = f"sign-in:{value}".encode()
     return hmac.digest(secret.get_secret_value().encode(), message, "sha256").hex()
-
-
-def _get_client_network(client_host: str) -> str:
-    """Reduce an IPv6 address to its /64 prefix, all of which belongs to one subscriber."""
-    is_ipv6 = ":" in client_host and "." not in client_host
-    return str(ip_network((client_host, 64), strict=False)) if is_ipv6 else client_host

@@ -6,7 +6,7 @@ from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from clearway.errors import ErrorCode, UnauthorizedError
@@ -15,6 +15,12 @@ from clearway.models.accounts import SessionRow, UserRow
 
 SESSION_LIFETIME = timedelta(days=180)
 TOKEN_ALGORITHM = "HS256"
+
+_SELECT_SESSION_USER = (
+    select(UserRow)
+    .join(SessionRow)
+    .where(SessionRow.id == bindparam("session_id"), SessionRow.expires_at > bindparam("now"))
+)
 
 
 class SessionExpiredError(UnauthorizedError):
@@ -41,11 +47,7 @@ def decode_session_id(secret: SecretStr, token: str) -> UUID:
 
 
 def get_session_user(session: Session, now: datetime, session_id: UUID) -> UserRow:
-    user = session.scalar(
-        select(UserRow)
-        .join(SessionRow)
-        .where(SessionRow.id == session_id, SessionRow.expires_at > now)
-    )
+    user = session.scalar(_SELECT_SESSION_USER, {"session_id": session_id, "now": now})
     if user is None:
         raise SessionExpiredError
     return user

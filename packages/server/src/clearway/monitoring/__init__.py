@@ -1,0 +1,1 @@
+"""Logs and metrics of the production server."""

@@ -1,0 +1,1 @@
+"""Limits that refuse a request before its endpoint runs."""

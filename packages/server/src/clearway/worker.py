@@ -1,0 +1,22 @@
+"""The application of one production worker process."""
+
+import gc
+
+from fastapi import FastAPI
+
+from clearway.app import create_app
+from clearway.config import Settings
+from clearway.monitoring.logs import configure_logging
+from clearway.monitoring.metrics_server import register_worker
+from clearway.monitoring.middleware import MonitoringMiddleware
+
+
+def create_worker_app() -> FastAPI:
+    settings = Settings()
+    configure_logging(settings.log_level)
+    register_worker()
+    app = create_app(settings)
+    app.add_middleware(MonitoringMiddleware)
+    # Each full collection would otherwise pause the worker to scan every imported module.
+    gc.freeze()
+    return app
