@@ -1,19 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { tapAlert } from './support/map';
 import {
   chooseClips,
   countAlertPins,
   getAlertDetail,
   MODERATOR_EMAIL,
   reportAsAnotherDriver,
+  openAlertDetail,
   tapButton,
 } from './support/reports';
 import { completeSignIn, openMenuPage, signIn } from './support/signIn';
 
 async function flagNewReport(page: Page): Promise<void> {
-  await tapAlert(page, await reportAsAnotherDriver(page));
+  await openAlertDetail(page, await reportAsAnotherDriver(page));
   await tapButton(page, 'Flag as false or abusive');
   await completeSignIn(page);
   await tapButton(page, 'Flag alert');

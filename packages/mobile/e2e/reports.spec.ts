@@ -1,6 +1,5 @@
 import { DEMO_POSES } from '../dev/device/demoPoses';
 import { expect, test } from './support/fixtures';
-import { tapAlert } from './support/map';
 import {
   countAlertPins,
   getAlertDetail,
@@ -9,6 +8,7 @@ import {
   openReportSheet,
   reportAsAnotherDriver,
   sendReport,
+  openAlertDetail,
   tapButton,
 } from './support/reports';
 import { completeSignIn, signIn } from './support/signIn';
@@ -47,7 +47,7 @@ test('a police report reaches a second user within 10 s with a count of 1', asyn
     .poll(() => countAlertPins(viewer), { timeout: DELIVERY_TIMEOUT_MS })
     .toBe(1);
   const [report] = await listServerReports(viewer);
-  await tapAlert(viewer, report!);
+  await openAlertDetail(viewer, report!);
   await expect(getAlertDetail(viewer).getByRole('heading')).toHaveText(
     'Police'
   );
@@ -60,13 +60,13 @@ test('three "not there" votes remove a report from every map', async ({
   test.slow();
   const { page: viewer } = await openPhone();
   const report = await reportAsAnotherDriver(viewer);
-  await tapAlert(viewer, report);
+  await openAlertDetail(viewer, report);
   const pages = [viewer];
 
   for (let voteCount = 0; voteCount < 3; voteCount += 1) {
     expect(await countAlertPins(viewer)).toBe(1);
     const { page: voter } = await openPhone();
-    await tapAlert(voter, report);
+    await openAlertDetail(voter, report);
     await tapButton(getAlertDetail(voter), 'Not there');
     await completeSignIn(voter);
     await expect(getAlertDetail(voter)).toContainText(

@@ -1,31 +1,16 @@
+import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import type { Phone } from './support/Phone';
-import { AIRPORT_QUERY, driveTo } from './support/planning';
 import {
-  listServerReports,
-  reportAsAnotherDriver,
-  sendReport,
-  tapButton,
-} from './support/reports';
-import { signIn } from './support/signIn';
+  reportPoliceAhead,
+  startSignedInDrive,
+} from './support/reportsOnDrive';
+import { listServerReports, sendReport, tapButton } from './support/reports';
 
-async function startSignedInDrive(phone: Phone): Promise<void> {
-  await signIn(phone.page);
-  await phone.setSpeed(0);
-  await driveTo(phone.page, AIRPORT_QUERY);
-  await tapButton(phone.page, 'Not now');
-  await expect.poll(() => phone.listSpokenTexts()).not.toEqual([]);
-}
-
-async function reportPoliceAhead(
-  phone: Phone,
-  distanceM: number
-): Promise<void> {
-  const pose = await phone.evaluate(
-    ({ car }, value) => car.getPoseAhead(value),
-    distanceM
-  );
-  await reportAsAnotherDriver(phone.page, { type: 'police', ...pose });
+async function readManeuverDistanceKm(page: Page): Promise<number> {
+  const distance = page
+    .getByRole('region', { name: 'Next maneuver' })
+    .getByText(/^[\d.]+\skm$/);
+  return parseFloat(await distance.innerText());
 }
 
 test('in airplane mode guidance continues, and a queued report is posted on reconnect', async ({
@@ -39,10 +24,12 @@ test('in airplane mode guidance continues, and a queued report is posted on reco
 
   await sendReport(page, 'Hazard');
   await expect(page.getByLabel('1 report waiting to send')).toBeVisible();
-  const promptCount = (await phone.listSpokenTexts()).length;
+  const initialDistanceKm = await readManeuverDistanceKm(page);
   await phone.setSpeed(40);
-  await phone.driveFor(45);
-  expect((await phone.listSpokenTexts()).length).toBeGreaterThan(promptCount);
+  await phone.driveFor(20);
+  await expect
+    .poll(() => readManeuverDistanceKm(page))
+    .toBeLessThan(initialDistanceKm);
   expect(await listServerReports(page)).toEqual([]);
 
   await phone.setOnline(true);

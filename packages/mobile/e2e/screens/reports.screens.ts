@@ -3,7 +3,6 @@
 import type { Page } from '@playwright/test';
 import { captureScreen, scaleText } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { tapAlert } from '../support/map';
 import {
   chooseClips,
   getAlertDetail,
@@ -11,8 +10,13 @@ import {
   listServerReports,
   MODERATOR_EMAIL,
   openReportSheet,
+  openAlertDetail,
   tapButton,
 } from '../support/reports';
+import {
+  reportPoliceAhead,
+  startSignedInDrive,
+} from '../support/reportsOnDrive';
 import { openMenuPage, signIn } from '../support/signIn';
 
 const SMALL_PHONE = { width: 320, height: 568 };
@@ -30,7 +34,7 @@ async function disableCountdowns(page: Page): Promise<void> {
 
 async function openSamplePothole(page: Page): Promise<void> {
   const reports = await listServerReports(page);
-  await tapAlert(
+  await openAlertDetail(
     page,
     reports.find(({ subtype, lng }) => subtype === 'pothole' && lng < -56.14)!
   );
@@ -78,6 +82,17 @@ test('Alert Detail', async ({ openPhone }) => {
   await tapButton(page, 'Flag alert');
   await expect(getAlertDetail(page)).toContainText('Under review');
   await captureScreen(page, 'alert-voted-and-flagged');
+});
+
+test('"Still there?" on Drive', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await startSignedInDrive(phone);
+  await reportPoliceAhead(phone, 250);
+  await disableCountdowns(phone.page);
+  await phone.setSpeed(40);
+  await phone.driveFor(26);
+  await expect(phone.page.getByText('Still there?')).toBeVisible();
+  await captureScreen(phone.page, 'alert-still-there');
 });
 
 test('reporting in Spanish, with large text on a small phone', async ({

@@ -3,7 +3,9 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { DEMO_POSES } from '../../dev/device/demoPoses';
 import type { Report, ReportCreate } from '../../src/services/api.generated';
-import { listDrawnFeatures } from './map';
+import { getMap, listDrawnFeatures, tapAlert } from './map';
+
+const FIRST_DRAW_TIMEOUT_MS = 90_000;
 
 export const MODERATOR_EMAIL = 'moderator@example.com';
 
@@ -26,6 +28,15 @@ export async function sendReport(page: Page, tileName: string): Promise<void> {
   await openReportSheet(page);
   await tapButton(getReportSheet(page), tileName);
   await expect(getReportSheet(page)).toBeHidden();
+}
+
+/** A new phone can take longer to draw its first map than an assertion waits. */
+export async function openAlertDetail(
+  page: Page,
+  report: Report
+): Promise<void> {
+  await getMap(page).waitFor({ timeout: FIRST_DRAW_TIMEOUT_MS });
+  await tapAlert(page, report);
 }
 
 export async function countAlertPins(page: Page): Promise<number> {

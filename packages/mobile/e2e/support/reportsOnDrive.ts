@@ -1,0 +1,27 @@
+// Steps for alerts during a drive.
+
+import { expect } from '@playwright/test';
+import type { Phone } from './Phone';
+import { AIRPORT_QUERY, driveTo } from './planning';
+import { reportAsAnotherDriver, tapButton } from './reports';
+import { signIn } from './signIn';
+
+/** The car stands at the start of the route until the test sets a speed. */
+export async function startSignedInDrive(phone: Phone): Promise<void> {
+  await signIn(phone.page);
+  await phone.setSpeed(0);
+  await driveTo(phone.page, AIRPORT_QUERY);
+  await tapButton(phone.page, 'Not now');
+  await expect.poll(() => phone.listSpokenTexts()).not.toEqual([]);
+}
+
+export async function reportPoliceAhead(
+  phone: Phone,
+  distanceM: number
+): Promise<void> {
+  const pose = await phone.evaluate(
+    ({ car }, value) => car.getPoseAhead(value),
+    distanceM
+  );
+  await reportAsAnotherDriver(phone.page, { type: 'police', ...pose });
+}
