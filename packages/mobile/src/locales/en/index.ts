@@ -10,6 +10,7 @@ import map from './map.json';
 import menu from './menu.json';
 import onboarding from './onboarding.json';
 import passes from './passes.json';
+import phone from './phone.json';
 import places from './places.json';
 import pois from './pois.json';
 import preview from './preview.json';
@@ -29,6 +30,7 @@ export const en = {
   menu,
   onboarding,
   passes,
+  phone,
   places,
   pois,
   preview,
