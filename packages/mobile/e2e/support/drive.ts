@@ -31,8 +31,11 @@ export async function startAirportDrive(phone: Phone): Promise<void> {
 }
 
 /** Drives until the app's progress reaches `offsetM` or the drive ends. */
-export function driveToOffset(phone: Phone, offsetM: number): Promise<void> {
-  return phone.evaluate(async ({ car, store }, targetM) => {
+export async function driveToOffset(
+  phone: Phone,
+  offsetM: number
+): Promise<void> {
+  await phone.evaluate(async ({ car, store }, targetM) => {
     const fixesPerRender = 30;
     car.timeRate.set(0);
     for (

@@ -9,7 +9,7 @@ import type { Route } from '../../services/api.generated';
 import { isArrivalStep } from '../course';
 import { decodePath, getPointAt } from '../geometry';
 
-const routes = demoRoutes.routes as Route[];
+const routes = demoRoutes.routes as unknown as Route[];
 
 function replayDrive(
   route: Route,

@@ -1,6 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { Profiler, type ReactElement } from 'react';
-import { Provider } from 'react-redux';
 import { buildHazard, buildRoute } from '../../../../dev/fixtures/drawnRoutes';
 import {
   driveAlong,
@@ -8,7 +7,7 @@ import {
   startTestDrive,
 } from '../../../../dev/testing/driveActions';
 import type { TestApp } from '../../../../dev/testing/startTestApp';
-import { AdaptersContext } from '../../../context/AdaptersContext';
+import { AppProviders } from '../../../context/AppProviders';
 import { checkGpsSignal } from '../../../store/driving/effects/guidance';
 import { DriveMessage } from '../banners/DriveMessage';
 import { LimitSign } from '../LimitSign';
@@ -18,9 +17,9 @@ import { Speedometer } from '../Speedometer';
 
 function renderOnApp({ adapters, store }: TestApp, element: ReactElement) {
   render(
-    <Provider store={store}>
-      <AdaptersContext value={adapters}>{element}</AdaptersContext>
-    </Provider>
+    <AppProviders adapters={adapters} store={store}>
+      {element}
+    </AppProviders>
   );
 }
 
