@@ -21,6 +21,7 @@ from dev.databases import create_database_if_missing, get_database_url
 from dev.demo_region import import_demo_region_once
 from dev.mail import create_mail_router, run_mail_sink
 from dev.reset import create_reset_router
+from dev.seed_prices import seed_prices
 from dev.seed_routing import seed_routing
 from dev.seed_traffic import seed_sample_week
 from dev.simulated_drivers import drive_corridors, simulate_drivers
@@ -59,6 +60,7 @@ def run_dev_server(
 
         def seed_samples() -> None:
             seed_routing(runtime)
+            seed_prices(runtime)
             seed_sample_week(runtime)
             seed_community.seed_accounts(runtime)
             if is_enabled("SEED_REPORTS"):

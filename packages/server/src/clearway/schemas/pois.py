@@ -2,9 +2,9 @@
 
 from datetime import datetime
 from decimal import Decimal
-from typing import Annotated, Literal
+from typing import Annotated, Literal, get_args
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from clearway.schemas.common import ApiModel, LatLng
 
@@ -12,10 +12,15 @@ type PoiKind = Literal["fuel", "ev", "parking"]
 type FuelType = Literal["petrol", "petrol_premium", "diesel", "diesel_premium", "lpg", "cng"]
 type PriceImportKind = Literal["fuel", "parking", "tolls"]
 
+FUEL_TYPES: tuple[FuelType, ...] = get_args(FuelType.__value__)
+
+# Drops the trailing zeros of a database column.
+Price = Annotated[Decimal, AfterValidator(lambda price: Decimal(f"{price.normalize():f}"))]
+
 
 class FuelPrice(ApiModel):
     fuel_type: FuelType
-    price: Decimal
+    price: Price
     currency: str
     updated_at: datetime
 
@@ -37,7 +42,9 @@ class Poi(ApiModel):
     currency: str
     fuel_prices: list[FuelPrice] | None
     connectors: list[Connector] | None
-    price_per_hour: Decimal | None
+    price_per_hour: Price | None
+    """Null when unknown, and zero when parking is free."""
+    is_customers_only: bool
 
 
 class RoutePoi(Poi):
@@ -51,6 +58,7 @@ class RoutePoiList(ApiModel):
 
 class NearbyParking(Poi):
     walking_distance_m: int
+    """An estimate from the straight-line distance."""
 
 
 class NearbyParkingList(ApiModel):
@@ -70,5 +78,7 @@ class FuelPriceUpdate(ApiModel):
 
 class PriceImportSummary(ApiModel):
     imported_count: int
+    unchanged_count: int
+    """Rows for which the same or a newer price is stored."""
     skipped_count: int
-    """Valid rows that match nothing in the imported region."""
+    """Valid rows that match nothing in the imported region, or are for an unlisted product."""

@@ -3,6 +3,7 @@
 import csv
 import re
 from collections.abc import Callable, Iterable, Iterator, Sequence
+from contextlib import suppress
 from itertools import islice
 
 from clearway.errors import ErrorCode, InvalidInputError, Problem
@@ -56,6 +57,31 @@ def read_csv_records[Record](
             "Nothing was imported.",
             problems,
         )
+
+
+def has_csv_header(lines: Iterable[str], columns: Sequence[str]) -> bool:
+    try:
+        _find_header(iter(lines), "", columns)
+    except (InvalidInputError, UnicodeDecodeError, csv.Error):
+        return False
+    return True
+
+
+def parse_degrees(column: str, value: str, limit: int) -> float:
+    with suppress(ValueError):
+        # Degrees have no thousands, so a comma can only be the decimal separator.
+        degrees = float(value.replace(",", ".").replace("\N{MINUS SIGN}", "-"))
+        if abs(degrees) <= limit:
+            return degrees
+    raise ValueError(f"{column} {value[:40]!r} is not a number from -{limit} to {limit}")
+
+
+def parse_choice[Choice: str](column: str, value: str, choices: Sequence[Choice]) -> Choice:
+    """Match `value` in any case and punctuation."""
+    for choice in choices:
+        if _normalize_name(choice) == _normalize_name(value):
+            return choice
+    raise ValueError(f"{column} {value[:40]!r} is not one of {', '.join(choices)}")
 
 
 def _normalize_name(name: str) -> str:

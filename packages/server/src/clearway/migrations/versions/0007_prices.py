@@ -1,8 +1,0 @@
-"""Create the tables for prices."""
-
-revision = "0007"
-down_revision = "0006"
-
-
-def upgrade() -> None:
-    pass

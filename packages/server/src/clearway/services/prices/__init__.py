@@ -1,0 +1,1 @@
+"""Prices from drivers and from operators' files."""

@@ -1,0 +1,1 @@
+"""Readers of price files."""

@@ -1,0 +1,81 @@
+"""Reads the documented layouts for fuel prices, parking prices and toll tariffs."""
+
+from datetime import datetime
+from typing import get_args
+
+from babel.numbers import is_currency
+
+from clearway.models.routing import TariffBasis
+from clearway.schemas.pois import FUEL_TYPES
+from clearway.services.csv_files import parse_choice, parse_degrees
+from clearway.services.geometry import Coordinate
+from clearway.services.prices.files.price_file import FuelRecord, ParkingRecord, PriceFile
+from clearway.services.prices.files.values import parse_amount, parse_update_time
+from clearway.services.prices.plausibility import get_currency_range
+from clearway.services.regions.manager import ActiveRegion
+from clearway.services.tolls.tariffs import Tariff, normalize_facility
+
+FUEL_COLUMNS = ("lat", "lng", "fuel_type", "price", "updated_at")
+PARKING_COLUMNS = ("lat", "lng", "price_per_hour")
+TOLL_COLUMNS = ("facility", "basis", "amount")
+TARIFF_BASES: tuple[TariffBasis, ...] = get_args(TariffBasis.__value__)
+
+
+def read_fuel_file(file: PriceFile, now: datetime, region: ActiveRegion) -> list[FuelRecord]:
+    expected = get_currency_range(region.currency)
+
+    def parse_row(row: dict[str, str]) -> FuelRecord:
+        _check_local_currency(row, region)
+        price = parse_amount("price", row["price"], region.currency, expected.maximum)
+        if not expected.contains_price(price):
+            raise ValueError(
+                f"price {row['price'][:40]!r} is not from {expected.minimum} to "
+                f"{expected.maximum} {region.currency}"
+            )
+        return FuelRecord(
+            _parse_coordinate(row),
+            parse_choice("fuel_type", row["fuel_type"], FUEL_TYPES),
+            price,
+            parse_update_time("updated_at", row["updated_at"], now, region.time_zone),
+        )
+
+    return file.read_records(FUEL_COLUMNS, parse_row, ["currency"])
+
+
+def read_parking_file(file: PriceFile, now: datetime, region: ActiveRegion) -> list[ParkingRecord]:
+    def parse_row(row: dict[str, str]) -> ParkingRecord:
+        _check_local_currency(row, region)
+        time_text = row.get("updated_at")
+        return ParkingRecord(
+            _parse_coordinate(row),
+            parse_amount("price_per_hour", row["price_per_hour"], region.currency),
+            parse_update_time("updated_at", time_text, now, region.time_zone) if time_text else now,
+        )
+
+    return file.read_records(PARKING_COLUMNS, parse_row, ["currency", "updated_at"])
+
+
+def read_toll_file(file: PriceFile, region: ActiveRegion) -> list[Tariff]:
+    def parse_row(row: dict[str, str]) -> Tariff:
+        if not normalize_facility(row["facility"]):
+            raise ValueError("facility has no letter or digit")
+        currency = row.get("currency", "").upper() or region.currency
+        if not is_currency(currency):
+            raise ValueError(f"currency {currency[:40]!r} is not an ISO 4217 code such as EUR")
+        amount = parse_amount("amount", row["amount"], currency)
+        if amount == 0:
+            raise ValueError("amount must be greater than 0")
+        basis = parse_choice("basis", row["basis"], TARIFF_BASES)
+        return Tariff(row["facility"], basis, amount, currency)
+
+    return file.read_records(TOLL_COLUMNS, parse_row, ["currency"])
+
+
+def _parse_coordinate(row: dict[str, str]) -> Coordinate:
+    return parse_degrees("lng", row["lng"], 180), parse_degrees("lat", row["lat"], 90)
+
+
+def _check_local_currency(row: dict[str, str], region: ActiveRegion) -> None:
+    currency = row.get("currency")
+    if currency and currency.upper() != region.currency:
+        raise ValueError(f"currency {currency[:40]!r} is not the region's {region.currency}")
