@@ -377,6 +377,8 @@ const injectedRtkApi = api
             lat: queryArg.lat,
             lng: queryArg.lng,
             outsideZones: queryArg.outsideZones,
+            walkToLat: queryArg.walkToLat,
+            walkToLng: queryArg.walkToLng,
           },
         }),
         providesTags: ['pois'],
@@ -637,6 +639,8 @@ export type ListNearbyParkingApiArg = {
   lat: number;
   lng: number;
   outsideZones?: boolean;
+  walkToLat?: number | null;
+  walkToLng?: number | null;
 };
 export type UpdateFuelPricesApiResponse =
   /** status 200 Successful Response */ Poi;
@@ -1340,7 +1344,9 @@ export type RoutePoi = {
   currency: string;
   fuelPrices: FuelPrice[] | null;
   connectors: Connector[] | null;
+  /** Null when unknown, and zero when parking is free. */
   pricePerHour: number | string | null;
+  isCustomersOnly: boolean;
   detourDurationS: number;
   distanceAheadM: number;
 };
@@ -1358,7 +1364,10 @@ export type NearbyParking = {
   currency: string;
   fuelPrices: FuelPrice[] | null;
   connectors: Connector[] | null;
+  /** Null when unknown, and zero when parking is free. */
   pricePerHour: number | string | null;
+  isCustomersOnly: boolean;
+  /** An estimate from the straight-line distance. */
   walkingDistanceM: number;
 };
 export type NearbyParkingList = {
@@ -1375,7 +1384,9 @@ export type Poi = {
   currency: string;
   fuelPrices: FuelPrice[] | null;
   connectors: Connector[] | null;
+  /** Null when unknown, and zero when parking is free. */
   pricePerHour: number | string | null;
+  isCustomersOnly: boolean;
 };
 export type FuelPriceInput = {
   fuelType: FuelType;
@@ -1388,7 +1399,9 @@ export type FuelPriceUpdate = {
 };
 export type PriceImportSummary = {
   importedCount: number;
-  /** Valid rows that match nothing in the imported region. */
+  /** Rows for which the same or a newer price is stored. */
+  unchangedCount: number;
+  /** Valid rows that match nothing in the imported region, or are for an unlisted product. */
   skippedCount: number;
 };
 export type BodyImportPrices = {

@@ -1,8 +1,9 @@
-// The summary of a drive that has reached its destination.
+// The summary of a drive that has reached its destination, and parking nearby.
 
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
+import { POI_KINDS } from '../../../config/pois';
 import { useTheme } from '../../../context/ThemeContext';
 import { convertSpeed } from '../../../helpers/units';
 import { useDriveLayout } from '../../../hooks/drive/useDriveLayout';
@@ -10,11 +11,13 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { TripSummary } from '../../../store/driving/driveSlice';
 import { icons, palette, radii, sizes, spacing } from '../../../theme';
+import { poiHeightRatios } from '../../../theme/pois';
 import { AppText } from '../../base/AppText';
 import { IconBadge } from '../../base/IconBadge';
 import { Button } from '../../controls/Button';
 import { Sheet } from '../../layout/Sheet';
 import { SheetHeader } from '../../layout/SheetHeader';
+import { NearbyParkingCard } from '../../pois/parking/NearbyParkingCard';
 
 interface ArrivalSheetProps {
   summary: TripSummary;
@@ -30,7 +33,7 @@ export function ArrivalSheet({
   const { destination, distanceM, durationS } = summary;
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { sidePanel } = useDriveLayout();
+  const { height, sidePanel } = useDriveLayout();
   const { formatDistance, formatDuration, speedUnit, units } = useFormatter();
   const averageSpeed = Math.round(
     convertSpeed(distanceM / Math.max(1, durationS), units)
@@ -43,10 +46,11 @@ export function ArrivalSheet({
       value: `${averageSpeed} ${speedUnit}`,
     },
   ];
+  const needsParking = !POI_KINDS.some(kind => kind === destination.category);
   useAnnouncement(t('drive.arrival.title'));
 
   return (
-    <Sheet onHeightChange={onHeightChange} style={sidePanel}>
+    <Sheet maxHeight={sidePanel ? undefined : height * poiHeightRatios.arrivalSheet} onHeightChange={onHeightChange} style={sidePanel}>
       <SheetHeader
         title={t('drive.arrival.title')}
         subtitle={destination.name}
@@ -73,6 +77,7 @@ export function ArrivalSheet({
           </View>
         ))}
       </View>
+      {needsParking && <NearbyParkingCard destination={destination} />}
       <Button label={t('common.done')} onPress={onDone} />
     </Sheet>
   );

@@ -1,0 +1,91 @@
+import { DEMO_POSES } from '../../dev/device/demoPoses';
+import { findButton, findHeading } from '../support/account';
+import { captureScreen, scaleText } from '../support/captureScreen';
+import { driveToOffset, startAirportDrive } from '../support/drive';
+import { expect, test } from '../support/fixtures';
+import { chooseDestination } from '../support/planning';
+import {
+  arriveNearParking, chooseOption, getParkingRows, getStopRows, importStationPrices, openAlongRoute,
+  openPriceEditor, openPriceImport, savePetrolPrice, STATION_POSE, ZONE_DESTINATION_QUERY,
+} from '../support/stops';
+
+test('along the route', async ({ openPhone }) => {
+  const { page } = await openPhone();
+  await openAlongRoute(page);
+  await captureScreen(page, 'stops-fuel');
+
+  await getStopRows(page).filter({ hasText: 'May be outdated' }).first().click();
+  await expect(findButton(page, 'Add stop')).toBeInViewport();
+  await captureScreen(page, 'stops-station');
+
+  await findButton(page, 'Close').click();
+  await chooseOption(page, 'Charging');
+  await expect(getStopRows(page).first()).toContainText('kW');
+  await findButton(page, 'Any plug').click();
+  await captureScreen(page, 'stops-charging');
+});
+
+test('on a drive', async ({ openPhone }) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await startAirportDrive(phone);
+  await driveToOffset(phone, 600);
+  await findButton(page, 'Search along route').click();
+  await expect(getStopRows(page).first()).toBeVisible();
+  await chooseOption(page, 'Parking');
+  await expect(page.getByText('per hour').first()).toBeVisible();
+  await captureScreen(page, 'stops-parking-on-drive');
+
+  await page.route(/poi\?.*kind=ev/, route => route.fulfill({ json: { pois: [] } }));
+  await chooseOption(page, 'Charging');
+  await expect(findHeading(page, 'No chargers ahead')).toBeVisible();
+  await captureScreen(page, 'stops-empty');
+
+  await phone.setOnline(false);
+  await chooseOption(page, 'Fuel');
+  await expect(findButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'stops-offline');
+});
+
+test('large text on a small phone', async ({ openPhone }) => {
+  const { page } = await openPhone({ viewport: { width: 320, height: 568 } });
+  await openAlongRoute(page);
+  await scaleText(page, 1.3);
+  await captureScreen(page, 'stops-small-large-text');
+});
+
+test('parking on arrival', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await arriveNearParking(phone);
+  await captureScreen(phone.page, 'stops-arrival-parking');
+});
+
+test('parking outside a zone', async ({ openPhone }) => {
+  const { page } = await openPhone({ pose: DEMO_POSES.tresCruces });
+  await chooseDestination(page, ZONE_DESTINATION_QUERY);
+  await findButton(page, 'Park at its edge').click();
+  await expect(getParkingRows(page).first()).toBeVisible();
+  await captureScreen(page, 'stops-zone-parking');
+});
+
+test('price editor', async ({ openPhone }) => {
+  const { page } = await openPhone({ pose: STATION_POSE });
+  await openPriceEditor(page);
+  await savePetrolPrice(page, '7690');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'stops-price-editor');
+});
+
+test('price import', async ({ openPhone }) => {
+  const { page } = await openPhone();
+  await openPriceImport(page);
+  await captureScreen(page, 'price-import');
+
+  await importStationPrices(page, { petrol: '769', kerosene: '60,10' });
+  await expect(findHeading(page, 'What to fix')).toBeVisible();
+  await captureScreen(page, 'price-import-refused');
+
+  await importStationPrices(page, { petrol: '76,90', diesel: '49,10' });
+  await expect(findHeading(page, 'Import finished')).toBeVisible();
+  await captureScreen(page, 'price-import-finished');
+});

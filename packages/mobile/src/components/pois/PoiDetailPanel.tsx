@@ -1,0 +1,73 @@
+// One stop: its prices or connectors, and the two ways to add it to the trip.
+
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { describeDetour, getPoiName } from '../../helpers/pois/poiText';
+import { isSamePosition } from '../../helpers/positions';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { RoutePoi } from '../../services/api.generated';
+import { MAX_STOP_COUNT } from '../../store/planning/planSlice';
+import { addPoiAsStop, selectTripItinerary, setPoiAsDestination } from '../../store/pois/tripChanges';
+import { icons, sizes, spacing } from '../../theme';
+import { IconBadge } from '../base/IconBadge';
+import { Tag } from '../base/Tag';
+import { Button } from '../controls/Button';
+import { Notice } from '../feedback/Notice';
+import { SheetHeader } from '../layout/SheetHeader';
+import { CATEGORY_ICONS } from '../search/placeCategories';
+import { PoiFacts } from './PoiFacts';
+import { PriceUpdateButton } from './prices/PriceUpdateButton';
+
+interface PoiDetailPanelProps {
+  poi: RoutePoi;
+  onTripChange(): void;
+  onClose(): void;
+}
+
+export function PoiDetailPanel({ poi, onTripChange, onClose }: PoiDetailPanelProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const formatter = useFormatter();
+  const { stops } = useAppSelector(selectTripItinerary);
+  const isStop = stops.some(stop => isSamePosition(stop, poi));
+  const isTripFull = stops.length >= MAX_STOP_COUNT;
+  const addition = useAsyncAction(async () => {
+    if (await dispatch(addPoiAsStop(poi))) onTripChange();
+  });
+  const replacement = useAsyncAction(async () => {
+    if (await dispatch(setPoiAsDestination(poi))) onTripChange();
+  });
+
+  return (
+    <>
+      <SheetHeader
+        title={getPoiName(poi)}
+        subtitle={poi.address}
+        leading={<IconBadge icon={CATEGORY_ICONS[poi.kind]} size={sizes.badgeLarge} />}
+        onClose={onClose}
+      />
+      <View style={styles.tags}>
+        <Tag label={describeDetour(poi, formatter)} tone="primary" icon={icons.navigation} />
+        {isStop && <Tag label={t('pois.isStop')} tone="success" icon={icons.check} />}
+        {poi.isCustomersOnly && <Tag label={t('pois.customersOnly')} />}
+      </View>
+      <View>
+        <PoiFacts poi={poi} />
+        {poi.kind === 'fuel' && <PriceUpdateButton station={poi} />}
+      </View>
+      {isTripFull && <Notice text={t('pois.tripFull', { limit: MAX_STOP_COUNT })} />}
+      <View style={styles.actions}>
+        <Button label={t('pois.replaceDestination')} variant="secondary" disabled={addition.isRunning} isLoading={replacement.isRunning} onPress={replacement.run} style={styles.action} />
+        <Button label={t('pois.addStop')} icon={icons.plus} disabled={isStop || isTripFull || replacement.isRunning} isLoading={addition.isRunning} onPress={addition.run} style={styles.action} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
+  action: { flexGrow: 1 },
+});

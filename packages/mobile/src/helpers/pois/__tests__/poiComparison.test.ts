@@ -1,0 +1,75 @@
+import { buildFuelPrice, buildPoi } from '../../../../dev/fixtures/pois';
+import type { PoiFilters } from '../../../config/pois';
+import type { RoutePoi } from '../../../services/api.generated';
+import { poiFiltersSlice } from '../../../store/pois/poiFiltersSlice';
+import { HOUR_MS } from '../../units';
+import { isPriceOutdated, parsePriceInput } from '../fuelPrices';
+import { applyPoiFilters, findCheapestId } from '../poiComparison';
+
+const DEFAULT_FILTERS = poiFiltersSlice.getInitialState();
+
+const buildStation = (name: string, price: string) =>
+  buildPoi(name, { fuelPrices: [buildFuelPrice(price)] });
+
+const listNames = (pois: RoutePoi[], filters: Partial<PoiFilters> = {}) =>
+  applyPoiFilters(pois, { ...DEFAULT_FILTERS, ...filters }).map(({ name }) => name);
+
+test('stops with the same detour in minutes are listed nearest first', () => {
+  const pois = [
+    buildPoi('long', { detourDurationS: 180, distanceAheadM: 100 }),
+    buildPoi('far', { detourDurationS: 50, distanceAheadM: 9000 }),
+    buildPoi('near', { detourDurationS: 70, distanceAheadM: 2000 }),
+  ];
+
+  expect(listNames(pois)).toEqual(['near', 'far', 'long']);
+});
+
+test('an unknown price sorts last', () => {
+  const pois = [buildPoi('unknown'), buildStation('high', '10.1'), buildStation('low', '9.9')];
+
+  expect(listNames(pois, { sortOrder: 'price' })).toEqual(['low', 'high', 'unknown']);
+});
+
+test('prices compare for the chosen fuel type', () => {
+  const pois = [
+    buildStation('petrol', '1.5'),
+    buildPoi('diesel', { fuelPrices: [buildFuelPrice('1.9', { fuelType: 'diesel' })] }),
+  ];
+
+  expect(listNames(pois, { sortOrder: 'price', fuelType: 'diesel' })[0]).toBe('diesel');
+});
+
+test('one connector has to meet both charger filters', () => {
+  const pois = [
+    buildPoi('slow CCS2', { connectors: [{ type: 'CCS2', kw: 24 }, { type: 'CHAdeMO', kw: 50 }] }),
+    buildPoi('fast CCS2', { connectors: [{ type: 'CCS2', kw: 50 }] }),
+  ];
+
+  expect(listNames(pois, { kind: 'ev', connectorType: 'CCS2', isFastChargingOnly: true })).toEqual(['fast CCS2']);
+});
+
+test('charger filters leave fuel stations listed', () => {
+  expect(listNames([buildPoi('station')], { connectorType: 'CCS2' })).toEqual(['station']);
+});
+
+test('a price is outdated once it is older than 72 hours', () => {
+  const price = buildFuelPrice('1.8');
+
+  expect(isPriceOutdated(price, 72 * HOUR_MS)).toBe(false);
+  expect(isPriceOutdated(price, 72 * HOUR_MS + 1)).toBe(true);
+});
+
+test('an outdated price is not called the cheapest', () => {
+  const pois = [buildStation('high', '1.9'), buildStation('low', '1.8')];
+
+  expect(findCheapestId(pois, DEFAULT_FILTERS, HOUR_MS)).toBe('low');
+  expect(findCheapestId(pois, DEFAULT_FILTERS, 73 * HOUR_MS)).toBeNull();
+});
+
+test('a typed price may have a decimal comma', () => {
+  expect(parsePriceInput(' 1,859 ')).toBe('1.859');
+});
+
+test.each(['0', '.', '-1', '1.2345', '1,2,3', '1e3'])('"%s" is not a price', text => {
+  expect(parsePriceInput(text)).toBeNull();
+});

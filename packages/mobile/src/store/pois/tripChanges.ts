@@ -1,0 +1,82 @@
+// Adds a POI to the previewed or the driven trip, or starts a drive to it.
+
+
+import { decodePath, projectOnPath } from '../../guidance/geometry';
+import { getPoiName } from '../../helpers/pois/poiText';
+import { pickPosition } from '../../helpers/positions';
+import { isRouteAllowed } from '../../helpers/routeComparison';
+import { i18n } from '../../locales/i18n';
+import type { LatLng, Poi, Route, SearchResult } from '../../services/api.generated';
+import { selectActiveRoute, selectDriveItinerary, selectIsDriving } from '../driving/driveSlice';
+import { changeDriveItinerary, startDrive } from '../driving/driveThunks';
+import { selectTripSummary } from '../driving/guidanceSlice';
+import { selectRouteOffsetM } from '../driving/selectors';
+import { destinationReplaced, selectItinerary, selectSelectedRoute, stopsChanged } from '../planning/planSlice';
+import { buildRouteRequest, fetchRoutes } from '../planning/routeRequest';
+import { toastShown } from '../toastSlice';
+import type { AppThunk, RootState } from '../types';
+
+export const selectTripRoute = (state: RootState): Route | null =>
+  selectActiveRoute(state) ?? selectSelectedRoute(state);
+
+export const selectTripItinerary = (state: RootState) =>
+  selectDriveItinerary(state) ?? selectItinerary(state);
+
+export const selectTripOffsetM = (state: RootState): number =>
+  selectIsDriving(state) ? selectRouteOffsetM(state) : 0;
+
+const toPlace = (poi: Poi): SearchResult => ({
+  ...pickPosition(poi),
+  name: getPoiName(poi),
+  address: poi.address,
+  category: poi.kind,
+});
+
+/** Inserts the stop where the route passes it. Resolves with whether it did. */
+export const addPoiAsStop =
+  (poi: Poi): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState) => {
+    const state = getState();
+    const route = selectTripRoute(state);
+    if (!route) return false;
+    const path = decodePath(route.geometry);
+    const getOffsetM = (position: LatLng) =>
+      projectOnPath(path, position, selectTripOffsetM(state)).offsetM;
+
+    const stops = [...selectTripItinerary(state).stops];
+    const index = stops.findIndex(stop => getOffsetM(stop) > getOffsetM(poi));
+    stops.splice(index === -1 ? stops.length : index, 0, toPlace(poi));
+    if (selectIsDriving(state)) return dispatch(changeDriveItinerary({ stops }));
+    dispatch(stopsChanged(stops));
+    return true;
+  };
+
+/** Resolves with whether the destination changed. */
+export const setPoiAsDestination =
+  (poi: Poi): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState) => {
+    const destination = toPlace(poi);
+    if (selectIsDriving(getState())) {
+      return dispatch(changeDriveItinerary({ destination }));
+    }
+    dispatch(destinationReplaced(destination));
+    return true;
+  };
+
+/** Continues from the arrival summary. Rejects when the route request fails. */
+export const driveToParking =
+  (lot: Poi): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const trip = { destination: toPlace(lot), stops: [] };
+    const request = buildRouteRequest(getState(), { ...trip, origin: null, plannedTime: null });
+    if (!request) {
+      dispatch(toastShown(i18n.t('drive.gpsLost.title'), 'error'));
+      return;
+    }
+    const { routes } = await dispatch(fetchRoutes(request)).unwrap();
+    const isDismissed = selectTripSummary(getState()) === null;
+    if (isDismissed) return;
+    const route = routes.find(isRouteAllowed);
+    if (route) dispatch(startDrive({ ...trip, route, origin: request.origin }));
+    else dispatch(toastShown(i18n.t('preview.passNeeded'), 'error'));
+  };

@@ -1,0 +1,207 @@
+import pytest
+from typer.testing import CliRunner
+
+from clearway.cli import app
+from clearway.services.prices.importer import MAX_IMPORT_SIZE_BYTES
+from tests.support.responses import get_error
+
+TOLL_GRID = "A---B---C---D"
+TOLL_ROADS = {
+    "AB": {"highway": "primary"},
+    "BC": {"highway": "primary", "toll": "yes", "ref": "A 1"},
+    "CD": {"highway": "primary"},
+}
+
+
+def get_counts(response):
+    summary = response.raise_for_status().json()
+    return summary["importedCount"], summary["unchangedCount"], summary["skippedCount"]
+
+
+def get_toll_cost(scenario):
+    body = {"origin": scenario.map["A"], "destination": scenario.map["D"]}
+    return scenario.client.post("/routes", json=body).json()["routes"][0]["tollCost"]
+
+
+def test_a_row_prices_the_station_at_its_position(town):
+    town.import_petrol_prices({"1": "1.859"})
+
+    assert (town.get_fuel_prices("1"), town.get_fuel_prices("2")) == ({"petrol": "1.859"}, {})
+
+
+def test_a_row_far_from_every_station_is_skipped(town):
+    assert get_counts(town.import_petrol_prices({"1": "1.80", "C": "1.80"})) == (1, 0, 1)
+
+
+def test_an_unmapped_neighbor_does_not_price_a_station(town):
+    town.map.positions["x"] = town.map["1"] | {"lat": town.map["1"]["lat"] + 0.0004}
+
+    town.import_petrol_prices({"1": "1.80", "x": "1.99"})
+
+    assert town.get_fuel_prices("1") == {"petrol": "1.8"}
+
+
+def test_a_spreadsheet_export_reads_like_a_clean_file(town):
+    position = town.format_position("1", ";").replace(".", ",")
+    rows = ["\ufeffPrices;;;;", "LAT;LNG;Fuel Type;Price;Updated At", ";;;;"]
+
+    town.upload_files("fuel", "\r\n".join([*rows, f"{position};Diesel Premium;1,859;24.12.2024"]))
+
+    assert town.get_fuel_prices("1") == {"diesel_premium": "1.859"}
+
+
+def test_every_bad_row_is_reported_by_line_number(town):
+    response = town.import_petrol_prices({"1": "abc", "2": "1.80", "3": "180"})
+
+    assert get_error(response) == (422, "file_invalid")
+    locations = [detail["location"] for detail in response.json()["details"]]
+    assert locations == ["file0.csv:2", "file0.csv:4"]
+
+
+def test_a_failed_import_changes_nothing(town):
+    files = [town.format_petrol_file({"1": "1.80"}), town.format_petrol_file({"2": "abc"})]
+
+    town.upload_files("fuel", *files)
+
+    assert town.get_fuel_prices("1") == {}
+
+
+def test_an_unreadable_file_is_refused_with_its_reason(town):
+    for content in (b"", b"\xff\xfe\x00", b"lat,lng\n1,2", b"lat,lng,fuel_type,price,updated_at"):
+        response = town.upload_files("fuel", content)
+
+        assert get_error(response) == (422, "file_invalid")
+        assert "file0.csv" in response.json()["details"][0]["message"]
+
+
+def test_a_repeated_import_stores_nothing(town):
+    town.import_petrol_prices({"1": "1.80"})
+
+    assert get_counts(town.import_petrol_prices({"1": "1.80"})) == (0, 1, 0)
+
+
+def test_a_corrected_file_replaces_the_price(town):
+    town.import_petrol_prices({"1": "1.08"})
+
+    town.import_petrol_prices({"1": "1.80"})
+
+    assert town.get_fuel_prices("1") == {"petrol": "1.8"}
+
+
+def test_an_older_price_never_replaces_a_newer_one(town):
+    town.import_petrol_prices({"1": "1.80"}, age_hours=1)
+
+    town.import_petrol_prices({"1": "1.70"}, age_hours=2)
+
+    assert town.get_fuel_prices("1") == {"petrol": "1.8"}
+
+
+def test_the_newest_price_within_one_import_wins(town):
+    newer, older = (town.format_petrol_file({"1": f"1.{age}"}, age) for age in (1, 2))
+
+    town.upload_files("fuel", newer, older)
+
+    assert town.get_fuel_prices("1") == {"petrol": "1.1"}
+
+
+def test_prices_survive_a_region_import(town, draw_pois):
+    town.import_petrol_prices({"1": "1.80"})
+
+    assert draw_pois().get_fuel_prices("1") == {"petrol": "1.8"}
+
+
+def test_a_tariff_prices_routes_after_a_region_import(draw_pois):
+    scenario = draw_pois(pois="", grid=TOLL_GRID, ways=TOLL_ROADS)
+
+    scenario.upload_files("tolls", "facility;basis;amount\nA1;Flat;2,40")
+
+    assert get_toll_cost(draw_pois(pois="", grid=TOLL_GRID, ways=TOLL_ROADS)) == "2.40"
+
+
+def test_a_tariff_for_an_unknown_road_is_skipped(draw_pois):
+    scenario = draw_pois(pois="", grid=TOLL_GRID, ways=TOLL_ROADS)
+
+    response = scenario.upload_files("tolls", "facility,basis,amount\nA1,flat,2\nA2,per_km,0.08")
+
+    assert get_counts(response) == (1, 0, 1)
+
+
+def test_a_driver_cannot_import(client, sign_in):
+    files = {"files": ("prices.csv", "")}
+
+    response = client.post("/price-imports/fuel", files=files, headers=sign_in().headers)
+
+    assert get_error(response) == (403, "moderator_required")
+
+
+def test_a_guest_cannot_import(client):
+    response = client.post("/price-imports/fuel", files={"files": ("prices.csv", "")})
+
+    assert get_error(response) == (401, "sign_in_required")
+
+
+def test_files_above_the_size_limit_are_refused(town):
+    response = town.upload_files("fuel", b"\n" * MAX_IMPORT_SIZE_BYTES, b"\n")
+
+    assert get_error(response) == (413, "payload_too_large")
+
+
+def test_the_command_imports_a_file(town, settings, tmp_path):
+    path = tmp_path / "prices.csv"
+    path.write_text(town.format_petrol_file({"1": "1.80"}))
+    variables = {
+        "DATABASE_URL": settings.database_url,
+        "DATA_DIRECTORY": str(settings.data_directory),
+    }
+
+    result = CliRunner(env=variables).invoke(app, ["import-prices", "fuel", str(path)])
+
+    assert "Rows imported: 1." in result.output
+    assert town.get_fuel_prices("1") == {"petrol": "1.8"}
+
+
+@pytest.fixture
+def format_italian_files(town):
+    def format_pair(*price_rows):
+        stations = [
+            "Estrazione del 2024-12-25",
+            "idImpianto|Gestore|Bandiera|Latitudine|Longitudine",
+            f"7|ROSSI, S.R.L.|Pompe Bianche|{town.format_position('1', '|')}",
+            "8|BIANCHI|Pompe Bianche|NULL|NULL",
+        ]
+        header = ["Estrazione del 2024-12-25", "idImpianto|descCarburante|prezzo|isSelf|dtComu"]
+        rows = [f"{row}|01/12/2024 09:30:00" for row in price_rows]
+        return "\n".join(stations), "\n".join(header + rows)
+
+    return format_pair
+
+
+def test_the_italian_pair_is_read_in_either_order(town, format_italian_files):
+    town.upload_files("fuel", *format_italian_files("7|Benzina|1.869|1"))
+    town.upload_files("fuel", *reversed(format_italian_files("7|Blue Diesel|1.999|1")))
+
+    assert town.get_fuel_prices("1") == {"petrol": "1.869", "diesel_premium": "1.999"}
+
+
+def test_the_italian_self_service_price_takes_precedence(town, format_italian_files):
+    town.upload_files("fuel", *format_italian_files("7|Benzina|2.119|0", "7|Benzina|1.869|1"))
+
+    assert town.get_fuel_prices("1") == {"petrol": "1.869"}
+
+
+def test_italian_dates_start_with_the_day(town, format_italian_files):
+    town.upload_files("fuel", *format_italian_files("7|GPL|0.749|0"))
+
+    assert town.list_pois()["1"]["fuelPrices"][0]["updatedAt"] == "2024-12-01T08:30:00Z"
+
+
+def test_unusable_italian_rows_are_skipped(town, format_italian_files):
+    files = format_italian_files("7|HVO|1.9|1", "7|Benzina|0.001|1", "8|GPL|0.7|1", "9|GPL|0.7|1")
+
+    assert get_counts(town.upload_files("fuel", *files)) == (0, 0, 4)
+
+
+def test_half_of_the_italian_pair_is_refused(town, format_italian_files):
+    _, prices = format_italian_files("7|Benzina|1.869|1")
+
+    assert "needs 2 files" in town.upload_files("fuel", prices).json()["message"]
