@@ -1,12 +1,27 @@
 import { DEMO_POSES } from '../dev/device/demoPoses';
 import { findButton, findHeading, goBack } from './support/account';
-import { driveToOffset, getActiveRoute, getManeuverBanner, getTripEstimate, startAirportDrive } from './support/drive';
+import {
+  driveToOffset,
+  getActiveRoute,
+  getManeuverBanner,
+  getTripEstimate,
+  startAirportDrive,
+} from './support/drive';
 import { expect, test } from './support/fixtures';
 import { tapLabel } from './support/map';
 import { chooseDestination } from './support/planning';
 import {
-  arriveNearParking, chooseOption, getParkingRows, getStopRows, importStationPrices, openAlongRoute,
-  openPriceEditor, openPriceImport, savePetrolPrice, STATION_POSE, ZONE_DESTINATION_QUERY,
+  arriveNearParking,
+  chooseOption,
+  getParkingRows,
+  getStopRows,
+  importStationPrices,
+  openAlongRoute,
+  openPriceEditor,
+  openPriceImport,
+  savePetrolPrice,
+  STATION_POSE,
+  ZONE_DESTINATION_QUERY,
 } from './support/stops';
 
 const PRICE_PATTERN = /UYU\s[\d.]+/;
@@ -23,12 +38,16 @@ test('a fuel stop is added mid-drive', async ({ openPhone }) => {
   await findButton(page, 'Add stop').click();
 
   await expect(getTripEstimate(page)).toBeVisible();
-  const plan = await phone.evaluate(({ store }) => store.getState().drive.active!.plan);
+  const plan = await phone.evaluate(
+    ({ store }) => store.getState().drive.active!.plan
+  );
   expect(plan.stops).toMatchObject([{ category: 'fuel' }]);
   expect(plan.route.id).not.toBe(previousRoute.id);
 });
 
-test('the label of the lowest price opens its station', async ({ openPhone }) => {
+test('the label of the lowest price opens its station', async ({
+  openPhone,
+}) => {
   const { page } = await openPhone();
   await openAlongRoute(page);
   await chooseOption(page, 'Lowest price');
@@ -39,7 +58,9 @@ test('the label of the lowest price opens its station', async ({ openPhone }) =>
   await expect(findHeading(page, rowText.split('\n')[0]!)).toBeVisible();
 });
 
-test('the connector filter lists only chargers that fit', async ({ openPhone }) => {
+test('the connector filter lists only chargers that fit', async ({
+  openPhone,
+}) => {
   const { page } = await openPhone();
   await openAlongRoute(page);
   await chooseOption(page, 'Charging');
@@ -53,15 +74,24 @@ test('the connector filter lists only chargers that fit', async ({ openPhone }) 
   await expect(getStopRows(page).first()).toBeVisible();
 });
 
-test('the parking card on arrival starts a drive to the chosen lot', async ({ openPhone }) => {
+test('the parking card on arrival starts a drive to the chosen lot', async ({
+  openPhone,
+}) => {
   const phone = await openPhone();
   await arriveNearParking(phone);
   await expect(findHeading(phone.page, 'Parking nearby')).toBeVisible();
 
-  await getParkingRows(phone.page).filter({ hasText: /min walk.*per hour/ }).first().click();
+  await getParkingRows(phone.page)
+    .filter({ hasText: /min walk.*per hour/ })
+    .first()
+    .click();
 
   await expect(getManeuverBanner(phone.page)).toBeVisible();
-  expect(await phone.evaluate(({ store }) => store.getState().drive.active!.plan.destination.category)).toBe('parking');
+  expect(
+    await phone.evaluate(
+      ({ store }) => store.getState().drive.active!.plan.destination.category
+    )
+  ).toBe('parking');
 });
 
 test('parking at the edge of a zone needs no pass', async ({ openPhone }) => {
@@ -74,7 +104,9 @@ test('parking at the edge of a zone needs no pass', async ({ openPhone }) => {
   await expect(findButton(page, 'Go')).toBeEnabled();
 });
 
-test('a driver at a station corrects a refused price and sees it listed', async ({ openPhone }) => {
+test('a driver at a station corrects a refused price and sees it listed', async ({
+  openPhone,
+}) => {
   const { page } = await openPhone({ pose: STATION_POSE });
   await openPriceEditor(page);
   await savePetrolPrice(page, '7425');
@@ -85,7 +117,9 @@ test('a driver at a station corrects a refused price and sees it listed', async 
   await expect(page.getByText('UYU 74.25')).toBeVisible();
 });
 
-test('a moderator corrects the refused line of an import and sees its price listed', async ({ openPhone }) => {
+test('a moderator corrects the refused line of an import and sees its price listed', async ({
+  openPhone,
+}) => {
   const { page } = await openPhone({ pose: STATION_POSE });
   await openPriceImport(page);
   await importStationPrices(page, { petrol: '73,15', diesel: 'n/a' });
@@ -96,5 +130,7 @@ test('a moderator corrects the refused line of an import and sees its price list
   await expect(findHeading(page, 'Import finished')).toBeVisible();
   await goBack(page);
   await openAlongRoute(page);
-  await expect(getStopRows(page).filter({ hasText: 'nearby' })).toContainText('UYU 73.15');
+  await expect(getStopRows(page).filter({ hasText: 'nearby' })).toContainText(
+    'UYU 73.15'
+  );
 });

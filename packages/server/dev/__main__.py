@@ -44,6 +44,8 @@ def create_dev_settings(database_suffix: str, smtp_port: int) -> Settings:
         smtp_port=smtp_port,
         smtp_security="none",
         smtp_sender="Clearway <clearway@example.com>",
+        # Every simulated phone and test shares the loopback address.
+        rate_limit_multiplier=100,
     )
 
 

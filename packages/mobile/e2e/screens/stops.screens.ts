@@ -5,8 +5,17 @@ import { driveToOffset, startAirportDrive } from '../support/drive';
 import { expect, test } from '../support/fixtures';
 import { chooseDestination } from '../support/planning';
 import {
-  arriveNearParking, chooseOption, getParkingRows, getStopRows, importStationPrices, openAlongRoute,
-  openPriceEditor, openPriceImport, savePetrolPrice, STATION_POSE, ZONE_DESTINATION_QUERY,
+  arriveNearParking,
+  chooseOption,
+  getParkingRows,
+  getStopRows,
+  importStationPrices,
+  openAlongRoute,
+  openPriceEditor,
+  openPriceImport,
+  savePetrolPrice,
+  STATION_POSE,
+  ZONE_DESTINATION_QUERY,
 } from '../support/stops';
 
 test('along the route', async ({ openPhone }) => {
@@ -14,7 +23,10 @@ test('along the route', async ({ openPhone }) => {
   await openAlongRoute(page);
   await captureScreen(page, 'stops-fuel');
 
-  await getStopRows(page).filter({ hasText: 'May be outdated' }).first().click();
+  await getStopRows(page)
+    .filter({ hasText: 'May be outdated' })
+    .first()
+    .click();
   await expect(findButton(page, 'Add stop')).toBeInViewport();
   await captureScreen(page, 'stops-station');
 
@@ -36,7 +48,9 @@ test('on a drive', async ({ openPhone }) => {
   await expect(page.getByText('per hour').first()).toBeVisible();
   await captureScreen(page, 'stops-parking-on-drive');
 
-  await page.route(/poi\?.*kind=ev/, route => route.fulfill({ json: { pois: [] } }));
+  await page.route(/poi\?.*kind=ev/, route =>
+    route.fulfill({ json: { pois: [] } })
+  );
   await chooseOption(page, 'Charging');
   await expect(findHeading(page, 'No chargers ahead')).toBeVisible();
   await captureScreen(page, 'stops-empty');

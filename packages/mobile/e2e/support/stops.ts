@@ -34,11 +34,16 @@ export async function openAlongRoute(page: Page): Promise<void> {
 export async function openPriceEditor(page: Page): Promise<void> {
   await openAlongRoute(page);
   await getStopRows(page).filter({ hasText: 'nearby' }).click();
-  await page.getByRole('button', { name: /^(Update prices|Add price)$/ }).click();
+  await page
+    .getByRole('button', { name: /^(Update prices|Add price)$/ })
+    .click();
   await completeSignIn(page);
 }
 
-export async function savePetrolPrice(page: Page, price: string): Promise<void> {
+export async function savePetrolPrice(
+  page: Page,
+  price: string
+): Promise<void> {
   await page.getByRole('textbox', { name: 'Petrol', exact: true }).fill(price);
   await findButton(page, 'Save prices').click();
 }
@@ -59,17 +64,24 @@ export async function openPriceImport(page: Page): Promise<void> {
 }
 
 /** Uploads `prices.csv` with the given prices of the station at `STATION_POSE`. */
-export async function importStationPrices(page: Page, pricesByFuelType: Record<string, string>): Promise<void> {
+export async function importStationPrices(
+  page: Page,
+  pricesByFuelType: Record<string, string>
+): Promise<void> {
   const { lat, lng } = STATION_POSE;
   const rows = Object.entries(pricesByFuelType).map(([fuelType, price]) =>
     [lat, lng, fuelType, price, new Date().toISOString()].join(';')
   );
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: /CSV, up to 20 MB/ }).click();
-  await (await chooser).setFiles({
+  await (
+    await chooser
+  ).setFiles({
     name: 'prices.csv',
     mimeType: 'text/csv',
-    buffer: Buffer.from(['Lat;Lng;Fuel type;Price;Updated at', ...rows].join('\r\n')),
+    buffer: Buffer.from(
+      ['Lat;Lng;Fuel type;Price;Updated at', ...rows].join('\r\n')
+    ),
   });
   await findButton(page, 'Import').click();
 }

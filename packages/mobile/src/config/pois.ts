@@ -1,6 +1,10 @@
 // The kinds of stops and of fuel, and the thresholds that apply to them.
 
-import type { FuelType, ImportPricesApiArg, PoiKind } from '../services/api.generated';
+import type {
+  FuelType,
+  ImportPricesApiArg,
+  PoiKind,
+} from '../services/api.generated';
 
 export type PoiSortOrder = 'detour' | 'price' | 'power';
 export type PriceImportKind = ImportPricesApiArg['kind'];

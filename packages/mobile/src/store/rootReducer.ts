@@ -9,6 +9,7 @@ import { deviceSlice } from './device/deviceSlice';
 import { createDrivingReducers } from './driving/reducers';
 import { createSlicePersister } from './persistence';
 import { createPlanningReducers } from './planning/reducers';
+import { poiFiltersSlice } from './pois/poiFiltersSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { toastSlice } from './toastSlice';
 
@@ -19,6 +20,7 @@ export function createRootReducer(storage: Storage) {
     device: deviceSlice.reducer,
     toast: toastSlice.reducer,
     preferences: persist(preferencesSlice),
+    poiFilters: persist(poiFiltersSlice),
     ...createAccountReducers(persist),
     ...createPlanningReducers(persist),
     ...createDrivingReducers(persist),

@@ -9,7 +9,11 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { RoutePoi } from '../../services/api.generated';
 import { MAX_STOP_COUNT } from '../../store/planning/planSlice';
-import { addPoiAsStop, selectTripItinerary, setPoiAsDestination } from '../../store/pois/tripChanges';
+import {
+  addPoiAsStop,
+  selectTripItinerary,
+  setPoiAsDestination,
+} from '../../store/pois/tripChanges';
 import { icons, sizes, spacing } from '../../theme';
 import { IconBadge } from '../base/IconBadge';
 import { Tag } from '../base/Tag';
@@ -26,7 +30,11 @@ interface PoiDetailPanelProps {
   onClose(): void;
 }
 
-export function PoiDetailPanel({ poi, onTripChange, onClose }: PoiDetailPanelProps) {
+export function PoiDetailPanel({
+  poi,
+  onTripChange,
+  onClose,
+}: PoiDetailPanelProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const formatter = useFormatter();
@@ -45,22 +53,46 @@ export function PoiDetailPanel({ poi, onTripChange, onClose }: PoiDetailPanelPro
       <SheetHeader
         title={getPoiName(poi)}
         subtitle={poi.address}
-        leading={<IconBadge icon={CATEGORY_ICONS[poi.kind]} size={sizes.badgeLarge} />}
+        leading={
+          <IconBadge icon={CATEGORY_ICONS[poi.kind]} size={sizes.badgeLarge} />
+        }
         onClose={onClose}
       />
       <View style={styles.tags}>
-        <Tag label={describeDetour(poi, formatter)} tone="primary" icon={icons.navigation} />
-        {isStop && <Tag label={t('pois.isStop')} tone="success" icon={icons.check} />}
+        <Tag
+          label={describeDetour(poi, formatter)}
+          tone="primary"
+          icon={icons.navigation}
+        />
+        {isStop && (
+          <Tag label={t('pois.isStop')} tone="success" icon={icons.check} />
+        )}
         {poi.isCustomersOnly && <Tag label={t('pois.customersOnly')} />}
       </View>
       <View>
         <PoiFacts poi={poi} />
         {poi.kind === 'fuel' && <PriceUpdateButton station={poi} />}
       </View>
-      {isTripFull && <Notice text={t('pois.tripFull', { limit: MAX_STOP_COUNT })} />}
+      {isTripFull && (
+        <Notice text={t('pois.tripFull', { limit: MAX_STOP_COUNT })} />
+      )}
       <View style={styles.actions}>
-        <Button label={t('pois.replaceDestination')} variant="secondary" disabled={addition.isRunning} isLoading={replacement.isRunning} onPress={replacement.run} style={styles.action} />
-        <Button label={t('pois.addStop')} icon={icons.plus} disabled={isStop || isTripFull || replacement.isRunning} isLoading={addition.isRunning} onPress={addition.run} style={styles.action} />
+        <Button
+          label={t('pois.replaceDestination')}
+          variant="secondary"
+          disabled={addition.isRunning}
+          isLoading={replacement.isRunning}
+          onPress={replacement.run}
+          style={styles.action}
+        />
+        <Button
+          label={t('pois.addStop')}
+          icon={icons.plus}
+          disabled={isStop || isTripFull || replacement.isRunning}
+          isLoading={addition.isRunning}
+          onPress={addition.run}
+          style={styles.action}
+        />
       </View>
     </>
   );

@@ -48,17 +48,35 @@ export function PoiFacts({ poi }: { poi: Poi }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const facts = useFacts(poi);
-  if (facts.length === 0) return <Notice text={t(`pois.noFacts.${poi.kind}`)} />;
+  if (facts.length === 0)
+    return <Notice text={t(`pois.noFacts.${poi.kind}`)} />;
   return (
     <View style={styles.grid}>
       {facts.map(({ label, value, age, isOutdated }) => (
-        <View key={label} accessible style={[styles.tile, { backgroundColor: colors.surface }]}>
-          <AppText variant="detail" color="secondaryText">{label}</AppText>
-          <AppText variant="figure" tabular>{value}</AppText>
+        <View
+          key={label}
+          accessible
+          style={[styles.tile, { backgroundColor: colors.surface }]}
+        >
+          <AppText variant="detail" color="secondaryText">
+            {label}
+          </AppText>
+          <AppText variant="figure" tabular>
+            {value}
+          </AppText>
           {age ? (
-            <AppText variant="detail" color={isOutdated ? 'warning' : 'secondaryText'}>{age}</AppText>
+            <AppText
+              variant="detail"
+              color={isOutdated ? 'warning' : 'secondaryText'}
+            >
+              {age}
+            </AppText>
           ) : null}
-          {isOutdated && <AppText variant="detail" color="warning">{t('pois.outdated')}</AppText>}
+          {isOutdated && (
+            <AppText variant="detail" color="warning">
+              {t('pois.outdated')}
+            </AppText>
+          )}
         </View>
       ))}
     </View>
@@ -67,5 +85,11 @@ export function PoiFacts({ poi }: { poi: Poi }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radii.md },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
+  },
 });

@@ -2,7 +2,11 @@
 
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { findFuelPrice, getPriceAgeMs, isPriceOutdated } from '../../helpers/pois/fuelPrices';
+import {
+  findFuelPrice,
+  getPriceAgeMs,
+  isPriceOutdated,
+} from '../../helpers/pois/fuelPrices';
 import { formatPoiFigure } from '../../helpers/pois/poiText';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../hooks/useStore';
@@ -30,13 +34,21 @@ export function PoiFigure({ poi, timeMs }: { poi: Poi; timeMs: number }) {
   return (
     <View style={styles.column}>
       {figure !== null && (
-        <AppText variant="button" tabular style={styles.figure}>{figure}</AppText>
+        <AppText variant="button" tabular style={styles.figure}>
+          {figure}
+        </AppText>
       )}
       {figure === null && poi.kind === 'fuel' && (
-        <AppText variant="row" color="primaryText">{t('pois.addPrice')}</AppText>
+        <AppText variant="row" color="primaryText">
+          {t('pois.addPrice')}
+        </AppText>
       )}
       {caption !== null && (
-        <AppText variant="detail" color={isOutdated ? 'warning' : 'secondaryText'} style={styles.caption}>
+        <AppText
+          variant="detail"
+          color={isOutdated ? 'warning' : 'secondaryText'}
+          style={styles.caption}
+        >
           {caption}
         </AppText>
       )}

@@ -29,7 +29,14 @@ interface PoiListProps<Item extends Poi> {
   onPressPoi(poi: Item): void;
 }
 
-export function PoiList<Item extends Poi>({ label, pois, maxRowCount, pendingId, describePoi, onPressPoi }: PoiListProps<Item>) {
+export function PoiList<Item extends Poi>({
+  label,
+  pois,
+  maxRowCount,
+  pendingId,
+  describePoi,
+  onPressPoi,
+}: PoiListProps<Item>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const timeMs = useCurrentTime();
@@ -40,21 +47,38 @@ export function PoiList<Item extends Poi>({ label, pois, maxRowCount, pendingId,
     const tagLabels = (poi.connectors ?? []).map(({ type }) => type);
     if (poi.isCustomersOnly) tagLabels.push(t('pois.customersOnly'));
     return (
-      <Touchable key={poi.id} aria-busy={poi.id === pendingId} onPress={() => onPressPoi(poi)} style={styles.row}>
+      <Touchable
+        key={poi.id}
+        aria-busy={poi.id === pendingId}
+        onPress={() => onPressPoi(poi)}
+        style={styles.row}
+      >
         {poi.id === pendingId ? (
-          <ActivityIndicator aria-hidden color={colors.primaryText} style={styles.spinner} />
+          <ActivityIndicator
+            aria-hidden
+            color={colors.primaryText}
+            style={styles.spinner}
+          />
         ) : (
           <IconBadge icon={CATEGORY_ICONS[poi.kind]} />
         )}
         <View style={styles.text}>
           <View style={styles.title}>
-            <AppText variant="row" numberOfLines={1} style={styles.name}>{getPoiName(poi)}</AppText>
-            {poi.id === cheapestId && <Tag label={t('pois.cheapest')} tone="success" />}
+            <AppText variant="row" numberOfLines={1} style={styles.name}>
+              {getPoiName(poi)}
+            </AppText>
+            {poi.id === cheapestId && (
+              <Tag label={t('pois.cheapest')} tone="success" />
+            )}
           </View>
-          <AppText variant="detail" color="secondaryText">{describePoi(poi)}</AppText>
+          <AppText variant="detail" color="secondaryText">
+            {describePoi(poi)}
+          </AppText>
           {tagLabels.length > 0 && (
             <View style={styles.tags}>
-              {tagLabels.map(tagLabel => <Tag key={tagLabel} label={tagLabel} />)}
+              {tagLabels.map(tagLabel => (
+                <Tag key={tagLabel} label={tagLabel} />
+              ))}
             </View>
           )}
         </View>
@@ -65,7 +89,9 @@ export function PoiList<Item extends Poi>({ label, pois, maxRowCount, pendingId,
 
   return (
     <View role="group" aria-label={label}>
-      <ListSection variant="plain">{pois.slice(0, maxRowCount).map(renderRow)}</ListSection>
+      <ListSection variant="plain">
+        {pois.slice(0, maxRowCount).map(renderRow)}
+      </ListSection>
     </View>
   );
 }
@@ -80,7 +106,18 @@ const styles = StyleSheet.create({
   },
   spinner: { width: sizes.badgeMedium },
   text: { flex: 1, gap: spacing.xxs },
-  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: spacing.xxs },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xxs,
+  },
   name: { flexShrink: 1 },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xxs },
+  tags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    marginTop: spacing.xxs,
+  },
 });

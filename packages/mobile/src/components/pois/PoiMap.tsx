@@ -9,7 +9,11 @@ import type { MapPadding } from '../../platform/map/types';
 import type { LatLng, Poi } from '../../services/api.generated';
 import { selectFix } from '../../store/driving/locationSlice';
 import { selectPoiFilters } from '../../store/pois/poiFiltersSlice';
-import { selectTripItinerary, selectTripOffsetM, selectTripRoute } from '../../store/pois/tripChanges';
+import {
+  selectTripItinerary,
+  selectTripOffsetM,
+  selectTripRoute,
+} from '../../store/pois/tripChanges';
 import { computeBounds } from '../map/camera';
 import { LiveMap } from '../map/LiveMap';
 
@@ -25,7 +29,13 @@ interface PoiMapProps {
   onPressPoi(poiId: string): void;
 }
 
-export function PoiMap({ pois, selectedPoi, contextPoints, padding, onPressPoi }: PoiMapProps) {
+export function PoiMap({
+  pois,
+  selectedPoi,
+  contextPoints,
+  padding,
+  onPressPoi,
+}: PoiMapProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const filters = useAppSelector(selectPoiFilters);
@@ -34,13 +44,18 @@ export function PoiMap({ pois, selectedPoi, contextPoints, padding, onPressPoi }
   const drivenM = useAppSelector(selectTripOffsetM);
   const fix = useAppSelector(selectFix);
 
-  const bounds = useMemo(() => computeBounds([...contextPoints, ...pois]), [contextPoints, pois]);
+  const bounds = useMemo(
+    () => computeBounds([...contextPoints, ...pois]),
+    [contextPoints, pois]
+  );
   const labels = useMemo(
     () =>
       pois.map(poi => ({
         id: poi.id,
         position: poi,
-        text: formatPoiFigure(poi, filters, formatter) ?? t(`pois.kinds.${poi.kind}`),
+        text:
+          formatPoiFigure(poi, filters, formatter) ??
+          t(`pois.kinds.${poi.kind}`),
         isSelected: poi === (selectedPoi ?? pois[0]),
       })),
     [pois, selectedPoi, filters, formatter, t]
@@ -48,7 +63,11 @@ export function PoiMap({ pois, selectedPoi, contextPoints, padding, onPressPoi }
 
   return (
     <LiveMap
-      camera={selectedPoi ? { center: selectedPoi, zoom: SELECTED_POI_ZOOM } : { bounds }}
+      camera={
+        selectedPoi
+          ? { center: selectedPoi, zoom: SELECTED_POI_ZOOM }
+          : { bounds }
+      }
       padding={padding}
       route={route}
       drivenM={drivenM}

@@ -7,7 +7,10 @@ import { describeDetour } from '../../helpers/pois/poiText';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { RoutePoi } from '../../services/api.generated';
-import { poiFiltersChanged, selectPoiFilters } from '../../store/pois/poiFiltersSlice';
+import {
+  poiFiltersChanged,
+  selectPoiFilters,
+} from '../../store/pois/poiFiltersSlice';
 import { icons, spacing } from '../../theme';
 import { Button } from '../controls/Button';
 import { SegmentedControl } from '../controls/SegmentedControl';
@@ -30,29 +33,63 @@ interface RoutePoiPanelProps {
   onClose(): void;
 }
 
-export function RoutePoiPanel({ unfilteredPois, pois, error, onRetry, onPressPoi, onSearch, onClose }: RoutePoiPanelProps) {
+export function RoutePoiPanel({
+  unfilteredPois,
+  pois,
+  error,
+  onRetry,
+  onPressPoi,
+  onSearch,
+  onClose,
+}: RoutePoiPanelProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const formatter = useFormatter();
   const { kind } = useAppSelector(selectPoiFilters);
-  const searchAction = { label: t('pois.searchOther'), icon: icons.magnify, onPress: onSearch };
+  const searchAction = {
+    label: t('pois.searchOther'),
+    icon: icons.magnify,
+    onPress: onSearch,
+  };
   const clearFilterAction = {
     label: t('pois.noMatch.action'),
-    onPress: () => dispatch(poiFiltersChanged({ connectorType: null, isFastChargingOnly: false })),
+    onPress: () =>
+      dispatch(
+        poiFiltersChanged({ connectorType: null, isFastChargingOnly: false })
+      ),
   };
 
   function renderResult() {
     const icon = CATEGORY_ICONS[kind];
     if (!unfilteredPois) return error ? null : <ListSkeleton rowCount={4} />;
     if (unfilteredPois.length === 0) {
-      return <EmptyState icon={icon} title={t(`pois.emptyTitle.${kind}`)} text={t('pois.emptyText')} action={searchAction} />;
+      return (
+        <EmptyState
+          icon={icon}
+          title={t(`pois.emptyTitle.${kind}`)}
+          text={t('pois.emptyText')}
+          action={searchAction}
+        />
+      );
     }
     if (pois.length === 0) {
-      return <EmptyState icon={icon} title={t('pois.noMatch.title')} text={t('pois.noMatch.text')} action={clearFilterAction} />;
+      return (
+        <EmptyState
+          icon={icon}
+          title={t('pois.noMatch.title')}
+          text={t('pois.noMatch.text')}
+          action={clearFilterAction}
+        />
+      );
     }
     return (
       <>
-        <PoiList label={t('pois.title')} pois={pois} describePoi={poi => describeDetour(poi, formatter)} onPressPoi={poi => onPressPoi(poi.id)} />
+        <PoiList
+          label={t('pois.title')}
+          pois={pois}
+          describePoi={poi => describeDetour(poi, formatter)}
+          onPressPoi={poi => onPressPoi(poi.id)}
+        />
         <Button variant="secondary" {...searchAction} />
       </>
     );
@@ -62,7 +99,11 @@ export function RoutePoiPanel({ unfilteredPois, pois, error, onRetry, onPressPoi
     <>
       <SheetHeader title={t('pois.title')} onClose={onClose} />
       <SegmentedControl
-        options={POI_KINDS.map(value => ({ value, label: t(`pois.kinds.${value}`), icon: CATEGORY_ICONS[value] }))}
+        options={POI_KINDS.map(value => ({
+          value,
+          label: t(`pois.kinds.${value}`),
+          icon: CATEGORY_ICONS[value],
+        }))}
         value={kind}
         onChange={value => dispatch(poiFiltersChanged({ kind: value }))}
       />

@@ -11,7 +11,10 @@ export const getDetourMinutes = (poi: RoutePoi): number =>
 export const findPrice = (poi: Poi, { fuelType }: PoiFilters): string | null =>
   findFuelPrice(poi, fuelType)?.price ?? poi.pricePerHour;
 
-const listUsableConnectors = (poi: Poi, { connectorType, isFastChargingOnly }: PoiFilters): Connector[] =>
+const listUsableConnectors = (
+  poi: Poi,
+  { connectorType, isFastChargingOnly }: PoiFilters
+): Connector[] =>
   (poi.connectors ?? [])
     .filter(({ type }) => connectorType === null || type === connectorType)
     .filter(({ kw }) => !isFastChargingOnly || (kw ?? 0) >= FAST_CHARGING_KW);
@@ -21,17 +24,31 @@ export const getPowerKw = (poi: Poi, filters: PoiFilters): number =>
   Math.max(0, ...listUsableConnectors(poi, filters).map(({ kw }) => kw ?? 0));
 
 export const hasChargerFilter = (filters: PoiFilters): boolean =>
-  filters.kind === 'ev' && (filters.connectorType !== null || filters.isFastChargingOnly);
+  filters.kind === 'ev' &&
+  (filters.connectorType !== null || filters.isFastChargingOnly);
 
 /** Unknown prices come last, and equal prices keep their order. */
-export function sortByPrice<Item extends Poi>(pois: Item[], filters: PoiFilters): Item[] {
-  const getAmount = (poi: Poi) => Number(findPrice(poi, filters) ?? Number.MAX_VALUE);
-  return [...pois].sort((first, second) => getAmount(first) - getAmount(second));
+export function sortByPrice<Item extends Poi>(
+  pois: Item[],
+  filters: PoiFilters
+): Item[] {
+  const getAmount = (poi: Poi) =>
+    Number(findPrice(poi, filters) ?? Number.MAX_VALUE);
+  return [...pois].sort(
+    (first, second) => getAmount(first) - getAmount(second)
+  );
 }
 
-export function applyPoiFilters(pois: RoutePoi[], filters: PoiFilters): RoutePoi[] {
+export function applyPoiFilters(
+  pois: RoutePoi[],
+  filters: PoiFilters
+): RoutePoi[] {
   const byDetour = pois
-    .filter(poi => !hasChargerFilter(filters) || listUsableConnectors(poi, filters).length > 0)
+    .filter(
+      poi =>
+        !hasChargerFilter(filters) ||
+        listUsableConnectors(poi, filters).length > 0
+    )
     .sort(
       (first, second) =>
         getDetourMinutes(first) - getDetourMinutes(second) ||
@@ -43,13 +60,22 @@ export function applyPoiFilters(pois: RoutePoi[], filters: PoiFilters): RoutePoi
     case 'price':
       return sortByPrice(byDetour, filters);
     case 'power':
-      return byDetour.sort((first, second) => getPowerKw(second, filters) - getPowerKw(first, filters));
+      return byDetour.sort(
+        (first, second) =>
+          getPowerKw(second, filters) - getPowerKw(first, filters)
+      );
   }
 }
 
 /** Null when prices do not differ, or when the lowest one may be outdated. */
-export function findCheapestId(pois: Poi[], filters: PoiFilters, timeMs: number): string | null {
-  const priced = pois.filter(poi => !poi.isCustomersOnly && findPrice(poi, filters) !== null);
+export function findCheapestId(
+  pois: Poi[],
+  filters: PoiFilters,
+  timeMs: number
+): string | null {
+  const priced = pois.filter(
+    poi => !poi.isCustomersOnly && findPrice(poi, filters) !== null
+  );
   if (new Set(priced.map(poi => findPrice(poi, filters))).size < 2) return null;
   const cheapest = sortByPrice(priced, filters)[0]!;
   const fuelPrice = findFuelPrice(cheapest, filters.fuelType);

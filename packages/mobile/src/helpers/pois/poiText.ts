@@ -1,9 +1,12 @@
 // Describes a stop in the driver's words.
 
-
 import type { PoiFilters } from '../../config/pois';
 import { i18n } from '../../locales/i18n';
-import type { NearbyParking, Poi, RoutePoi } from '../../services/api.generated';
+import type {
+  NearbyParking,
+  Poi,
+  RoutePoi,
+} from '../../services/api.generated';
 import type { Formatter } from '../formatter';
 import { findPrice, getDetourMinutes, getPowerKw } from './poiComparison';
 
@@ -19,17 +22,26 @@ export function getPoiName({ name, address, kind }: Poi): string {
 }
 
 /** The price or power by which stops compare. Null is unknown. */
-export function formatPoiFigure(poi: Poi, filters: PoiFilters, { formatMoney }: Formatter): string | null {
+export function formatPoiFigure(
+  poi: Poi,
+  filters: PoiFilters,
+  { formatMoney }: Formatter
+): string | null {
   if (poi.kind === 'ev') {
     const kw = getPowerKw(poi, filters);
     return kw > 0 ? i18n.t('pois.power', { kw }) : null;
   }
   const price = findPrice(poi, filters);
   if (price === null) return null;
-  return Number(price) === 0 ? i18n.t('pois.free') : formatMoney(price, poi.currency);
+  return Number(price) === 0
+    ? i18n.t('pois.free')
+    : formatMoney(price, poi.currency);
 }
 
-export function describeDetour(poi: RoutePoi, { formatDistance, formatDuration }: Formatter): string {
+export function describeDetour(
+  poi: RoutePoi,
+  { formatDistance, formatDuration }: Formatter
+): string {
   const detour =
     getDetourMinutes(poi) === 0
       ? i18n.t('pois.noDetour')

@@ -3,8 +3,15 @@
 
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo, useState } from 'react';
-import { useListRoutePoisQuery, type PoiKind, type RoutePoi } from '../../services/api.generated';
-import { selectTripOffsetM, selectTripRoute } from '../../store/pois/tripChanges';
+import {
+  useListRoutePoisQuery,
+  type PoiKind,
+  type RoutePoi,
+} from '../../services/api.generated';
+import {
+  selectTripOffsetM,
+  selectTripRoute,
+} from '../../store/pois/tripChanges';
 import { useAppSelector } from '../useStore';
 
 const REQUEST_INTERVAL_M = 2000;
@@ -22,13 +29,18 @@ interface Result extends Progress {
 /** Changes with the route, and once the car has advanced by `intervalM`. */
 const useProgress = (intervalM: number): Progress =>
   useAppSelector(
-    state => ({ route: selectTripRoute(state)?.id, offsetM: Math.round(selectTripOffsetM(state)) }),
+    state => ({
+      route: selectTripRoute(state)?.id,
+      offsetM: Math.round(selectTripOffsetM(state)),
+    }),
     (first, second) =>
-      first.route === second.route && Math.abs(first.offsetM - second.offsetM) < intervalM
+      first.route === second.route &&
+      Math.abs(first.offsetM - second.offsetM) < intervalM
   );
 
 function listPoisAhead(result: Result, progress: Progress): RoutePoi[] {
-  const drivenM = result.route === progress.route ? progress.offsetM - result.offsetM : 0;
+  const drivenM =
+    result.route === progress.route ? progress.offsetM - result.offsetM : 0;
   return result.pois
     .map(poi => ({ ...poi, distanceAheadM: poi.distanceAheadM - drivenM }))
     .filter(poi => poi.distanceAheadM > -COUNTDOWN_INTERVAL_M);
@@ -50,7 +62,10 @@ export function useRoutePois(kind: PoiKind) {
 
   return {
     /** Undefined before the first result. */
-    pois: useMemo(() => result && listPoisAhead(result, progress), [result, progress]),
+    pois: useMemo(
+      () => result && listPoisAhead(result, progress),
+      [result, progress]
+    ),
     searchStartM: offsetM,
     error: isFetching ? undefined : error,
     refetch,

@@ -8,10 +8,16 @@ import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { ErrorLine } from '../../components/feedback/ErrorLine';
 import { Page } from '../../components/layout/Page';
 import { ImportLayoutGuide } from '../../components/pois/prices/ImportLayoutGuide';
-import { ImportProblems, ImportSummary } from '../../components/pois/prices/ImportResult';
+import {
+  ImportProblems,
+  ImportSummary,
+} from '../../components/pois/prices/ImportResult';
 import type { PriceImportKind } from '../../config/pois';
 import type { PickedFile } from '../../platform/types';
-import { useImportPricesMutation, type BodyImportPrices } from '../../services/api.generated';
+import {
+  useImportPricesMutation,
+  type BodyImportPrices,
+} from '../../services/api.generated';
 import { isApiError } from '../../services/apiError';
 import { createUploadBody } from '../../services/uploadBody';
 import { icons } from '../../theme';
@@ -26,7 +32,8 @@ export function PriceImportScreen() {
   const { t } = useTranslation();
   const [kind, setKind] = useState<PriceImportKind>('fuel');
   const [files, setFiles] = useState<PickedFile[]>([]);
-  const [importPrices, { data: summary, error, isLoading, reset }] = useImportPricesMutation();
+  const [importPrices, { data: summary, error, isLoading, reset }] =
+    useImportPricesMutation();
 
   function clearResult() {
     if (!isLoading) reset();
@@ -47,12 +54,21 @@ export function PriceImportScreen() {
       footer={
         <>
           <ErrorLine error={error} />
-          <Button label={t('pois.import.submit')} icon={icons.cloudUpload} disabled={files.length === 0} isLoading={isLoading} onPress={() => void uploadFiles()} />
+          <Button
+            label={t('pois.import.submit')}
+            icon={icons.cloudUpload}
+            disabled={files.length === 0}
+            isLoading={isLoading}
+            onPress={() => void uploadFiles()}
+          />
         </>
       }
     >
       <SegmentedControl
-        options={KIND_OPTIONS.map(option => ({ ...option, label: t(`pois.kinds.${option.value}`) }))}
+        options={KIND_OPTIONS.map(option => ({
+          ...option,
+          label: t(`pois.kinds.${option.value}`),
+        }))}
         value={kind}
         onChange={value => {
           setKind(value);
@@ -60,7 +76,9 @@ export function PriceImportScreen() {
         }}
       />
       {summary && <ImportSummary summary={summary} />}
-      {isApiError(error) && error.details.length > 0 && <ImportProblems details={error.details} />}
+      {isApiError(error) && error.details.length > 0 && (
+        <ImportProblems details={error.details} />
+      )}
       <FilePicker
         kind="csv"
         hint={t('pois.import.filesHint')}

@@ -7,7 +7,10 @@ import { selectIsReportingLocked } from '../alerts/reporting/speedLock';
 import { selectFix } from '../driving/locationSlice';
 import type { RootState } from '../types';
 
-export function selectPriceUpdateBlocker(state: RootState, station: LatLng): 'tooFar' | 'moving' | null {
+export function selectPriceUpdateBlocker(
+  state: RootState,
+  station: LatLng
+): 'tooFar' | 'moving' | null {
   const fix = selectFix(state);
   if (!fix || measureDistanceM(fix, station) > MAX_STATION_DISTANCE_M) {
     return 'tooFar';

@@ -1,17 +1,30 @@
 // Adds a POI to the previewed or the driven trip, or starts a drive to it.
 
-
 import { decodePath, projectOnPath } from '../../guidance/geometry';
 import { getPoiName } from '../../helpers/pois/poiText';
 import { pickPosition } from '../../helpers/positions';
 import { isRouteAllowed } from '../../helpers/routeComparison';
 import { i18n } from '../../locales/i18n';
-import type { LatLng, Poi, Route, SearchResult } from '../../services/api.generated';
-import { selectActiveRoute, selectDriveItinerary, selectIsDriving } from '../driving/driveSlice';
+import type {
+  LatLng,
+  Poi,
+  Route,
+  SearchResult,
+} from '../../services/api.generated';
+import {
+  selectActiveRoute,
+  selectDriveItinerary,
+  selectIsDriving,
+} from '../driving/driveSlice';
 import { changeDriveItinerary, startDrive } from '../driving/driveThunks';
 import { selectTripSummary } from '../driving/guidanceSlice';
 import { selectRouteOffsetM } from '../driving/selectors';
-import { destinationReplaced, selectItinerary, selectSelectedRoute, stopsChanged } from '../planning/planSlice';
+import {
+  destinationReplaced,
+  selectItinerary,
+  selectSelectedRoute,
+  stopsChanged,
+} from '../planning/planSlice';
 import { buildRouteRequest, fetchRoutes } from '../planning/routeRequest';
 import { toastShown } from '../toastSlice';
 import type { AppThunk, RootState } from '../types';
@@ -46,7 +59,8 @@ export const addPoiAsStop =
     const stops = [...selectTripItinerary(state).stops];
     const index = stops.findIndex(stop => getOffsetM(stop) > getOffsetM(poi));
     stops.splice(index === -1 ? stops.length : index, 0, toPlace(poi));
-    if (selectIsDriving(state)) return dispatch(changeDriveItinerary({ stops }));
+    if (selectIsDriving(state))
+      return dispatch(changeDriveItinerary({ stops }));
     dispatch(stopsChanged(stops));
     return true;
   };
@@ -68,7 +82,11 @@ export const driveToParking =
   (lot: Poi): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     const trip = { destination: toPlace(lot), stops: [] };
-    const request = buildRouteRequest(getState(), { ...trip, origin: null, plannedTime: null });
+    const request = buildRouteRequest(getState(), {
+      ...trip,
+      origin: null,
+      plannedTime: null,
+    });
     if (!request) {
       dispatch(toastShown(i18n.t('drive.gpsLost.title'), 'error'));
       return;

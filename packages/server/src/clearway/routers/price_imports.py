@@ -10,6 +10,7 @@ from fastapi import APIRouter, Depends, UploadFile
 from clearway.errors import InvalidInputError, Problem
 from clearway.routers.authorization import require_moderator
 from clearway.routers.dependencies import NowDep, RuntimeDep, SessionDep
+from clearway.routers.upload_route import MULTIPART_OVERHEAD_BYTES, ModeratorUploadRoute
 from clearway.schemas.pois import PriceImportKind, PriceImportSummary
 from clearway.services.prices.files.price_file import PriceFile
 from clearway.services.prices.importer import (
@@ -19,10 +20,9 @@ from clearway.services.prices.importer import (
 )
 from clearway.services.uploads import Upload, write_uploads
 
-MULTIPART_OVERHEAD_BYTES = 1_000_000
-
 router = APIRouter(
     tags=["pois"],
+    route_class=ModeratorUploadRoute,
     dependencies=[Depends(require_moderator)],
     max_body_size=MAX_IMPORT_SIZE_BYTES + MULTIPART_OVERHEAD_BYTES,
 )

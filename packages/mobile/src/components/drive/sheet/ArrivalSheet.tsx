@@ -50,7 +50,11 @@ export function ArrivalSheet({
   useAnnouncement(t('drive.arrival.title'));
 
   return (
-    <Sheet maxHeight={sidePanel ? undefined : height * poiHeightRatios.arrivalSheet} onHeightChange={onHeightChange} style={sidePanel}>
+    <Sheet
+      maxHeight={sidePanel ? undefined : height * poiHeightRatios.arrivalSheet}
+      onHeightChange={onHeightChange}
+      style={sidePanel}
+    >
       <SheetHeader
         title={t('drive.arrival.title')}
         subtitle={destination.name}

@@ -6,7 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { pickPosition } from '../../../helpers/positions';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useAppDispatch } from '../../../hooks/useStore';
-import { useListNearbyParkingQuery, type LatLng, type Poi } from '../../../services/api.generated';
+import {
+  useListNearbyParkingQuery,
+  type LatLng,
+  type Poi,
+} from '../../../services/api.generated';
 import { driveToParking } from '../../../store/pois/tripChanges';
 import { icons, spacing } from '../../../theme';
 import { AppText } from '../../base/AppText';
@@ -20,7 +24,9 @@ const MAX_ROW_COUNT = 3;
 export function NearbyParkingCard({ destination }: { destination: LatLng }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { data, error, isLoading, refetch } = useListNearbyParkingQuery(pickPosition(destination));
+  const { data, error, isLoading, refetch } = useListNearbyParkingQuery(
+    pickPosition(destination)
+  );
   const lots = data?.pois ?? [];
   const [chosenId, setChosenId] = useState<string | null>(null);
   const departure = useAsyncAction((lot: Poi) => {
@@ -31,17 +37,28 @@ export function NearbyParkingCard({ destination }: { destination: LatLng }) {
   return (
     <View style={styles.card}>
       <View style={styles.header}>
-        <AppText role="heading" variant="figure">{t('pois.parking.title')}</AppText>
+        <AppText role="heading" variant="figure">
+          {t('pois.parking.title')}
+        </AppText>
         {lots.length > 0 && (
-          <AppText variant="detail" color="secondaryText">{t('pois.parking.hint')}</AppText>
+          <AppText variant="detail" color="secondaryText">
+            {t('pois.parking.hint')}
+          </AppText>
         )}
       </View>
       <ErrorLine error={error} onRetry={refetch} />
       <ErrorLine error={departure.error} />
       {isLoading && <ListSkeleton rowCount={MAX_ROW_COUNT} />}
-      {data && lots.length === 0 && <Notice icon={icons.parking} text={t('pois.parking.empty')} />}
+      {data && lots.length === 0 && (
+        <Notice icon={icons.parking} text={t('pois.parking.empty')} />
+      )}
       {lots.length > 0 && (
-        <ParkingComparison lots={lots} maxRowCount={MAX_ROW_COUNT} pendingId={departure.isRunning ? chosenId : null} onPressLot={departure.run} />
+        <ParkingComparison
+          lots={lots}
+          maxRowCount={MAX_ROW_COUNT}
+          pendingId={departure.isRunning ? chosenId : null}
+          onPressLot={departure.run}
+        />
       )}
     </View>
   );
@@ -49,5 +66,11 @@ export function NearbyParkingCard({ destination }: { destination: LatLng }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, marginTop: spacing.xs },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', columnGap: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });

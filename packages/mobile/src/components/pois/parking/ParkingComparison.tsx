@@ -23,7 +23,11 @@ interface ParkingComparisonProps {
   onPressLot(lot: NearbyParking): void;
 }
 
-export function ParkingComparison({ lots, onPressLot, ...listProps }: ParkingComparisonProps) {
+export function ParkingComparison({
+  lots,
+  onPressLot,
+  ...listProps
+}: ParkingComparisonProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const filters = useAppSelector(selectPoiFilters);
@@ -33,7 +37,13 @@ export function ParkingComparison({ lots, onPressLot, ...listProps }: ParkingCom
       {lots.length > 1 && (
         <ChipRow>
           {SORT_ORDERS.map(order => (
-            <Chip key={order} role="radio" label={t(`pois.sortOrders.${order}`)} isSelected={order === sortOrder} onPress={() => setSortOrder(order)} />
+            <Chip
+              key={order}
+              role="radio"
+              label={t(`pois.sortOrders.${order}`)}
+              isSelected={order === sortOrder}
+              onPress={() => setSortOrder(order)}
+            />
           ))}
         </ChipRow>
       )}

@@ -2,7 +2,11 @@
 
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { findFuelPrice, getPriceAgeMs, isPriceOutdated } from '../../../helpers/pois/fuelPrices';
+import {
+  findFuelPrice,
+  getPriceAgeMs,
+  isPriceOutdated,
+} from '../../../helpers/pois/fuelPrices';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { FuelType, Poi } from '../../../services/api.generated';
@@ -21,7 +25,13 @@ interface FuelPriceFieldProps {
   onChangeText(text: string): void;
 }
 
-export function FuelPriceField({ station, fuelType, text, error, onChangeText }: FuelPriceFieldProps) {
+export function FuelPriceField({
+  station,
+  fuelType,
+  text,
+  error,
+  onChangeText,
+}: FuelPriceFieldProps) {
   const { t } = useTranslation();
   const { formatAge, formatMoney } = useFormatter();
   const timeMs = useCurrentTime();
@@ -32,7 +42,9 @@ export function FuelPriceField({ station, fuelType, text, error, onChangeText }:
       <TextField
         label={fuel}
         value={text}
-        placeholder={t('pois.editor.placeholder', { currency: station.currency })}
+        placeholder={t('pois.editor.placeholder', {
+          currency: station.currency,
+        })}
         inputMode="decimal"
         returnKeyType="done"
         maxLength={MAX_TEXT_LENGTH}
@@ -42,7 +54,11 @@ export function FuelPriceField({ station, fuelType, text, error, onChangeText }:
       <View style={styles.footer}>
         <AppText
           variant="detail"
-          color={lastPrice && isPriceOutdated(lastPrice, timeMs) ? 'warning' : 'secondaryText'}
+          color={
+            lastPrice && isPriceOutdated(lastPrice, timeMs)
+              ? 'warning'
+              : 'secondaryText'
+          }
           style={styles.lastPrice}
         >
           {lastPrice
@@ -55,7 +71,9 @@ export function FuelPriceField({ station, fuelType, text, error, onChangeText }:
             onPress={() => onChangeText(lastPrice.price)}
             style={styles.confirm}
           >
-            <AppText variant="label" color="primaryText">{t('pois.editor.confirm')}</AppText>
+            <AppText variant="label" color="primaryText">
+              {t('pois.editor.confirm')}
+            </AppText>
           </Touchable>
         )}
       </View>
@@ -64,7 +82,13 @@ export function FuelPriceField({ station, fuelType, text, error, onChangeText }:
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.xs,
+  },
   lastPrice: { flex: 1 },
   confirm: { alignSelf: 'stretch', justifyContent: 'center' },
 });

@@ -14,9 +14,16 @@ const COLUMNS: Record<PriceImportKind, string[]> = {
 export function ImportLayoutGuide({ kind }: { kind: PriceImportKind }) {
   const { t } = useTranslation();
   return (
-    <ListSection title={t('pois.import.columnsTitle')} footnote={t(`pois.import.notes.${kind}`)}>
+    <ListSection
+      title={t('pois.import.columnsTitle')}
+      footnote={t(`pois.import.notes.${kind}`)}
+    >
       {COLUMNS[kind].map(column => (
-        <ListRow key={column} title={column} detail={t(`pois.import.columns.${column}`)} />
+        <ListRow
+          key={column}
+          title={column}
+          detail={t(`pois.import.columns.${column}`)}
+        />
       ))}
     </ListSection>
   );

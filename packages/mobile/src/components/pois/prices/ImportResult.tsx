@@ -5,7 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../context/ThemeContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatter } from '../../../hooks/useFormatter';
-import type { ErrorDetail, PriceImportSummary } from '../../../services/api.generated';
+import type {
+  ErrorDetail,
+  PriceImportSummary,
+} from '../../../services/api.generated';
 import { icons, spacing } from '../../../theme';
 import { Icon } from '../../base/Icon';
 import { Notice } from '../../feedback/Notice';
@@ -37,7 +40,10 @@ export function ImportSummary({ summary }: { summary: PriceImportSummary }) {
         ))}
       </ListSection>
       {summary.skippedCount > 0 && (
-        <Notice tone={hasMatch ? 'info' : 'warning'} text={t(hasMatch ? 'pois.import.skippedNote' : 'pois.import.noMatch')} />
+        <Notice
+          tone={hasMatch ? 'info' : 'warning'}
+          text={t(hasMatch ? 'pois.import.skippedNote' : 'pois.import.noMatch')}
+        />
       )}
     </View>
   );
@@ -49,11 +55,16 @@ export function ImportProblems({ details }: { details: ErrorDetail[] }) {
 
   function describeLocation(location: string): string {
     const [, file, line] = location.match(/^(.*):(\d+)$/) ?? [];
-    return line ? t('pois.import.line', { file, line }) : t('pois.import.wholeFile');
+    return line
+      ? t('pois.import.line', { file, line })
+      : t('pois.import.wholeFile');
   }
 
   return (
-    <ListSection title={t('pois.import.problems')} footnote={t('pois.import.problemsNote')}>
+    <ListSection
+      title={t('pois.import.problems')}
+      footnote={t('pois.import.problemsNote')}
+    >
       {details.map(({ location, message }) => (
         <ListRow
           key={location}

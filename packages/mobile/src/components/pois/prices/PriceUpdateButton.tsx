@@ -15,11 +15,18 @@ export function PriceUpdateButton({ station }: { station: Poi }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
-  const blocker = useAppSelector(state => selectPriceUpdateBlocker(state, station));
+  const blocker = useAppSelector(state =>
+    selectPriceUpdateBlocker(state, station)
+  );
 
   if (blocker) {
     return (
-      <AppText variant="detail" color="secondaryText" centered style={styles.spaced}>
+      <AppText
+        variant="detail"
+        color="secondaryText"
+        centered
+        style={styles.spaced}
+      >
         {t(`pois.editor.${blocker}`)}
       </AppText>
     );
@@ -29,8 +36,14 @@ export function PriceUpdateButton({ station }: { station: Poi }) {
       compact
       variant="tinted"
       icon={icons.pencil}
-      label={t(station.fuelPrices?.length ? 'pois.updatePrices' : 'pois.addPrice')}
-      onPress={() => requireSignIn('price', () => navigation.navigate('FuelPriceEditor', { station }))}
+      label={t(
+        station.fuelPrices?.length ? 'pois.updatePrices' : 'pois.addPrice'
+      )}
+      onPress={() =>
+        requireSignIn('price', () =>
+          navigation.navigate('FuelPriceEditor', { station })
+        )
+      }
       style={styles.spaced}
     />
   );

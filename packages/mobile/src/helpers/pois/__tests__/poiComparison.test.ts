@@ -12,7 +12,9 @@ const buildStation = (name: string, price: string) =>
   buildPoi(name, { fuelPrices: [buildFuelPrice(price)] });
 
 const listNames = (pois: RoutePoi[], filters: Partial<PoiFilters> = {}) =>
-  applyPoiFilters(pois, { ...DEFAULT_FILTERS, ...filters }).map(({ name }) => name);
+  applyPoiFilters(pois, { ...DEFAULT_FILTERS, ...filters }).map(
+    ({ name }) => name
+  );
 
 test('stops with the same detour in minutes are listed nearest first', () => {
   const pois = [
@@ -25,31 +27,56 @@ test('stops with the same detour in minutes are listed nearest first', () => {
 });
 
 test('an unknown price sorts last', () => {
-  const pois = [buildPoi('unknown'), buildStation('high', '10.1'), buildStation('low', '9.9')];
+  const pois = [
+    buildPoi('unknown'),
+    buildStation('high', '10.1'),
+    buildStation('low', '9.9'),
+  ];
 
-  expect(listNames(pois, { sortOrder: 'price' })).toEqual(['low', 'high', 'unknown']);
+  expect(listNames(pois, { sortOrder: 'price' })).toEqual([
+    'low',
+    'high',
+    'unknown',
+  ]);
 });
 
 test('prices compare for the chosen fuel type', () => {
   const pois = [
     buildStation('petrol', '1.5'),
-    buildPoi('diesel', { fuelPrices: [buildFuelPrice('1.9', { fuelType: 'diesel' })] }),
+    buildPoi('diesel', {
+      fuelPrices: [buildFuelPrice('1.9', { fuelType: 'diesel' })],
+    }),
   ];
 
-  expect(listNames(pois, { sortOrder: 'price', fuelType: 'diesel' })[0]).toBe('diesel');
+  expect(listNames(pois, { sortOrder: 'price', fuelType: 'diesel' })[0]).toBe(
+    'diesel'
+  );
 });
 
 test('one connector has to meet both charger filters', () => {
   const pois = [
-    buildPoi('slow CCS2', { connectors: [{ type: 'CCS2', kw: 24 }, { type: 'CHAdeMO', kw: 50 }] }),
+    buildPoi('slow CCS2', {
+      connectors: [
+        { type: 'CCS2', kw: 24 },
+        { type: 'CHAdeMO', kw: 50 },
+      ],
+    }),
     buildPoi('fast CCS2', { connectors: [{ type: 'CCS2', kw: 50 }] }),
   ];
 
-  expect(listNames(pois, { kind: 'ev', connectorType: 'CCS2', isFastChargingOnly: true })).toEqual(['fast CCS2']);
+  expect(
+    listNames(pois, {
+      kind: 'ev',
+      connectorType: 'CCS2',
+      isFastChargingOnly: true,
+    })
+  ).toEqual(['fast CCS2']);
 });
 
 test('charger filters leave fuel stations listed', () => {
-  expect(listNames([buildPoi('station')], { connectorType: 'CCS2' })).toEqual(['station']);
+  expect(listNames([buildPoi('station')], { connectorType: 'CCS2' })).toEqual([
+    'station',
+  ]);
 });
 
 test('a price is outdated once it is older than 72 hours', () => {
@@ -70,6 +97,9 @@ test('a typed price may have a decimal comma', () => {
   expect(parsePriceInput(' 1,859 ')).toBe('1.859');
 });
 
-test.each(['0', '.', '-1', '1.2345', '1,2,3', '1e3'])('"%s" is not a price', text => {
-  expect(parsePriceInput(text)).toBeNull();
-});
+test.each(['0', '.', '-1', '1.2345', '1,2,3', '1e3'])(
+  '"%s" is not a price',
+  text => {
+    expect(parsePriceInput(text)).toBeNull();
+  }
+);

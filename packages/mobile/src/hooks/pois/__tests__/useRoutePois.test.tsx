@@ -1,17 +1,25 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { buildPoi } from '../../../../dev/fixtures/pois';
-import { driveAlong, startTestDrive } from '../../../../dev/testing/driveActions';
+import {
+  driveAlong,
+  startTestDrive,
+} from '../../../../dev/testing/driveActions';
 import { Failure } from '../../../../dev/testing/FixedJsonServer';
 import { useRoutePois } from '../useRoutePois';
 
 async function renderOnDrive() {
   const app = await startTestDrive();
   app.server.respondTo('GET /poi', () => ({
-    pois: [buildPoi('near', { distanceAheadM: 200 }), buildPoi('far', { distanceAheadM: 5000 })],
+    pois: [
+      buildPoi('near', { distanceAheadM: 200 }),
+      buildPoi('far', { distanceAheadM: 5000 }),
+    ],
   }));
   const { result } = renderHook(() => useRoutePois('fuel'), {
-    wrapper: ({ children }) => <Provider store={app.store}>{children}</Provider>,
+    wrapper: ({ children }) => (
+      <Provider store={app.store}>{children}</Provider>
+    ),
   });
   await waitFor(() => expect(result.current.pois).toHaveLength(2));
   return { app, result };
@@ -31,6 +39,8 @@ test('the last result stays when a later request fails', async () => {
 
   await act(() => driveAlong(app, '0,0 0,1000 1200,1000', 30));
 
-  await waitFor(() => expect(result.current.error).toMatchObject({ code: 'unreachable' }));
+  await waitFor(() =>
+    expect(result.current.error).toMatchObject({ code: 'unreachable' })
+  );
   expect(result.current.pois).toMatchObject([{ name: 'far' }]);
 });

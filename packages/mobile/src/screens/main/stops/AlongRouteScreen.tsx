@@ -19,12 +19,20 @@ import { selectTripRoute } from '../../../store/pois/tripChanges';
 import { spacing } from '../../../theme';
 import { poiHeightRatios } from '../../../theme/pois';
 
-export function AlongRouteScreen({ navigation, route: { params: { source } } }: ScreenProps<'AlongRoute'>) {
+export function AlongRouteScreen({
+  navigation,
+  route: {
+    params: { source },
+  },
+}: ScreenProps<'AlongRoute'>) {
   const isFocused = useIsFocused();
   const geometry = useAppSelector(state => selectTripRoute(state)?.geometry);
   const filters = useAppSelector(selectPoiFilters);
   const result = useRoutePois(filters.kind);
-  const pois = useMemo(() => applyPoiFilters(result.pois ?? [], filters), [result.pois, filters]);
+  const pois = useMemo(
+    () => applyPoiFilters(result.pois ?? [], filters),
+    [result.pois, filters]
+  );
   const pointsAhead = useMemo(() => {
     const path = geometry ? decodePath(geometry) : null;
     return path && slicePath(path, result.searchStartM, path.lengthM);
@@ -32,16 +40,22 @@ export function AlongRouteScreen({ navigation, route: { params: { source } } }: 
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedPoi = pois.find(({ id }) => id === selectedId);
 
-  const { coveredLeft, height, isCompact, margins, sidePanel } = useDriveLayout();
+  const { coveredLeft, height, isCompact, margins, sidePanel } =
+    useDriveLayout();
   const listHeight =
-    height * poiHeightRatios[source === 'drive' && !isCompact ? 'driveListSheet' : 'listSheet'];
+    height *
+    poiHeightRatios[
+      source === 'drive' && !isCompact ? 'driveListSheet' : 'listSheet'
+    ];
   const snapPoints = useMemo(() => [listHeight, '100%'], [listHeight]);
   const [sheetHeight, setSheetHeight] = useState(listHeight);
   const [bannerHeight, setBannerHeight] = useState(0);
 
   // Android's back button closes the open stop first.
   usePreventRemove(selectedPoi !== undefined, ({ data: { action } }) =>
-    action.type === 'GO_BACK' ? setSelectedId(null) : navigation.dispatch(action)
+    action.type === 'GO_BACK'
+      ? setSelectedId(null)
+      : navigation.dispatch(action)
   );
   useEffect(() => {
     if (!geometry && isFocused && navigation.isFocused()) navigation.pop();
@@ -58,30 +72,56 @@ export function AlongRouteScreen({ navigation, route: { params: { source } } }: 
         pois={pois}
         selectedPoi={selectedPoi}
         contextPoints={pointsAhead}
-        padding={{ top: margins.top + bannerHeight, bottom: sidePanel ? margins.bottom : sheetHeight, left: coveredLeft }}
+        padding={{
+          top: margins.top + bannerHeight,
+          bottom: sidePanel ? margins.bottom : sheetHeight,
+          left: coveredLeft,
+        }}
         onPressPoi={setSelectedId}
       />
       {source === 'drive' && (
         <View
-          onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
-          style={[styles.banner, { top: margins.top, right: margins.right, left: coveredLeft + spacing.md }]}
+          onLayout={({ nativeEvent }) =>
+            setBannerHeight(nativeEvent.layout.height)
+          }
+          style={[
+            styles.banner,
+            {
+              top: margins.top,
+              right: margins.right,
+              left: coveredLeft + spacing.md,
+            },
+          ]}
         >
           <ManeuverBanner />
         </View>
       )}
       {selectedPoi ? (
         <Sheet key="detail" onHeightChange={setSheetHeight} style={sidePanel}>
-          <PoiDetailPanel poi={selectedPoi} onTripChange={closeScreen} onClose={() => setSelectedId(null)} />
+          <PoiDetailPanel
+            poi={selectedPoi}
+            onTripChange={closeScreen}
+            onClose={() => setSelectedId(null)}
+          />
         </Sheet>
       ) : (
-        <Sheet key="list" index={sidePanel ? 1 : 0} snapPoints={snapPoints} enableDynamicSizing={false} onHeightChange={setSheetHeight} style={sidePanel}>
+        <Sheet
+          key="list"
+          index={sidePanel ? 1 : 0}
+          snapPoints={snapPoints}
+          enableDynamicSizing={false}
+          onHeightChange={setSheetHeight}
+          style={sidePanel}
+        >
           <RoutePoiPanel
             unfilteredPois={result.pois}
             pois={pois}
             error={result.error}
             onRetry={result.refetch}
             onPressPoi={setSelectedId}
-            onSearch={() => navigation.replace('Search', { purpose: 'stop', source })}
+            onSearch={() =>
+              navigation.replace('Search', { purpose: 'stop', source })
+            }
             onClose={closeScreen}
           />
         </Sheet>

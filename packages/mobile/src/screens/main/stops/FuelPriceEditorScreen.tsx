@@ -21,13 +21,19 @@ import { selectPriceUpdateBlocker } from '../../../store/pois/priceUpdates';
 import { toastShown } from '../../../store/toastSlice';
 import { icons, spacing } from '../../../theme';
 
-export function FuelPriceEditorScreen({ route: { params: { station } } }: ScreenProps<'FuelPriceEditor'>) {
+export function FuelPriceEditorScreen({
+  route: {
+    params: { station },
+  },
+}: ScreenProps<'FuelPriceEditor'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const requireSignIn = useRequireSignIn();
   const draft = useFuelPriceDraft(station);
   const guard = useDiscardGuard(draft.hasChanges);
-  const blocker = useAppSelector(state => selectPriceUpdateBlocker(state, station));
+  const blocker = useAppSelector(state =>
+    selectPriceUpdateBlocker(state, station)
+  );
   const [fuelTypes, setFuelTypes] = useState(listSoldFuelTypes(station));
 
   async function saveAndClose() {
@@ -42,7 +48,9 @@ export function FuelPriceEditorScreen({ route: { params: { station } } }: Screen
       subtitle={t('pois.editor.subtitle', { name: getPoiName(station) })}
       footer={
         <>
-          {blocker && <Notice tone="warning" text={t(`pois.editor.${blocker}`)} />}
+          {blocker && (
+            <Notice tone="warning" text={t(`pois.editor.${blocker}`)} />
+          )}
           <ErrorLine error={draft.saveError} />
           <Button
             label={t('pois.editor.save')}
@@ -65,7 +73,13 @@ export function FuelPriceEditorScreen({ route: { params: { station } } }: Screen
           />
         ))}
         {fuelTypes.length < FUEL_TYPES.length && (
-          <Button compact variant="link" icon={icons.plus} label={t('pois.editor.otherFuels')} onPress={() => setFuelTypes(FUEL_TYPES)} />
+          <Button
+            compact
+            variant="link"
+            icon={icons.plus}
+            label={t('pois.editor.otherFuels')}
+            onPress={() => setFuelTypes(FUEL_TYPES)}
+          />
         )}
       </View>
       {guard.needsConfirmation && (

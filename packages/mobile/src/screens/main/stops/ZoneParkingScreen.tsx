@@ -3,7 +3,10 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { ErrorLine } from '../../../components/feedback/ErrorLine';
 import { Sheet } from '../../../components/layout/Sheet';
@@ -20,7 +23,12 @@ import { setPoiAsDestination } from '../../../store/pois/tripChanges';
 import { icons } from '../../../theme';
 import { poiHeightRatios } from '../../../theme/pois';
 
-export function ZoneParkingScreen({ navigation, route: { params: { near } } }: ScreenProps<'ZoneParking'>) {
+export function ZoneParkingScreen({
+  navigation,
+  route: {
+    params: { near },
+  },
+}: ScreenProps<'ZoneParking'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
@@ -34,7 +42,10 @@ export function ZoneParkingScreen({ navigation, route: { params: { near } } }: S
     walkToLng: destination?.lng,
   });
   const lots = useMemo(() => data?.pois ?? [], [data]);
-  const contextPoints = useMemo(() => [near, destination ?? near], [near, destination]);
+  const contextPoints = useMemo(
+    () => [near, destination ?? near],
+    [near, destination]
+  );
 
   function chooseLot(lotId: string) {
     const lot = lots.find(({ id }) => id === lotId);
@@ -45,11 +56,18 @@ export function ZoneParkingScreen({ navigation, route: { params: { near } } }: S
 
   return (
     <View style={styles.screen}>
-      <PoiMap pois={lots} contextPoints={contextPoints} padding={{ top: insets.top, bottom: sheetHeight }} onPressPoi={chooseLot} />
+      <PoiMap
+        pois={lots}
+        contextPoints={contextPoints}
+        padding={{ top: insets.top, bottom: sheetHeight }}
+        onPressPoi={chooseLot}
+      />
       <Sheet maxHeight={maxSheetHeight} onHeightChange={setSheetHeight}>
         <SheetHeader
           title={t('pois.zone.title')}
-          subtitle={destination && t('pois.zone.subtitle', { name: destination.name })}
+          subtitle={
+            destination && t('pois.zone.subtitle', { name: destination.name })
+          }
           onClose={navigation.goBack}
         />
         <ErrorLine error={error} onRetry={refetch} />
@@ -62,7 +80,12 @@ export function ZoneParkingScreen({ navigation, route: { params: { near } } }: S
             action={{ label: t('pois.zone.back'), onPress: navigation.goBack }}
           />
         )}
-        {lots.length > 0 && <ParkingComparison lots={lots} onPressLot={({ id }) => chooseLot(id)} />}
+        {lots.length > 0 && (
+          <ParkingComparison
+            lots={lots}
+            onPressLot={({ id }) => chooseLot(id)}
+          />
+        )}
       </Sheet>
     </View>
   );

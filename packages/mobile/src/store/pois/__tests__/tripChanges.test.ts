@@ -2,20 +2,37 @@ import { buildPlace, toPosition } from '../../../../dev/fixtures/drawnRoutes';
 import { buildPoi } from '../../../../dev/fixtures/pois';
 import { startTestDrive } from '../../../../dev/testing/driveActions';
 import { Failure } from '../../../../dev/testing/FixedJsonServer';
-import { dispatchAndFlush, startWithPlan } from '../../../../dev/testing/planningActions';
+import {
+  dispatchAndFlush,
+  startWithPlan,
+} from '../../../../dev/testing/planningActions';
 import { stopsChanged } from '../../planning/planSlice';
-import { addPoiAsStop, selectTripItinerary, setPoiAsDestination } from '../tripChanges';
+import {
+  addPoiAsStop,
+  selectTripItinerary,
+  setPoiAsDestination,
+} from '../tripChanges';
 
 const STATION = buildPoi('Station', toPosition('50,1500'));
 
 test('a stop is inserted where the route passes it', async () => {
   const app = await startWithPlan();
-  await dispatchAndFlush(app, stopsChanged([buildPlace('Bakery', '0,500'), buildPlace('School', '0,2500')]));
+  await dispatchAndFlush(
+    app,
+    stopsChanged([
+      buildPlace('Bakery', '0,500'),
+      buildPlace('School', '0,2500'),
+    ])
+  );
 
   await app.store.dispatch(addPoiAsStop(STATION));
 
   const { stops } = selectTripItinerary(app.store.getState());
-  expect(stops.map(({ name }) => name)).toEqual(['Bakery', 'Station', 'School']);
+  expect(stops.map(({ name }) => name)).toEqual([
+    'Bakery',
+    'Station',
+    'School',
+  ]);
 });
 
 test('a POI replaces the destination of a drive', async () => {
@@ -23,7 +40,9 @@ test('a POI replaces the destination of a drive', async () => {
 
   await store.dispatch(setPoiAsDestination(STATION));
 
-  expect(selectTripItinerary(store.getState()).destination?.name).toBe('Station');
+  expect(selectTripItinerary(store.getState()).destination?.name).toBe(
+    'Station'
+  );
 });
 
 test('a drive keeps its stops when no route to the new one arrives', async () => {

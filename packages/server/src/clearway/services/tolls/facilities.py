@@ -21,6 +21,8 @@ class TollFacility(NamedTuple):
 class TollFacilities:
     by_way_id: dict[int, TollFacility]
     booths: PointIndex[TollFacility]
+    keys: frozenset[str]
+    """The keys of every road and booth."""
 
 
 def load_toll_facilities(session: Session, local_currency: str) -> TollFacilities:
@@ -31,13 +33,14 @@ def load_toll_facilities(session: Session, local_currency: str) -> TollFacilitie
             parse_charge(row.charge, local_currency),
         )
 
-    return TollFacilities(
-        by_way_id={
-            row.way_id: create_facility(f"w{row.way_id}", row)
-            for row in session.scalars(select(TollWayRow))
-        },
-        booths=PointIndex(
-            (DirectedPoint((row.lng, row.lat)), create_facility(f"n{row.node_id}", row))
-            for row in session.scalars(select(TollPointRow))
-        ),
-    )
+    roads = {
+        row.way_id: create_facility(f"w{row.way_id}", row)
+        for row in session.scalars(select(TollWayRow))
+    }
+    booths = [
+        (DirectedPoint((row.lng, row.lat)), create_facility(f"n{row.node_id}", row))
+        for row in session.scalars(select(TollPointRow))
+    ]
+    facilities = [*roads.values(), *(booth for _, booth in booths)]
+    keys = frozenset(key for facility in facilities for key in facility.keys)
+    return TollFacilities(roads, PointIndex(booths), keys)

@@ -15,7 +15,7 @@ from sqlalchemy.orm import Session
 
 from clearway.errors import ErrorCode, InvalidInputError, PayloadTooLargeError
 from clearway.models.traffic import ImportedTraceRow
-from clearway.services.csv_files import CSV_ENCODING, read_csv_records
+from clearway.services.csv_files import CSV_ENCODING, parse_degrees, read_csv_records
 from clearway.services.engine.map_matching import Fix
 from clearway.services.regions.manager import ActiveRegion
 from clearway.services.traffic.history.totals import add_totals, convert_to_totals, lock_history
@@ -93,7 +93,7 @@ def _parse_row(row: dict[str, str], now: datetime, time_zone: tzinfo | None) -> 
     if not row["trace_id"]:
         raise ValueError("trace_id is empty")
     recorded_at = _parse_time(row["recorded_at"], now, time_zone)
-    coordinate = (_parse_degrees("lng", row["lng"], 180), _parse_degrees("lat", row["lat"], 90))
+    coordinate = (parse_degrees("lng", row["lng"], 180), parse_degrees("lat", row["lat"], 90))
     return row["trace_id"], Fix(recorded_at.timestamp(), coordinate)
 
 
@@ -114,12 +114,3 @@ def _parse_time(value: str, now: datetime, time_zone: tzinfo | None) -> datetime
     if not EARLIEST_RECORDING <= recorded_at <= now:
         raise ValueError(f"recorded_at {value!r} is not between {EARLIEST_RECORDING.year} and now")
     return recorded_at
-
-
-def _parse_degrees(column: str, value: str, limit: int) -> float:
-    with suppress(ValueError):
-        # Degrees have no thousands, so a comma can only be the decimal separator.
-        degrees = float(value.replace(",", ".").replace("\N{MINUS SIGN}", "-"))
-        if abs(degrees) <= limit:
-            return degrees
-    raise ValueError(f"{column} {value[:40]!r} is not a number from -{limit} to {limit}")
