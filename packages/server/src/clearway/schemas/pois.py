@@ -4,7 +4,7 @@ from datetime import datetime
 from decimal import Decimal
 from typing import Annotated, Literal, get_args
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, WithJsonSchema
 
 from clearway.schemas.common import ApiModel, LatLng
 
@@ -14,8 +14,12 @@ type PriceImportKind = Literal["fuel", "parking", "tolls"]
 
 FUEL_TYPES: tuple[FuelType, ...] = get_args(FuelType.__value__)
 
-# Drops the trailing zeros of a database column.
-Price = Annotated[Decimal, AfterValidator(lambda price: Decimal(f"{price.normalize():f}"))]
+# A decimal string, without the trailing zeros of a database column.
+Price = Annotated[
+    Decimal,
+    AfterValidator(lambda price: Decimal(f"{price.normalize():f}")),
+    WithJsonSchema({"type": "string"}),
+]
 
 
 class FuelPrice(ApiModel):

@@ -5,11 +5,11 @@ import type { PriceImportKind } from '../../../config/pois';
 import { ListRow } from '../../lists/ListRow';
 import { ListSection } from '../../lists/ListSection';
 
-const COLUMNS: Record<PriceImportKind, string[]> = {
+const COLUMNS = {
   fuel: ['lat', 'lng', 'fuel_type', 'price', 'updated_at'],
   parking: ['lat', 'lng', 'price_per_hour'],
   tolls: ['facility', 'basis', 'amount'],
-};
+} as const;
 
 export function ImportLayoutGuide({ kind }: { kind: PriceImportKind }) {
   const { t } = useTranslation();
