@@ -1,0 +1,3 @@
+<resources>
+    <string name="media_access_label">Controles de audio de Clearway</string>
+</resources>
