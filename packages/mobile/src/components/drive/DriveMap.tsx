@@ -34,7 +34,7 @@ const OVERVIEW_STEP_M = 500;
 /** The camera zooms in on a maneuver that is fewer seconds away than this. */
 const ZOOM_IN_LEAD_S = 12;
 
-function selectFollowingZoom(state: RootState): number {
+export function selectFollowingZoom(state: RootState): number {
   const { slowZoom, fastZoom, fastSpeedMps } = driveCamera;
   const speedMps = Math.min(
     selectGuidance(state).tracking.speedMps,

@@ -2,6 +2,7 @@
 // warnings by vibration and notification.
 
 import { shallowEqual } from 'react-redux';
+import type { PathAlert } from '../../../guidance/alerts';
 import { createFormatter, type Formatter } from '../../../helpers/formatter';
 import { getAlertLabel } from '../../../helpers/reportLabels';
 import { i18n } from '../../../locales/i18n';
@@ -53,6 +54,19 @@ function describeNextTurn(
   };
 }
 
+export const describeAlertAhead =
+  ({ kind, offsetM, report }: PathAlert): AppThunk<NotificationText> =>
+  (dispatch, getState) => {
+    const { formatDistance } = dispatch(getFormatter());
+    return {
+      title: i18n.t('drive.alert.title', {
+        name: getAlertLabel(kind, report?.subtype),
+        distance: formatDistance(offsetM - selectRouteOffsetM(getState())),
+      }),
+      body: report?.roadName ?? i18n.t('drive.alert.onRoute'),
+    };
+  };
+
 function addBackgroundListener(startListening: StartListening): void {
   let shown: { text: NotificationText; formatter: Formatter } | null = null;
 
@@ -97,15 +111,8 @@ export function addDeviceFeedbackListeners(
       const state = getState();
       system.playHaptic('warning');
       if (event.type !== 'alert' || selectIsForeground(state)) return;
-      const { kind, offsetM, report } = event.alert;
-      const { formatDistance } = dispatch(getFormatter());
-      await notifications.show(ALERT_NOTIFICATION_ID, {
-        title: i18n.t('drive.alert.title', {
-          name: getAlertLabel(kind, report?.subtype),
-          distance: formatDistance(offsetM - selectRouteOffsetM(state)),
-        }),
-        body: report?.roadName ?? i18n.t('drive.alert.onRoute'),
-      });
+      const text = dispatch(describeAlertAhead(event.alert));
+      await notifications.show(ALERT_NOTIFICATION_ID, text);
     },
   });
 }

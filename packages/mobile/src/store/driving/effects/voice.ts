@@ -26,7 +26,6 @@ import { guidanceEventEmitted, selectGuidance } from '../guidanceSlice';
 import {
   selectCourse,
   selectIsGpsLost,
-  selectIsOffRoute,
   selectIsSpeeding,
   selectManeuverDistanceM,
   selectRouteOffsetM,

@@ -20,7 +20,6 @@ import {
   planChanged,
   selectActiveDrive,
   selectActiveRoute,
-  selectDriveItinerary,
   type DriveItinerary,
   type RouteChange,
 } from '../driveSlice';
