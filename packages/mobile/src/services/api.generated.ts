@@ -1324,7 +1324,7 @@ export type FuelType =
   'petrol' | 'petrol_premium' | 'diesel' | 'diesel_premium' | 'lpg' | 'cng';
 export type FuelPrice = {
   fuelType: FuelType;
-  price: number | string;
+  price: string;
   currency: string;
   updatedAt: string;
 };
@@ -1345,7 +1345,7 @@ export type RoutePoi = {
   fuelPrices: FuelPrice[] | null;
   connectors: Connector[] | null;
   /** Null when unknown, and zero when parking is free. */
-  pricePerHour: number | string | null;
+  pricePerHour: string | null;
   isCustomersOnly: boolean;
   detourDurationS: number;
   distanceAheadM: number;
@@ -1365,7 +1365,7 @@ export type NearbyParking = {
   fuelPrices: FuelPrice[] | null;
   connectors: Connector[] | null;
   /** Null when unknown, and zero when parking is free. */
-  pricePerHour: number | string | null;
+  pricePerHour: string | null;
   isCustomersOnly: boolean;
   /** An estimate from the straight-line distance. */
   walkingDistanceM: number;
@@ -1385,7 +1385,7 @@ export type Poi = {
   fuelPrices: FuelPrice[] | null;
   connectors: Connector[] | null;
   /** Null when unknown, and zero when parking is free. */
-  pricePerHour: number | string | null;
+  pricePerHour: string | null;
   isCustomersOnly: boolean;
 };
 export type FuelPriceInput = {

@@ -6,8 +6,6 @@ from typing import Annotated, Literal
 import typer
 
 from clearway.commands.startup import open_migrated_runtime
-from clearway.services.prices.files.price_file import PriceFile
-from clearway.services.prices.importer import check_import_size, import_price_files
 
 commands = typer.Typer()
 
@@ -18,6 +16,9 @@ def import_prices(
     csv_files: Annotated[list[Path], typer.Argument(exists=True, dir_okay=False)],
 ) -> None:
     """Load fuel prices, parking prices or toll tariffs from CSV_FILES."""
+    from clearway.services.prices.files.price_file import PriceFile
+    from clearway.services.prices.importer import check_import_size, import_price_files
+
     check_import_size(sum(path.stat().st_size for path in csv_files))
     files = [PriceFile(path.name, path) for path in csv_files]
     with open_migrated_runtime() as runtime, runtime.session_factory.begin() as session:
