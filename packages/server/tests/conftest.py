@@ -12,7 +12,7 @@ from clearway.models.base import Base
 from dev.databases import create_temporary_database
 from tests.support.clock import FakeClock
 
-pytest_plugins = ["tests.support.accounts", "tests.support.regions"]
+pytest_plugins = ["tests.support.accounts", "tests.support.regions", "tests.support.tile_cache"]
 
 # Migrations fill these tables, so they keep their rows between tests.
 REFERENCE_TABLES = {"feature_availability"}

@@ -6,7 +6,6 @@ from contextlib import contextmanager
 
 import typer
 from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
 
 from clearway.commands import accounts, prices, regions, server, traffic
 from clearway.errors import ClearwayError
@@ -28,9 +27,6 @@ def exit_on_known_error() -> Iterator[None]:
     except ValidationError as error:
         problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
         sys.exit(f"Error: invalid settings. {'; '.join(problems)}")
-    except OperationalError as error:
-        reason = str(error.orig).splitlines()[0]
-        sys.exit(f"Error: PostgreSQL at DATABASE_URL is unavailable: {reason}")
 
 
 def main() -> None:

@@ -1,10 +1,14 @@
 """PostgreSQL connections and schema migrations."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
+
 from alembic import command
 from alembic.config import Config
 from alembic.migration import MigrationContext
 from alembic.script import ScriptDirectory
 from sqlalchemy import Engine, create_engine, make_url, text
+from sqlalchemy.exc import OperationalError
 
 from clearway.errors import ErrorCode, UnavailableError
 
@@ -32,6 +36,27 @@ def create_database_engine(database_url: str) -> Engine:
             "options": "-c timezone=UTC -c jit=off",
         },
     )
+
+
+@contextmanager
+def translate_connection_errors() -> Iterator[None]:
+    try:
+        yield
+    except OperationalError as error:
+        reason = str(error.orig).splitlines()[0]
+        raise UnavailableError(
+            ErrorCode.SERVICE_UNAVAILABLE, f"PostgreSQL at DATABASE_URL is unavailable: {reason}"
+        ) from error
+
+
+@contextmanager
+def open_database(database_url: str) -> Iterator[Engine]:
+    engine = create_database_engine(database_url)
+    try:
+        with translate_connection_errors():
+            yield engine
+    finally:
+        engine.dispose()
 
 
 def create_alembic_config(engine: Engine) -> Config:

@@ -1,5 +1,6 @@
 """The application of one production worker process."""
 
+import atexit
 import gc
 
 from fastapi import FastAPI
@@ -19,4 +20,6 @@ def create_worker_app() -> FastAPI:
     app.add_middleware(MonitoringMiddleware)
     # Each full collection would otherwise pause the worker to scan every imported module.
     gc.freeze()
+    # Valhalla's bindings report objects that are still frozen at exit as leaks.
+    atexit.register(gc.unfreeze)
     return app

@@ -1,6 +1,7 @@
 import pytest
 
-from clearway.services.features import Feature, set_feature
+from clearway.schemas.features import Feature
+from clearway.services.features import set_feature
 from tests.support.reports import MONTEVIDEO, ZURICH
 from tests.support.responses import get_error
 

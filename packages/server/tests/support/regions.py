@@ -38,6 +38,7 @@ from clearway.config import Settings
 from clearway.database import migrate_database
 from clearway.runtime import open_runtime
 from clearway.services.geometry import METERS_PER_DEGREE
+from clearway.services.regions import importer
 from clearway.services.regions.importer import import_region
 from dev.databases import create_temporary_database
 
@@ -133,8 +134,9 @@ def import_extract(runtime):
 
 
 @pytest.fixture
-def import_map(import_extract, tmp_path):
+def import_map(import_extract, tile_cache, tmp_path, monkeypatch):
     """Takes the arguments of `write_map` after `path`, and makes the map the active region."""
+    monkeypatch.setattr(importer, "build_tiles_in_background", tile_cache.build_or_copy)
 
     def import_ascii_map(grid, ways, **options):
         path = tmp_path / "test-map.osm.pbf"

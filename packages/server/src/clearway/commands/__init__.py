@@ -1,1 +1,5 @@
-"""Subcommands of the `clearway` command."""
+"""Subcommands of the `clearway` command.
+
+Each command imports its services when it runs. Help, usage errors and the start of a worker
+process therefore do not wait for SQLAlchemy, FastAPI and Valhalla to load.
+"""

@@ -9,11 +9,7 @@ from pydantic import TypeAdapter, ValidationError
 
 from clearway.commands.startup import open_migrated_runtime
 from clearway.schemas.common import Label, LanguageTag
-from clearway.services.accounts.users import set_role
-from clearway.services.features import Feature, set_feature
-from clearway.services.uploads import Upload
-from clearway.services.voice_packs.store import VoicePackStore
-from clearway.services.voice_packs.validation import check_pack_size
+from clearway.schemas.features import Feature
 
 commands = typer.Typer()
 
@@ -21,6 +17,8 @@ commands = typer.Typer()
 @commands.command("set-role")
 def set_user_role(email: str, role: Literal["driver", "moderator"]) -> None:
     """Set the ROLE of the account with EMAIL."""
+    from clearway.services.accounts.users import set_role
+
     with open_migrated_runtime() as runtime, runtime.session_factory.begin() as session:
         set_role(session, email, role)
     typer.echo(f"The account is now a {role}.")
@@ -29,6 +27,8 @@ def set_user_role(email: str, role: Literal["driver", "moderator"]) -> None:
 @commands.command("set-feature")
 def set_country_feature(country: str, feature: Feature, state: Literal["on", "off"]) -> None:
     """Turn FEATURE on or off in COUNTRY, an ISO 3166-1 alpha-2 code."""
+    from clearway.services.features import set_feature
+
     with open_migrated_runtime() as runtime, runtime.session_factory.begin() as session:
         set_feature(session, country.upper(), feature, enabled=state == "on")
     typer.echo(f"{feature} is {state} in {country.upper()}.")
@@ -41,6 +41,10 @@ def import_voice_pack(
     language: Annotated[str, typer.Option(help="BCP 47 tag.")] = "en",
 ) -> None:
     """Import the clips in DIRECTORY, each named <key>.mp3, .m4a or .wav, as a voice pack."""
+    from clearway.services.uploads import Upload
+    from clearway.services.voice_packs.store import VoicePackStore
+    from clearway.services.voice_packs.validation import check_pack_size
+
     name = _validate_option("--name", TypeAdapter(Label), name or directory.resolve().name)
     language = _validate_option("--language", TypeAdapter(LanguageTag), language)
     paths = [path for path in sorted(directory.glob("[!.]*")) if path.is_file()]

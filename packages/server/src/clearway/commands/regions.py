@@ -2,13 +2,14 @@
 
 import signal
 from pathlib import Path
-from typing import Annotated
+from typing import TYPE_CHECKING, Annotated
 
 import typer
 
 from clearway.commands.startup import open_migrated_runtime
-from clearway.runtime import Runtime
-from clearway.services.regions.importer import import_region
+
+if TYPE_CHECKING:
+    from clearway.runtime import Runtime
 
 commands = typer.Typer()
 
@@ -33,7 +34,9 @@ def import_region_file(
             raise
 
 
-def import_region_with_progress(runtime: Runtime, extract_path: Path, name: str | None) -> None:
+def import_region_with_progress(runtime: "Runtime", extract_path: Path, name: str | None) -> None:
+    from clearway.services.regions.importer import import_region
+
     typer.echo(f"Importing {extract_path.name}")
     with runtime.session_factory.begin() as session:
         region = import_region(

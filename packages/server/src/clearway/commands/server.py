@@ -1,7 +1,4 @@
-"""Commands that prepare and run the server.
-
-The web application is the slowest import, so only the commands that need it load it.
-"""
+"""Commands that prepare and run the server."""
 
 import json
 import resource
@@ -12,10 +9,7 @@ from typing import Annotated, Any
 import typer
 
 from clearway.config import Settings, StorageSettings
-from clearway.database import check_schema_version, migrate_database
-from clearway.monitoring.logs import configure_logging
 from clearway.monitoring.metrics_server import serve_metrics
-from clearway.runtime import open_runtime
 
 UVICORN_OPTIONS: dict[str, Any] = {
     # Uvicorn's access log prints query strings, which hold coordinates and search text.
@@ -26,6 +20,8 @@ UVICORN_OPTIONS: dict[str, Any] = {
     "timeout_graceful_shutdown": 15,
 }
 OPEN_FILE_LIMIT = 65_536
+# Also the longest delay until a worker that dies during a health check is replaced.
+WORKER_HEALTH_TIMEOUT_S = 10
 
 commands = typer.Typer()
 
@@ -33,8 +29,10 @@ commands = typer.Typer()
 @commands.command("migrate")
 def migrate_schema() -> None:
     """Upgrade the database to the current schema."""
-    with open_runtime(StorageSettings()) as runtime:
-        migrate_database(runtime.database)
+    from clearway.database import migrate_database, open_database
+
+    with open_database(StorageSettings().database_url) as database:
+        migrate_database(database)
     typer.echo("The database schema is current.")
 
 
@@ -43,9 +41,12 @@ def serve_api(workers: Annotated[int, typer.Option(min=1, help="Worker processes
     """Serve the API."""
     import uvicorn
 
+    from clearway.database import check_schema_version, open_database
+    from clearway.monitoring.logs import configure_logging
+
     settings = Settings()
-    with open_runtime(settings) as runtime:
-        check_schema_version(runtime.database)
+    with open_database(settings.database_url) as database:
+        check_schema_version(database)
     configure_logging(settings.log_level)
     _raise_open_file_limit()
     # Uvicorn raises SIGTERM again after its shutdown, which would skip the cleanup below.
@@ -59,8 +60,7 @@ def serve_api(workers: Annotated[int, typer.Option(min=1, help="Worker processes
             workers=workers,
             forwarded_allow_ips=settings.trusted_proxies,
             log_config=None,
-            # On a busy host a worker needs more than the default 5 s to import its libraries.
-            timeout_worker_healthcheck=60,
+            timeout_worker_healthcheck=WORKER_HEALTH_TIMEOUT_S,
             **UVICORN_OPTIONS,
         )
 

@@ -7,7 +7,6 @@ from zoneinfo import ZoneInfo, available_timezones
 import typer
 
 from clearway.commands.startup import open_migrated_runtime
-from clearway.services.traffic.history.trace_import import import_traces, read_traces
 
 commands = typer.Typer()
 
@@ -29,6 +28,8 @@ def import_trace_file(
     ] = None,
 ) -> None:
     """Learn speeds from CSV_FILE, which has the columns trace_id, recorded_at, lat and lng."""
+    from clearway.services.traffic.history.trace_import import import_traces, read_traces
+
     with open_migrated_runtime() as runtime:
         region, now = runtime.regions.get_active(), runtime.clock()
         traces = read_traces(csv_file, now, time_zone)

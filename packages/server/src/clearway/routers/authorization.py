@@ -3,49 +3,46 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.concurrency import run_in_threadpool
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from clearway.errors import ErrorCode, ForbiddenError, UnauthorizedError
 from clearway.models.accounts import UserRow
-from clearway.routers.dependencies import RuntimeDep, SessionDep, SettingsDep
+from clearway.routers.dependencies import SessionDep
 from clearway.services.auth.sessions import decode_session_id, get_session_user
 
 bearer_scheme = HTTPBearer(auto_error=False)
 CredentialsDep = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 
 
-async def find_session_id(credentials: CredentialsDep, settings: SettingsDep) -> UUID | None:
-    return decode_session_id(settings.jwt_secret, credentials.credentials) if credentials else None
-
-
-OptionalSessionIdDep = Annotated[UUID | None, Depends(find_session_id)]
-
-
-async def require_session_id(session_id: OptionalSessionIdDep) -> UUID:
-    if session_id is None:
+# These read `request.app.state` directly, because FastAPI resolves each declared dependency anew
+# on every request.
+async def require_session_id(request: Request, credentials: CredentialsDep) -> UUID:
+    if credentials is None:
         raise UnauthorizedError(ErrorCode.SIGN_IN_REQUIRED, "A bearer token is required.")
-    return session_id
+    return decode_session_id(request.app.state.settings.jwt_secret, credentials.credentials)
 
 
 SessionIdDep = Annotated[UUID, Depends(require_session_id)]
 
 
 async def require_user(
-    session_id: SessionIdDep, session: SessionDep, runtime: RuntimeDep
+    request: Request, credentials: CredentialsDep, session: SessionDep
 ) -> UserRow:
-    return await run_in_threadpool(get_session_user, session, runtime.clock(), session_id)
+    session_id = await require_session_id(request, credentials)
+    now = request.app.state.runtime.clock()
+    return await run_in_threadpool(get_session_user, session, now, session_id)
 
 
 UserDep = Annotated[UserRow, Depends(require_user)]
 
 
 async def find_current_user(
-    session_id: OptionalSessionIdDep, session: SessionDep, runtime: RuntimeDep
+    request: Request, credentials: CredentialsDep, session: SessionDep
 ) -> UserRow | None:
     """Return None for a guest. An invalid token is an error, so that the app signs out."""
-    return await require_user(session_id, session, runtime) if session_id else None
+    return await require_user(request, credentials, session) if credentials else None
 
 
 async def require_moderator(user: UserDep) -> UserRow:

@@ -1,6 +1,13 @@
 """Features that depend on the country."""
 
+from enum import StrEnum, auto
+
 from clearway.schemas.common import ApiModel, CountryCode
+
+
+class Feature(StrEnum):
+    CAMERA_ALERTS = auto()
+    POLICE_ALERTS = auto()
 
 
 class Features(ApiModel):

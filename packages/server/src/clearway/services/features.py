@@ -1,7 +1,6 @@
 """Features that depend on the country of a position and on the country that a user chose."""
 
 from collections import defaultdict
-from enum import StrEnum, auto
 from functools import cache
 from importlib.resources import files
 
@@ -14,14 +13,9 @@ from clearway.errors import ErrorCode, InvalidInputError
 from clearway.events import Channel, publish_event
 from clearway.models.reports import FeatureAvailabilityRow
 from clearway.schemas.features import Country, Features
+from clearway.schemas.features import Feature as Feature
 from clearway.schemas.reports import ReportType
 from clearway.services.countries import find_country
-
-
-class Feature(StrEnum):
-    CAMERA_ALERTS = auto()
-    POLICE_ALERTS = auto()
-
 
 FEATURE_BY_REPORT_TYPE: dict[ReportType, Feature] = {
     "camera_speed": Feature.CAMERA_ALERTS,

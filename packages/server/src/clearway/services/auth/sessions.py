@@ -2,6 +2,7 @@
 
 from collections.abc import Collection
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -15,6 +16,7 @@ from clearway.models.accounts import SessionRow, UserRow
 
 SESSION_LIFETIME = timedelta(days=180)
 TOKEN_ALGORITHM = "HS256"
+MAX_CACHED_TOKEN_COUNT = 10_000
 
 _SELECT_SESSION_USER = (
     select(UserRow)
@@ -36,6 +38,8 @@ def issue_token(session: Session, now: datetime, secret: SecretStr, user: UserRo
     return jwt.encode(claims, _create_key(secret), TOKEN_ALGORITHM)
 
 
+# The session row holds the same expiry as the token, and every use checks that row.
+@lru_cache(MAX_CACHED_TOKEN_COUNT)
 def decode_session_id(secret: SecretStr, token: str) -> UUID:
     try:
         claims = jwt.decode(

@@ -5,7 +5,7 @@ from datetime import datetime
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, exists, func, or_, select
+from sqlalchemy import BindParameter, ColumnElement, and_, case, exists, func, or_, select
 
 from clearway.models.reports import FeatureAvailabilityRow, ObservationRow, ReportRow
 from clearway.schemas.common import BoundingBox
@@ -14,7 +14,7 @@ from clearway.services.features import FEATURE_BY_REPORT_TYPE
 MIN_METERS_PER_LATITUDE_DEGREE = 110_500
 
 
-def is_active(now: datetime) -> ColumnElement[bool]:
+def is_active(now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
     """Match active and flagged reports, without waiting for the expiry job."""
     return and_(
         ReportRow.ended_at.is_(None),

@@ -2,12 +2,13 @@
 
 from collections.abc import Sequence
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
 import orjson
 from geoalchemy2.shape import from_shape
 from shapely import LineString
-from sqlalchemy import Select, Text, cast, exists, func, select
+from sqlalchemy import Executable, Select, Text, bindparam, cast, exists, func, select
 from sqlalchemy.orm import Session
 
 from clearway.errors import ErrorCode, InvalidInputError, NotFoundError
@@ -19,7 +20,6 @@ from clearway.services.reports.filters import (
     convert_to_degrees,
     is_active,
     is_allowed,
-    is_inside,
     is_reported_by,
     split_at_antimeridian,
 )
@@ -27,12 +27,6 @@ from clearway.services.reports.filters import (
 MAX_LISTED_REPORTS = 500
 VERTICES_PER_LINE_PART = 16
 
-_SELECT_PUBLIC_COLUMNS = select(
-    *(
-        cast(ReportRow.id, Text) if name == "id" else getattr(ReportRow, name)
-        for name in Report.model_fields
-    )
-)
 _FIELD_ALIASES = [field.alias for field in Report.model_fields.values()]
 
 
@@ -43,21 +37,35 @@ def list_reports_as_json(
 
     Building a Pydantic model per report would take longer than the query itself.
     """
+    query = _build_area_query(chosen_country)
     reports = []
     for part in split_at_antimeridian(bbox):
-        center = func.ST_Point((part.west + part.east) / 2, (part.south + part.north) / 2, 4326)
-        rows = session.connection().execute(
-            _SELECT_PUBLIC_COLUMNS.where(
-                is_inside(part), is_active(now), is_allowed(chosen_country)
-            )
-            # The spatial index yields this order, so the cost does not grow with the area.
-            .order_by(ReportRow.position.distance_centroid(center))
-            .limit(MAX_LISTED_REPORTS + 1)
-        )
+        rows = session.connection().execute(query, part._asdict() | {"now": now})
         reports += [dict(zip(_FIELD_ALIASES, row, strict=True)) for row in rows.all()]
     return orjson.dumps(
         {"reports": reports[:MAX_LISTED_REPORTS], "isTruncated": len(reports) > MAX_LISTED_REPORTS},
         option=orjson.OPT_UTC_Z,
+    )
+
+
+@cache
+def _build_area_query(chosen_country: str | None) -> Executable:
+    """Takes the parameters `now`, `west`, `south`, `east` and `north`."""
+    columns = [
+        cast(ReportRow.id, Text) if name == "id" else getattr(ReportRow, name)
+        for name in Report.model_fields
+    ]
+    area = func.ST_MakeEnvelope(*map(bindparam, BoundingBox._fields), 4326)
+    return (
+        select(*columns)
+        .where(
+            ReportRow.position.bool_op("&&")(area),
+            is_active(bindparam("now")),
+            is_allowed(chosen_country),
+        )
+        # The spatial index yields this order, so the cost does not grow with the area.
+        .order_by(ReportRow.position.distance_centroid(func.ST_Centroid(area)))
+        .limit(MAX_LISTED_REPORTS + 1)
     )
 
 
