@@ -51,13 +51,20 @@ export function createRouteCourse(route: Route, pins: LatLng[]): Course {
     maneuvers: route.steps.filter(
       step => step.spokenText !== null && step.maneuver !== 'depart'
     ),
-    laneSteps: route.steps.filter(step => step.lanes.length > 1),
+    laneSteps: route.steps.filter(needsLaneGuidance),
     tunnels: route.tunnels,
     waypoints: pins.map((position, index) => ({
       position,
       offsetM: arrivals[index]?.startM ?? route.distanceM,
     })),
   };
+}
+
+/** Between maneuvers, lanes matter only where one of them leaves the route. */
+function needsLaneGuidance({ lanes, spokenText }: Step): boolean {
+  const validCount = lanes.filter(lane => lane.valid).length;
+  if (lanes.length < 2 || validCount === 0) return false;
+  return spokenText !== null || validCount < lanes.length;
 }
 
 export function isArrivalStep({ maneuver }: Step): boolean {

@@ -26,6 +26,11 @@ test('lanes are hidden while their junction is far away', () => {
   expect(findLanes(createCourse([junction]), 500)).toBeNull();
 });
 
+test('lanes between maneuvers are hidden when every one follows the route', () => {
+  const fork = { ...junction, lanes: lanes.filter(lane => lane.valid) };
+  expect(findLanes(createCourse([fork]), 800)).toBeNull();
+});
+
 test('lanes beyond the next maneuver are hidden', () => {
   expect(
     findLanes(createCourse([buildStep('left', 900), junction]), 800)
