@@ -65,6 +65,7 @@ test('a vignette opens its road, which then counts as toll-free', async ({
 }) => {
   const { page } = await openPhone({
     pose: { lat: -34.86, lng: -56.25, headingDeg: 0 },
+    preferences: { useHov: false },
   });
   await chooseDestination(page, '-34.816, -56.255');
   await expect(page.getByText(/needs: Ruta 5 .* vignette/)).toBeVisible();
