@@ -84,6 +84,10 @@ export class BrowserMap {
 
   private addEventListeners(): void {
     const { map, container } = this;
+    // An error from the map's worker has no stack, and would log as "Error".
+    map.on('error', ({ error }) =>
+      console.error(`maplibre-gl: ${error.message}`)
+    );
     map.on('style.load', () => this.addOverlays());
     map.on('dataloading', () => (container.dataset.mapIdle = 'false'));
     map.on('idle', () => (container.dataset.mapIdle = 'true'));

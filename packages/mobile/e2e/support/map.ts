@@ -39,9 +39,12 @@ export function listDrawnFeatures(
   );
 }
 
-async function tapMarker(page: Page, position: LatLng): Promise<void> {
-  const { x, y } = await projectPosition(page, position);
-  await page.mouse.click(x, y - MARKER_HEIGHT_PX);
+async function tapMarker(
+  page: Page,
+  marker: LatLng & { isBelow?: boolean }
+): Promise<void> {
+  const { x, y } = await projectPosition(page, marker);
+  await page.mouse.click(x, y + (marker.isBelow ? 1 : -1) * MARKER_HEIGHT_PX);
 }
 
 export async function tapAlert(page: Page, position: LatLng): Promise<void> {
@@ -65,15 +68,15 @@ export async function tapLabel(page: Page, text: string): Promise<void> {
   await expect
     .poll(() => listDrawnFeatures(page, 'labels'))
     .toContainEqual(expect.objectContaining({ text }));
-  const position = await getMap(page).evaluate(
+  const marker = await getMap(page).evaluate(
     ({ browserMap }: MapContainer, labelText) => {
       const label = browserMap!.map
         .queryRenderedFeatures({ layers: ['labels'] })
         .find(({ properties }) => properties.text === labelText)!;
       const [lng = 0, lat = 0] = (label.geometry as Point).coordinates;
-      return { lat, lng };
+      return { lat, lng, isBelow: Boolean(label.properties.isBelow) };
     },
     text
   );
-  await tapMarker(page, position);
+  await tapMarker(page, marker);
 }

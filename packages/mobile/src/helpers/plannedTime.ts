@@ -2,7 +2,11 @@
 
 import { clampValue } from '../guidance/geometry';
 import { i18n } from '../locales/i18n';
-import type { ErrorCode, ForecastSample } from '../services/api.generated';
+import type {
+  ErrorCode,
+  ForecastSample,
+  Route,
+} from '../services/api.generated';
 import type { Formatter } from './formatter';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from './units';
 
@@ -12,6 +16,11 @@ const SUGGESTION_STEP_MS = 30 * MINUTE_MS;
 export interface PlannedTime {
   kind: 'departAt' | 'arriveBy';
   timeMs: number;
+}
+
+export interface Schedule {
+  departAtMs: number;
+  arriveAtMs: number;
 }
 
 export function validatePlannedTime(
@@ -26,6 +35,15 @@ export function validatePlannedTime(
 /** The first full or half hour that is at least 30 minutes after `timeMs`. */
 export const suggestTimeAfter = (timeMs: number): number =>
   (Math.ceil(timeMs / SUGGESTION_STEP_MS) + 1) * SUGGESTION_STEP_MS;
+
+/** Matches the rounding of durations, so that displayed times add up. */
+export const roundToMinute = (timeMs: number): number =>
+  Math.round(timeMs / MINUTE_MS) * MINUTE_MS;
+
+export const getSchedule = ({ departAt, arriveAt }: Route): Schedule => ({
+  departAtMs: roundToMinute(Date.parse(departAt)),
+  arriveAtMs: roundToMinute(Date.parse(arriveAt)),
+});
 
 const getStartOfDayMs = (timeMs: number): number =>
   new Date(timeMs).setHours(0, 0, 0, 0);
@@ -53,7 +71,7 @@ export function formatDayAndTime(
 
 /** Gives "Leave tomorrow 08:00 · arrive 08:31". */
 export function formatSchedule(
-  { departAtMs, arriveAtMs }: { departAtMs: number; arriveAtMs: number },
+  { departAtMs, arriveAtMs }: Schedule,
   nowMs: number,
   formatter: Formatter
 ): string {
@@ -69,7 +87,9 @@ export function getSampleTimeMs(
   kind: PlannedTime['kind']
 ): number {
   const departAtMs = Date.parse(departAt);
-  return kind === 'departAt' ? departAtMs : departAtMs + durationS * SECOND_MS;
+  return roundToMinute(
+    kind === 'departAt' ? departAtMs : departAtMs + durationS * SECOND_MS
+  );
 }
 
 /** `samples` must not be empty. */

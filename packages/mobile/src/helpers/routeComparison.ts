@@ -10,7 +10,10 @@ import type { LatLng, Route } from '../services/api.generated';
 
 const MIN_NOTICEABLE_DURATION_S = 60;
 const SLOW_DELAY_RATIO = 0.15;
-const LABEL_SAMPLE_COUNT = 60;
+const LABEL_SAMPLE_COUNT = 100;
+/** A label's width as a fraction of a route that fills the screen. */
+const LABEL_SPACING_RATIO = 0.22;
+const CROWDED_SCORE_RATIO = 0.15;
 
 export const isRouteAllowed = (route: Route): boolean =>
   route.missingPassTypes.length === 0;
@@ -60,23 +63,49 @@ const samplePath = (path: Path): LatLng[] =>
     getPointAt(path, (path.lengthM * (index + 0.5)) / LABEL_SAMPLE_COUNT)
   );
 
-/** For each route, its point that is farthest from the others, or its middle. */
-export function findLabelPositions(routes: Route[]): LatLng[] {
+export interface LabelPlacement {
+  position: LatLng;
+  isBelow: boolean;
+}
+
+const findNearestPoint = (position: LatLng, points: LatLng[]) =>
+  points
+    .map(point => ({ point, distanceM: measureDistanceM(position, point) }))
+    .reduce((nearest, next) =>
+      next.distanceM < nearest.distanceM ? next : nearest
+    );
+
+/**
+ * Places each route's label where the route is farthest from the others, on the
+ * side that faces away from them, and apart from the earlier labels.
+ */
+export function placeRouteLabels(routes: Route[]): LabelPlacement[] {
   const paths = routes.map(({ geometry }) => decodePath(geometry));
   if (paths.length < 2) {
-    return paths.map(path => getPointAt(path, path.lengthM / 2));
-  }
-  const samplesByRoute = paths.map(samplePath);
-  return samplesByRoute.map(samples => {
-    const otherSamples = samplesByRoute.filter(list => list !== samples).flat();
-    const candidates = samples.map(position => ({
-      position,
-      distanceM: Math.min(
-        ...otherSamples.map(other => measureDistanceM(position, other))
-      ),
+    return paths.map(path => ({
+      position: getPointAt(path, path.lengthM / 2),
+      isBelow: false,
     }));
-    return candidates.reduce((best, next) =>
-      next.distanceM > best.distanceM ? next : best
-    ).position;
-  });
+  }
+  const spacingM = LABEL_SPACING_RATIO * paths[0]!.lengthM;
+  const samplesByRoute = paths.map(samplePath);
+  const placements: LabelPlacement[] = [];
+  for (const samples of samplesByRoute) {
+    const otherSamples = samplesByRoute.filter(list => list !== samples).flat();
+    const candidates = samples.map(position => {
+      const { point, distanceM } = findNearestPoint(position, otherSamples);
+      const isCrowded = placements.some(
+        placed => measureDistanceM(placed.position, position) < spacingM
+      );
+      return {
+        placement: { position, isBelow: point.lat > position.lat },
+        score: isCrowded ? distanceM * CROWDED_SCORE_RATIO : distanceM,
+      };
+    });
+    const best = candidates.reduce((first, second) =>
+      second.score > first.score ? second : first
+    );
+    placements.push(best.placement);
+  }
+  return placements;
 }

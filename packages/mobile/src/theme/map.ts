@@ -8,12 +8,14 @@ export const mapColors = {
     trafficCasing: '#FFFFFF',
     drivenRoute: '#B9C2D0',
     alternativeCasing: '#7F9CCB',
+    selectedRouteCard: '#F1F7FF',
   },
   dark: {
     land: '#1B1F27',
     trafficCasing: '#1B1F27',
     drivenRoute: '#56627A',
     alternativeCasing: '#33496E',
+    selectedRouteCard: darkColors.primaryTint,
   },
 };
 
@@ -76,5 +78,6 @@ export const mapSizes = {
 export const mapHeightRatios = {
   mapSheet: 0.45,
   previewSheet: 0.57,
+  previewSheetWithStops: 0.46,
   itineraryCard: 0.22,
 };

@@ -2,7 +2,7 @@
 
 import { useMemo } from 'react';
 import { decodePath } from '../../guidance/geometry';
-import { findLabelPositions } from '../../helpers/routeComparison';
+import { placeRouteLabels } from '../../helpers/routeComparison';
 import { useCoarsePosition } from '../../hooks/planning/useCoarsePosition';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -38,16 +38,16 @@ export function PreviewMap({ padding }: { padding: Partial<MapPadding> }) {
     return points.length > 0 ? { bounds: computeBounds(points) } : null;
   }, [routes, start, stops, destination]);
 
-  const labelPositions = useMemo(() => findLabelPositions(routes), [routes]);
+  const placements = useMemo(() => placeRouteLabels(routes), [routes]);
   const labels = useMemo(
     () =>
       routes.map((route, index) => ({
         id: route.id,
-        position: labelPositions[index]!,
+        ...placements[index]!,
         text: formatDuration(route.durationS),
         isSelected: route === selectedRoute,
       })),
-    [routes, labelPositions, selectedRoute, formatDuration]
+    [routes, placements, selectedRoute, formatDuration]
   );
   const alternatives = useMemo(
     () => routes.filter(route => route !== selectedRoute),

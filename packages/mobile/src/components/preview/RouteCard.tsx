@@ -6,6 +6,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Route } from '../../services/api.generated';
 import { borderWidths, radii, spacing } from '../../theme';
+import { mapColors } from '../../theme/map';
 import { AppText } from '../base/AppText';
 import { Touchable } from '../controls/Touchable';
 import { AlertIcons, DelayLine, PassTags, TollTag } from './RouteTags';
@@ -27,7 +28,7 @@ export function RouteCard({
   onPress,
 }: RouteCardProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, colorScheme } = useTheme();
   const { formatDistance, formatDuration } = useFormatter();
   const description = [
     advantage && t(`preview.${advantage}`),
@@ -36,7 +37,10 @@ export function RouteCard({
     .filter(Boolean)
     .join(' · ');
   const cardColors = isSelected
-    ? { backgroundColor: colors.primaryTint, borderColor: colors.primary }
+    ? {
+        backgroundColor: mapColors[colorScheme].selectedRouteCard,
+        borderColor: colors.primary,
+      }
     : { backgroundColor: colors.card, borderColor: colors.border };
 
   return (

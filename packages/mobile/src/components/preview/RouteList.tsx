@@ -2,6 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getSchedule } from '../../helpers/plannedTime';
 import { findRouteAdvantage } from '../../helpers/routeComparison';
 import { SECOND_MS } from '../../helpers/units';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -29,11 +30,12 @@ export function RouteList() {
   const plannedTime = useAppSelector(selectPlannedTime);
   const isLoading = useAppSelector(selectIsLoadingRoutes);
 
-  function formatRouteTime({ departAt, arriveAt, durationS }: Route): string {
-    if (!plannedTime) return formatTime(nowMs + durationS * SECOND_MS);
+  function formatRouteTime(route: Route): string {
+    if (!plannedTime) return formatTime(nowMs + route.durationS * SECOND_MS);
+    const { departAtMs, arriveAtMs } = getSchedule(route);
     return plannedTime.kind === 'arriveBy'
-      ? t('preview.leaveAtTime', { time: formatTime(departAt) })
-      : formatTime(arriveAt);
+      ? t('preview.leaveAtTime', { time: formatTime(departAtMs) })
+      : formatTime(arriveAtMs);
   }
 
   if (routes.length === 0) return isLoading ? <ListSkeleton /> : null;

@@ -2,7 +2,11 @@
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { formatDayAndTime, formatSchedule } from '../../helpers/plannedTime';
+import {
+  formatDayAndTime,
+  formatSchedule,
+  getSchedule,
+} from '../../helpers/plannedTime';
 import { MINUTE_MS } from '../../helpers/units';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -38,8 +42,7 @@ export function ScheduleNotice() {
     );
   }
 
-  const departAtMs = Date.parse(route.departAt);
-  const arriveAtMs = Date.parse(route.arriveAt);
+  const { departAtMs, arriveAtMs } = getSchedule(route);
   if (kind === 'arriveBy' && arriveAtMs >= timeMs + MINUTE_MS) {
     const time = formatter.formatTime(arriveAtMs);
     return (

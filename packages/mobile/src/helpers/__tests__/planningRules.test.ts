@@ -9,7 +9,7 @@ import {
 } from '../plannedTime';
 import {
   findHiddenRoute,
-  findLabelPositions,
+  placeRouteLabels,
   findRouteAdvantage,
 } from '../routeComparison';
 import { DAY_MS, HOUR_MS } from '../units';
@@ -87,15 +87,24 @@ describe('comparing routes', () => {
     ]);
   });
 
+  test('the label of the southern route hangs below it', () => {
+    const placements = placeRouteLabels([
+      buildRoute('0,0 2500,500 5000,0'),
+      buildRoute('0,0 2500,-500 5000,0'),
+    ]);
+
+    expect(placements.map(({ isBelow }) => isBelow)).toEqual([false, true]);
+  });
+
   test('a label lies where its route is farthest from the others', () => {
-    const [, detourLabel] = findLabelPositions([
+    const [, detourLabel] = placeRouteLabels([
       buildRoute('0,0 0,5000'),
       buildRoute('0,0 0,3000 800,3500 0,4000 0,5000'),
     ]);
 
-    expect(measureDistanceM(detourLabel!, toPosition('800,3500'))).toBeLessThan(
-      100
-    );
+    expect(
+      measureDistanceM(detourLabel!.position, toPosition('800,3500'))
+    ).toBeLessThan(100);
   });
 });
 

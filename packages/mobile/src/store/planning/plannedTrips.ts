@@ -2,7 +2,7 @@
 
 import { shallowEqual } from 'react-redux';
 import { describeError } from '../../helpers/describeError';
-import type { PlannedTime } from '../../helpers/plannedTime';
+import { getSchedule, type PlannedTime } from '../../helpers/plannedTime';
 import { i18n } from '../../locales/i18n';
 import {
   api,
@@ -88,8 +88,7 @@ export const savePlannedTrip =
         id: trip.id,
         itinerary: { ...itinerary, destination },
         plannedTime,
-        departAtMs: Date.parse(route.departAt),
-        arriveAtMs: Date.parse(route.arriveAt),
+        ...getSchedule(route),
       })
     );
     if (getState().plan.itinerary === itinerary) {

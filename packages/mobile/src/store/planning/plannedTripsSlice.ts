@@ -2,18 +2,16 @@
 // names of the places, and a guest cannot list trips.
 
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { PlannedTime } from '../../helpers/plannedTime';
+import type { PlannedTime, Schedule } from '../../helpers/plannedTime';
 import { api, type SearchResult } from '../../services/api.generated';
 import { signedOut } from '../appEvents';
 import type { Itinerary } from './planSlice';
 
-export interface PlannedTrip {
+export interface PlannedTrip extends Schedule {
   /** The id of the server's Trip. */
   id: string;
   itinerary: Itinerary & { destination: SearchResult };
   plannedTime: PlannedTime;
-  departAtMs: number;
-  arriveAtMs: number;
 }
 
 const initialState: { trips: PlannedTrip[] } = { trips: [] };

@@ -79,7 +79,7 @@ function Shortcut({
         <AppText variant="row" numberOfLines={2}>
           {title}
         </AppText>
-        <AppText variant="detail" color="secondaryText" numberOfLines={1}>
+        <AppText variant="detail" color="secondaryText" numberOfLines={2}>
           {children}
         </AppText>
       </View>

@@ -19,6 +19,8 @@ export interface MapLabel {
   position: LatLng;
   text: string;
   isSelected?: boolean;
+  /** Hangs below `position` instead of standing on it. */
+  isBelow?: boolean;
 }
 
 export function buildHazardOverlay(hazards: MappedHazard[]): MapOverlay {
@@ -92,16 +94,19 @@ export function buildLabelOverlay(
   labels: MapLabel[],
   { colorScheme }: Theme
 ): MapOverlay {
-  const features = labels.map(({ id, position, text, isSelected }, index) => {
+  const features = labels.map((label, index) => {
+    const { id, position, text, isSelected, isBelow = false } = label;
     const variant = isSelected ? 'selected' : colorScheme;
     return createPoint(position, {
       id,
       text,
+      isBelow,
       image: `label_${variant}_${chooseLabelWidth(text)}`,
       color: mapLabelColors[variant].text,
       sortKey: isSelected ? -1 : index,
     });
   });
+  const textOffset = mapSizes.labelTextOffset / mapTextSizes.label;
   return {
     id: 'labels',
     data: createCollection(features),
@@ -114,10 +119,16 @@ export function buildLabelOverlay(
           'icon-image': ['get', 'image'],
           'icon-size': MARKER_SCALE,
           'icon-anchor': 'bottom',
+          'icon-rotate': ['case', ['get', 'isBelow'], 180, 0],
           'icon-padding': 0,
           'text-field': ['get', 'text'],
           'text-size': mapTextSizes.label,
-          'text-offset': [0, mapSizes.labelTextOffset / mapTextSizes.label],
+          'text-offset': [
+            'case',
+            ['get', 'isBelow'],
+            ['literal', [0, -textOffset]],
+            ['literal', [0, textOffset]],
+          ],
         },
         paint: { 'text-color': ['get', 'color'] },
       },

@@ -23,6 +23,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { isTransientError } from '../../../services/apiError';
 import {
   planClosed,
+  selectItinerary,
   selectRoutesError,
   selectSelectedRoute,
 } from '../../../store/planning/planSlice';
@@ -39,7 +40,10 @@ export function RoutePreviewScreen({
   const frame = useSafeAreaFrame();
   const hasRoute = useAppSelector(state => selectSelectedRoute(state) !== null);
   const error = useAppSelector(selectRoutesError);
-  const maxSheetHeight = frame.height * mapHeightRatios.previewSheet;
+  const { stops } = useAppSelector(selectItinerary);
+  const { previewSheet, previewSheetWithStops } = mapHeightRatios;
+  const maxSheetHeight =
+    frame.height * (stops.length > 0 ? previewSheetWithStops : previewSheet);
   const [sheetHeight, setSheetHeight] = useState(maxSheetHeight);
   const [cardHeight, setCardHeight] = useState(0);
   const cardTop = insets.top + spacing.sm;
@@ -52,7 +56,11 @@ export function RoutePreviewScreen({
   return (
     <View style={styles.screen}>
       <PreviewMap
-        padding={{ top: cardTop + cardHeight, bottom: sheetHeight }}
+        padding={{
+          top: cardTop + cardHeight,
+          right: spacing.xl,
+          bottom: sheetHeight,
+        }}
       />
       <View
         onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}

@@ -9,6 +9,7 @@ import {
   startTestApp,
   type TestApp,
 } from '../../../../dev/testing/startTestApp';
+import { roundToMinute } from '../../../helpers/plannedTime';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../helpers/units';
 import { signedOut } from '../../appEvents';
 import { cancelPlannedTrip, savePlannedTrip } from '../plannedTrips';
@@ -27,7 +28,7 @@ async function startWithTripServer(): Promise<TestApp> {
 
 /** Saves a 30-minute trip that arrives `delayMs` from now, and returns that time. */
 async function saveTrip(app: TestApp, delayMs = DAY_MS): Promise<number> {
-  const timeMs = app.device.timeMs + delayMs;
+  const timeMs = roundToMinute(app.device.timeMs + delayMs);
   serveRoutes(app, [
     {
       departAt: new Date(timeMs - DURATION_MS).toISOString(),
