@@ -74,6 +74,8 @@ export const driveCamera = {
   /** A short screen zooms out, to keep the next turn clear of the banners. */
   compactZoomOffset: -0.7,
   arrivalZoom: 16,
+  /** Space under the route in the overview, as a fraction of its height. */
+  overviewBottomRatio: 0.25,
   /** How far down the uncovered map the car is drawn. */
   carPositionRatio: 0.74,
 };

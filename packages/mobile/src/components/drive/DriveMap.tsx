@@ -2,12 +2,13 @@
 
 import { useMemo } from 'react';
 import { isArrivalStep } from '../../guidance/course';
-import { clampValue, slicePath } from '../../guidance/geometry';
+import { clampValue, slicePath, type Path } from '../../guidance/geometry';
 import { getCompletionM } from '../../guidance/maneuvers';
 import type { CameraMode } from '../../hooks/drive/useCameraMode';
 import { useDriveLayout } from '../../hooks/drive/useDriveLayout';
 import { useAppSelector } from '../../hooks/useStore';
 import type { MapPadding } from '../../platform/map/types';
+import type { BoundingBox } from '../../services/api.generated';
 import {
   selectActiveRoute,
   selectDriveItinerary,
@@ -45,6 +46,15 @@ export function selectFollowingZoom(state: RootState): number {
   );
 }
 
+/** Extends southward, so that the route clears the controls at the bottom. */
+function computeOverviewBounds(path: Path, startM: number): BoundingBox {
+  const [west, south, east, north] = computeBounds(
+    slicePath(path, startM, path.lengthM)
+  );
+  const margin = (north - south) * driveCamera.overviewBottomRatio;
+  return [west, south - margin, east, north];
+}
+
 interface DriveMapProps {
   cameraMode: CameraMode;
   /** The edges that the banner and the sheet cover. */
@@ -67,7 +77,7 @@ export function DriveMap({ cameraMode, covered, onUserMove }: DriveMapProps) {
 
   const overviewStartM = offsetM - (offsetM % OVERVIEW_STEP_M);
   const bounds = useMemo(
-    () => path && computeBounds(slicePath(path, overviewStartM, path.lengthM)),
+    () => path && computeOverviewBounds(path, overviewStartM),
     [path, overviewStartM]
   );
 

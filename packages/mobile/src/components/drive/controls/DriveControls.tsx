@@ -3,6 +3,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useDriveLayout } from '../../../hooks/drive/useDriveLayout';
 import { icons, radii, shadows, sizes, spacing } from '../../../theme';
 import { reportSizes } from '../../../theme/reports';
 import { Button } from '../../controls/Button';
@@ -27,22 +28,24 @@ export function DriveControls({
   onToggleAudio,
 }: DriveControlsProps) {
   const { t } = useTranslation();
+  const { isCompact } = useDriveLayout();
   return (
     <>
-      <View style={[styles.column, styles.leftColumn, edges]}>
+      <View style={[styles.group, styles.bottomRow, edges]}>
+        <Speedometer />
         {!isFollowing && (
-          <Animated.View entering={FadeIn}>
+          <Animated.View entering={FadeIn} style={styles.recenterArea}>
             <Button
               label={t('drive.recenter')}
-              icon={icons.navigation}
+              icon={isCompact ? undefined : icons.navigation}
+              compact={isCompact}
               onPress={onRecenter}
               style={styles.recenter}
             />
           </Animated.View>
         )}
-        <Speedometer />
       </View>
-      <View style={[styles.column, styles.rightColumn, edges]}>
+      <View style={[styles.group, styles.rightColumn, edges]}>
         <View style={styles.roundButtons}>
           <SoundButton />
           <IconButton
@@ -61,8 +64,19 @@ export function DriveControls({
 }
 
 const styles = StyleSheet.create({
-  column: { position: 'absolute', gap: spacing.sm, pointerEvents: 'box-none' },
-  leftColumn: { alignItems: 'flex-start' },
+  group: { position: 'absolute', gap: spacing.sm, pointerEvents: 'box-none' },
+  bottomRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingRight: reportSizes.button + spacing.sm,
+  },
+  recenterArea: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: reportSizes.button,
+    pointerEvents: 'box-none',
+  },
   rightColumn: { alignItems: 'flex-end' },
   roundButtons: {
     alignSelf: 'stretch',
