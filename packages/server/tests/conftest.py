@@ -23,6 +23,10 @@ def database():
     with create_temporary_database() as database_url:
         engine = create_database_engine(database_url)
         migrate_database(engine)
+        with engine.begin() as connection:
+            connection.exec_driver_sql(
+                f"ALTER DATABASE {engine.url.database} SET synchronous_commit = off"
+            )
         yield engine
         engine.dispose()
 

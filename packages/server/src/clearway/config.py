@@ -3,10 +3,18 @@
 from pathlib import Path
 from typing import Annotated, Literal
 
-from pydantic import Field, SecretStr
+from pydantic import AfterValidator, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+MIN_SECRET_LENGTH = 32
+
 Port = Annotated[int, Field(ge=0, le=65_535)]
+
+
+def _check_secret_length(secret: SecretStr) -> SecretStr:
+    if len(secret) < MIN_SECRET_LENGTH:
+        raise ValueError(f"at least {MIN_SECRET_LENGTH} characters are required")
+    return secret
 
 
 class StorageSettings(BaseSettings):
@@ -21,7 +29,7 @@ class StorageSettings(BaseSettings):
 class Settings(StorageSettings):
     """Everything that serving requests needs."""
 
-    jwt_secret: Annotated[SecretStr, Field(min_length=32)]
+    jwt_secret: Annotated[SecretStr, AfterValidator(_check_secret_length)]
     smtp_host: Annotated[str, Field(min_length=1)]
     smtp_port: Port = 587
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"

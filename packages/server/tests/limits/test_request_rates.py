@@ -2,6 +2,7 @@ import pytest
 from starlette.testclient import WebSocketDenialResponse
 
 from clearway.routers.limits import request_rates
+from clearway.services.rate_limits import get_client_network
 from tests.support.responses import get_error
 
 
@@ -59,3 +60,11 @@ def test_each_limit_counts_separately(client, allow_one_request):
     client.post("/routes")
 
     assert client.post("/trips").status_code == 422
+
+
+@pytest.mark.parametrize(
+    ("host", "expected"),
+    [("192.0.2.1", "192.0.2.1"), ("2001:db8::1", "2001:db8::/64"), ("not:valid", "not:valid")],
+)
+def test_only_an_ipv6_client_is_reduced_to_its_network(host, expected):
+    assert get_client_network(host) == expected

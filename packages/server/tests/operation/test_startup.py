@@ -1,4 +1,7 @@
-"""`clearway serve` refuses an incomplete installation with one line."""
+"""The command starts fast, and `serve` refuses an incomplete installation with one line."""
+
+import subprocess
+import sys
 
 import pytest
 from sqlalchemy import text
@@ -60,3 +63,11 @@ def test_another_schema_revision_is_refused(empty_database, revision, advice):
         connection.execute(text("INSERT INTO alembic_version VALUES (:id)"), {"id": revision})
 
     assert advice in get_exit_message()
+
+
+def test_the_command_loads_no_large_library_before_it_runs():
+    script = "import sys, clearway.cli; print(*sys.modules)"
+
+    module_names = subprocess.check_output([sys.executable, "-c", script], text=True).split()
+
+    assert {"fastapi", "numpy", "sqlalchemy", "valhalla"}.isdisjoint(module_names)

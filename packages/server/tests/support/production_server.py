@@ -2,7 +2,7 @@
 
 import json
 import socket
-from contextlib import ExitStack, contextmanager, nullcontext
+from contextlib import ExitStack, contextmanager, nullcontext, suppress
 
 import httpx2
 import psutil
@@ -66,9 +66,13 @@ class ProductionServer:
         )
 
     def list_workers(self):
-        started_ids = {entry["pid"] for entry in self.list_log_entries(event="worker_started")}
-        parent = psutil.Process(self.process.pid)
-        return [process for process in (parent, *parent.children()) if process.pid in started_ids]
+        workers = []
+        for entry in self.list_log_entries(event="worker_started"):
+            with suppress(psutil.NoSuchProcess):
+                process = psutil.Process(entry["pid"])
+                if self.process.pid in (process.pid, process.ppid()):
+                    workers.append(process)
+        return workers
 
     def wait_for_workers(self):
         wait_until(lambda: len(self.list_workers()) == self._worker_count, TIMEOUT_S)

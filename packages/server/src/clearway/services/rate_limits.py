@@ -1,5 +1,6 @@
 """Fixed-window request counters, either shared through PostgreSQL or local to a worker."""
 
+from contextlib import suppress
 from dataclasses import dataclass, replace
 from datetime import datetime, timedelta
 from hashlib import sha256
@@ -87,5 +88,8 @@ def delete_expired_rate_limits(session: Session, now: datetime) -> None:
 
 def get_client_network(client_host: str) -> str:
     """Reduce an IPv6 address to its /64 prefix, all of which belongs to one subscriber."""
-    is_ipv6 = ":" in client_host and "." not in client_host
-    return str(ip_network((client_host, 64), strict=False)) if is_ipv6 else client_host
+    if ":" in client_host and "." not in client_host:
+        # A proxy can forward text that is not an address.
+        with suppress(ValueError):
+            return str(ip_network((client_host, 64), strict=False))
+    return client_host
