@@ -55,8 +55,8 @@ export const mapSizes = {
   floatingButton: 48,
   /** Height that controls leave free above a sheet for the attribution. */
   attribution: 30,
-  /** Space around fitted bounds; the top one holds a pin. */
-  boundsMargin: { top: 52, right: 44, bottom: 32, left: 44 },
+  /** Space around fitted bounds, which holds a pin or a label. */
+  boundsMargin: { top: 52, right: 44, bottom: 44, left: 44 },
   /** Least width and height that padding leaves for the camera. */
   minimumViewport: 48,
   labelCharacterWidth: 7.4,
