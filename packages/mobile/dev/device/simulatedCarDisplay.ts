@@ -1,8 +1,32 @@
-// A car display that is never connected.
+// A car display that records what it shows. It starts disconnected.
 
-import type { CarDisplayAdapter } from '../../src/platform/car/types';
-import { Observable } from './Observable';
+import type {
+  CarAlert,
+  CarContent,
+  CarDisplayAdapter,
+  CarEvent,
+} from '../../src/platform/car/types';
 
-export function createSimulatedCarDisplay(): CarDisplayAdapter {
-  return { watchConnection: new Observable(false).watch };
+export interface SimulatedCarDisplay extends CarDisplayAdapter {
+  content: CarContent | null;
+  readonly alerts: CarAlert[];
+  emitEvent(event: CarEvent): void;
+}
+
+export function createSimulatedCarDisplay(): SimulatedCarDisplay {
+  const watchers = new Set<(event: CarEvent) => void>();
+  const display: SimulatedCarDisplay = {
+    content: null,
+    alerts: [],
+    emitEvent: event => watchers.forEach(watcher => watcher(event)),
+    watchEvents(onEvent) {
+      watchers.add(onEvent);
+      return () => watchers.delete(onEvent);
+    },
+    showContent(content) {
+      display.content = content;
+    },
+    showAlert: alert => display.alerts.push(alert),
+  };
+  return display;
 }

@@ -1,0 +1,45 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { startTestDrive } from '../../../../dev/testing/driveActions';
+import { toPosition } from '../../../../dev/fixtures/drawnRoutes';
+import { AppProviders } from '../../../context/AppProviders';
+import {
+  preferencesChanged,
+  type PreferencesState,
+} from '../../../store/preferencesSlice';
+import { CarMap } from '../CarMap';
+
+const INSETS = { top: 0, right: 0, bottom: 0, left: 160 };
+
+async function renderCarMap(
+  preferences: Partial<PreferencesState> = {}
+): Promise<void> {
+  const { adapters, store } = await startTestDrive();
+  store.dispatch(preferencesChanged(preferences));
+  render(
+    <AppProviders adapters={adapters} store={store}>
+      <CarMap colorScheme="dark" height={240} insets={INSETS} />
+    </AppProviders>
+  );
+  fireEvent(screen.root, 'layout', {
+    nativeEvent: { layout: { width: 400, height: 240 } },
+  });
+}
+
+test('the map follows the car, clear of the maneuver card', async () => {
+  await renderCarMap();
+  expect(screen.getByTestId('map').props.camera).toMatchObject({
+    center: { lat: expect.closeTo(toPosition('0,0').lat, 4) },
+    padding: { left: INSETS.left },
+  });
+});
+
+test('the car’s night mode overrides the appearance setting', async () => {
+  await renderCarMap({ appearance: 'light' });
+  expect(screen.getByTestId('map')).toHaveProp('colorScheme', 'dark');
+});
+
+test('with the car display off, a message replaces the map', async () => {
+  await renderCarMap({ carDisplay: false });
+  expect(screen.getByText('Car display is off')).toBeOnTheScreen();
+  expect(screen.queryByTestId('map')).not.toBeOnTheScreen();
+});
