@@ -3,12 +3,27 @@
 from collections.abc import Sequence
 from datetime import datetime
 from functools import cache
+from typing import Any
 from uuid import UUID
 
 import orjson
-from geoalchemy2.shape import from_shape
 from shapely import LineString
-from sqlalchemy import Executable, Select, Text, bindparam, cast, exists, func, select
+from sqlalchemy import (
+    ColumnElement,
+    Executable,
+    Float,
+    Integer,
+    LargeBinary,
+    Row,
+    Select,
+    Text,
+    bindparam,
+    cast,
+    exists,
+    func,
+    select,
+    true,
+)
 from sqlalchemy.orm import Session
 
 from clearway.errors import ErrorCode, InvalidInputError, NotFoundError
@@ -25,6 +40,7 @@ from clearway.services.reports.filters import (
 )
 
 MAX_LISTED_REPORTS = 500
+SAMPLE_GRID_SIZE = 8
 VERTICES_PER_LINE_PART = 16
 
 _FIELD_ALIASES = [field.alias for field in Report.model_fields.values()]
@@ -35,37 +51,65 @@ def list_reports_as_json(
 ) -> bytes:
     """Return a serialized ReportList of the reports nearest to the center of `bbox`.
 
+    A truncated list adds a sample of the whole area, so that no occupied part of a map is empty.
     Building a Pydantic model per report would take longer than the query itself.
     """
-    query = _build_area_query(chosen_country)
-    reports = []
-    for part in split_at_antimeridian(bbox):
-        rows = session.connection().execute(query, part._asdict() | {"now": now})
-        reports += [dict(zip(_FIELD_ALIASES, row, strict=True)) for row in rows.all()]
-    return orjson.dumps(
-        {"reports": reports[:MAX_LISTED_REPORTS], "isTruncated": len(reports) > MAX_LISTED_REPORTS},
-        option=orjson.OPT_UTC_Z,
-    )
+    rows = _fetch_area_rows(session, _build_area_query(chosen_country), now, bbox)
+    is_truncated = len(rows) > MAX_LISTED_REPORTS
+    if is_truncated:
+        sample = _fetch_area_rows(session, _build_sample_query(chosen_country), now, bbox)
+        rows = list({row.id: row for row in rows[:MAX_LISTED_REPORTS] + sample}.values())
+    reports = [dict(zip(_FIELD_ALIASES, row, strict=True)) for row in rows]
+    return orjson.dumps({"reports": reports, "isTruncated": is_truncated}, option=orjson.OPT_UTC_Z)
+
+
+def _fetch_area_rows(
+    session: Session, query: Executable, now: datetime, bbox: BoundingBox
+) -> list[Row[*tuple[Any, ...]]]:
+    return [
+        row
+        for part in split_at_antimeridian(bbox)
+        for row in session.connection().execute(query, part._asdict() | {"now": now}).all()
+    ]
 
 
 @cache
 def _build_area_query(chosen_country: str | None) -> Executable:
     """Takes the parameters `now`, `west`, `south`, `east` and `north`."""
-    columns = [
-        cast(ReportRow.id, Text) if name == "id" else getattr(ReportRow, name)
-        for name in Report.model_fields
-    ]
     area = func.ST_MakeEnvelope(*map(bindparam, BoundingBox._fields), 4326)
     return (
-        select(*columns)
-        .where(
-            ReportRow.position.bool_op("&&")(area),
-            is_active(bindparam("now")),
-            is_allowed(chosen_country),
-        )
+        _select_in_area(area, chosen_country)
         # The spatial index yields this order, so the cost does not grow with the area.
         .order_by(ReportRow.position.distance_centroid(func.ST_Centroid(area)))
         .limit(MAX_LISTED_REPORTS + 1)
+    )
+
+
+@cache
+def _build_sample_query(chosen_country: str | None) -> Executable:
+    """Select one report per cell of a grid. Takes the parameters of the area query."""
+    west, south, east, north = (bindparam(name, type_=Float) for name in BoundingBox._fields)
+    width, height = (east - west) / SAMPLE_GRID_SIZE, (north - south) / SAMPLE_GRID_SIZE
+    cell_index = func.generate_series(0, SAMPLE_GRID_SIZE**2 - 1, type_=Integer).column_valued()
+    cell_west = west + width * (cell_index % SAMPLE_GRID_SIZE)
+    cell_south = south + height * (cell_index // SAMPLE_GRID_SIZE)
+    area = func.ST_MakeEnvelope(cell_west, cell_south, cell_west + width, cell_south + height, 4326)
+    cells = select(area.label("area")).subquery()
+    report = _select_in_area(cells.c.area, chosen_country).limit(1).lateral()
+    return select(report).select_from(cells).join(report, true())
+
+
+def _select_in_area(
+    area: ColumnElement[Any], chosen_country: str | None
+) -> Select[*tuple[Any, ...]]:
+    columns = [
+        cast(ReportRow.id, Text).label("id") if name == "id" else getattr(ReportRow, name)
+        for name in Report.model_fields
+    ]
+    return select(*columns).where(
+        ReportRow.position.bool_op("&&")(area),
+        is_active(bindparam("now")),
+        is_allowed(chosen_country),
     )
 
 
@@ -75,22 +119,25 @@ def list_reports_near_line(
     """Return the visible reports within `distance_m` of `line` (lng, lat), in any direction."""
     _, south, _, north = line.bounds
     margin_deg = convert_to_degrees(distance_m, max(abs(south), abs(north)))
+    parameters = {"now": now, "line": line.wkb, "margin_deg": margin_deg, "distance_m": distance_m}
+    return session.scalars(_build_line_query(chosen_country), parameters).all()
+
+
+@cache
+def _build_line_query(chosen_country: str | None) -> Select[ReportRow]:
+    """Takes the parameters `now`, `line` (WKB), `margin_deg` and `distance_m`."""
+    line = func.ST_GeomFromWKB(bindparam("line", type_=LargeBinary), 4326)
     # Short parts have small bounding boxes, which keeps the index selective on a long line.
-    part = select(
-        func.ST_Subdivide(from_shape(line, 4326, extended=True), VERTICES_PER_LINE_PART).label(
-            "line"
-        )
-    ).subquery()
+    part = select(func.ST_Subdivide(line, VERTICES_PER_LINE_PART).label("line")).subquery()
     nearby_ids = (
         select(ReportRow.id)
-        .join(part, func.ST_DWithin(ReportRow.position, part.c.line, margin_deg))
+        .join(part, func.ST_DWithin(ReportRow.position, part.c.line, bindparam("margin_deg")))
         .where(
-            is_active(now), func.ST_DistanceSphere(ReportRow.position, part.c.line) <= distance_m
+            is_active(bindparam("now")),
+            func.ST_DistanceSphere(ReportRow.position, part.c.line) <= bindparam("distance_m"),
         )
     )
-    return session.scalars(
-        select(ReportRow).where(ReportRow.id.in_(nearby_ids), is_allowed(chosen_country))
-    ).all()
+    return select(ReportRow).where(ReportRow.id.in_(nearby_ids), is_allowed(chosen_country))
 
 
 def list_own_closures(session: Session, now: datetime, user_id: UUID) -> Sequence[ReportRow]:
