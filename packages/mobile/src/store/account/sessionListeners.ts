@@ -1,26 +1,34 @@
-// Keeps the keychain and the API cache in step with the session.
+// Synchronizes the keychain and the API cache with the session.
 
 import { isAnyOf } from '@reduxjs/toolkit';
 import { i18n } from '../../locales/i18n';
 import { api } from '../../services/api.generated';
 import { tokenRejected } from '../../services/baseApi';
+import { socketConnected } from '../alerts/live/realtimeSlice';
 import { appStarted, appStopped, signedOut } from '../appEvents';
 import {
+  connectivityChanged,
   foregroundChanged,
   selectHasStarted,
   selectIsForeground,
 } from '../device/deviceSlice';
 import { toastShown } from '../toastSlice';
 import type { StartListening } from '../types';
+import { revokeStoredToken } from './revokeStoredToken';
 import { selectIsSignedIn, signedIn } from './sessionSlice';
+import { expireSession } from './sessionThunks';
 import { clearStoredToken } from './storedToken';
 
 export function addSessionListeners(startListening: StartListening): void {
   startListening({
     actionCreator: tokenRejected,
-    effect(_, { dispatch }) {
-      dispatch(signedOut({ reason: 'expired' }));
-    },
+    effect: (_, { dispatch }) => dispatch(expireSession()),
+  });
+
+  // The iOS keychain outlives an uninstall, so a first start can find a token too.
+  startListening({
+    matcher: isAnyOf(appStarted, connectivityChanged, socketConnected),
+    effect: (_, { dispatch }) => dispatch(revokeStoredToken()),
   });
 
   startListening({
@@ -35,7 +43,8 @@ export function addSessionListeners(startListening: StartListening): void {
     actionCreator: signedOut,
     async effect({ payload }, { condition, dispatch, getState }) {
       dispatch(api.util.resetApiState());
-      void dispatch(clearStoredToken());
+      const isTokenValid = payload.reason === 'requested';
+      void dispatch(isTokenValid ? revokeStoredToken() : clearStoredToken());
       // The language of the notice is set when the app starts.
       if (!selectHasStarted(getState())) await condition(appStarted.match);
       dispatch(toastShown(i18n.t(`auth.signedOut.${payload.reason}`), 'info'));
