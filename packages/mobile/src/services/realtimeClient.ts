@@ -18,7 +18,7 @@ export interface RealtimeHandlers {
   onMessage(message: ServerMessage): void;
   /** The server has answered on a new socket. */
   onConnected(): void;
-  /** The socket failed or fell silent, and a retry is scheduled. */
+  /** The socket failed or timed out, and a retry is scheduled. */
   onInterrupted(): void;
   onTokenRejected(): void;
 }
@@ -117,7 +117,7 @@ export class RealtimeClient {
     }
   }
 
-  /** A connection that dies in a tunnel never closes; only silence reveals it. */
+  /** A half-open connection emits no `close`; only a timeout detects it. */
   private sendPing(): void {
     this.sendMessage({ type: 'ping' });
     this.scheduleStep(() => this.handleFailure(), REQUEST_TIMEOUT_MS);

@@ -11,7 +11,7 @@ interface SheetHeaderProps {
   title: string;
   subtitle?: string | null;
   leading?: ReactNode;
-  onClose(): void;
+  onClose?(): void;
 }
 
 export function SheetHeader({
@@ -34,11 +34,13 @@ export function SheetHeader({
           </AppText>
         ) : null}
       </View>
-      <IconButton
-        icon={icons.close}
-        label={t('common.close')}
-        onPress={onClose}
-      />
+      {onClose && (
+        <IconButton
+          icon={icons.close}
+          label={t('common.close')}
+          onPress={onClose}
+        />
+      )}
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { Page } from '../../layout/Page';
 import { ListSection } from '../../lists/ListSection';
 import { BenefitList } from '../BenefitList';
 
-/** Catches typing slips at once; the server validates the address in full. */
+/** Catches typing errors at once; the server validates the address in full. */
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 const MAX_EMAIL_LENGTH = 254;
 

@@ -1,5 +1,5 @@
-// The Report Sheet's optional second step. The report is sent when the
-// countdown ends; choosing a subtype or a lane restarts it.
+// The Report Sheet's optional second step. A countdown closes the sheet, which
+// sends the report; choosing a subtype or a lane restarts it.
 
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { REPORT_TYPE_CONFIG } from '../../../config/reportTypes';
 import { getAlertLabel } from '../../../helpers/reportLabels';
 import { useCountdown } from '../../../hooks/reports/useCountdown';
+import { useSendOnClose } from '../../../hooks/reports/useSendOnClose';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppSelector } from '../../../hooks/useStore';
 import type {
@@ -36,7 +37,7 @@ interface ReportRefinementProps {
   type: ReportType;
   road: string;
   onSend(choice: ReportChoice): void;
-  onBack(): void;
+  onCancel(): void;
   onClose(): void;
 }
 
@@ -44,7 +45,7 @@ export function ReportRefinement({
   type,
   road,
   onSend,
-  onBack,
+  onCancel,
   onClose,
 }: ReportRefinementProps) {
   const { t } = useTranslation();
@@ -54,7 +55,7 @@ export function ReportRefinement({
   const isLocked = useAppSelector(selectIsReportingLocked);
   const { subtypes, lanes } = REPORT_TYPE_CONFIG[type];
   const name = getAlertLabel(type);
-  const sendChoice = () => onSend({ type, subtype, lane });
+  useSendOnClose(() => onSend({ type, subtype, lane }));
   useAnnouncement(t('reports.sheet.sendingSoon', { name }));
 
   return (
@@ -63,9 +64,8 @@ export function ReportRefinement({
         title={name}
         subtitle={road}
         leading={<ReportBadge kind={type} size={sizes.badgeLarge} />}
-        onClose={onClose}
       />
-      <SendCountdown key={`${subtype}:${lane}`} onElapsed={sendChoice} />
+      <SendCountdown key={`${subtype}:${lane}`} onElapsed={onClose} />
       {!isLocked && subtypes.length > 0 && (
         <View style={styles.section}>
           <AppText role="heading" variant="section" color="secondaryText">
@@ -105,15 +105,15 @@ export function ReportRefinement({
       )}
       <View style={styles.buttons}>
         <Button
-          label={t('common.back')}
+          label={t('common.cancel')}
           variant="secondary"
-          onPress={onBack}
-          style={styles.back}
+          onPress={onCancel}
+          style={styles.cancel}
         />
         <Button
           label={t('reports.sheet.sendNow')}
           icon={icons.send}
-          onPress={sendChoice}
+          onPress={onClose}
           style={styles.send}
         />
       </View>
@@ -138,6 +138,6 @@ const styles = StyleSheet.create({
   section: { gap: spacing.sm, marginTop: spacing.xs },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   buttons: { flexDirection: 'row', gap: spacing.sm },
-  back: { flexGrow: 1, minHeight: sizes.driveTouchTarget },
+  cancel: { flexGrow: 1, minHeight: sizes.driveTouchTarget },
   send: { flexGrow: 2, flexShrink: 1, minHeight: sizes.driveTouchTarget },
 });

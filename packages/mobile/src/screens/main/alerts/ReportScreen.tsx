@@ -17,7 +17,10 @@ import { useAdapters } from '../../../context/AdaptersContext';
 import { describeRoad } from '../../../helpers/reportLabels';
 import { useRequireSignIn } from '../../../hooks/account/useRequireSignIn';
 import { useReportCooldown } from '../../../hooks/reports/useReportCooldown';
-import { useReportPosition } from '../../../hooks/reports/useReportPosition';
+import {
+  useReportPosition,
+  type ReportPosition,
+} from '../../../hooks/reports/useReportPosition';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import type { ScreenProps } from '../../../navigation/types';
 import type { ReportType } from '../../../services/api.generated';
@@ -35,7 +38,7 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>) {
   const [chosenType, setChosenType] = useState<ReportType | null>(null);
 
   function closeSheet() {
-    // A countdown can end while the sign-in screen lies above the sheet.
+    // The sheet can be closed already, or covered by the sign-in screen.
     if (navigation.isFocused()) navigation.goBack();
   }
 
@@ -44,11 +47,10 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>) {
     requireSignIn('report', () => setChosenType(type));
   }
 
-  function sendReport(choice: ReportChoice) {
-    // The first tap of a double tap has already closed the sheet.
-    if (!position || !navigation.isFocused()) return;
-    const { lat, lng, headingDeg } = position;
-    navigation.goBack();
+  function sendReport(
+    choice: ReportChoice,
+    { lat, lng, headingDeg }: ReportPosition
+  ) {
     void dispatch(
       submitReport({
         ...choice,
@@ -72,8 +74,8 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>) {
         <ReportRefinement
           type={chosenType}
           road={road}
-          onSend={sendReport}
-          onBack={() => setChosenType(null)}
+          onSend={choice => sendReport(choice, position)}
+          onCancel={() => setChosenType(null)}
           onClose={closeSheet}
         />
       );

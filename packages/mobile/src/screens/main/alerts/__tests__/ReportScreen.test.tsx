@@ -63,10 +63,42 @@ test('a refinement restarts the countdown', async () => {
   ]);
 });
 
-test('going back during the countdown sends nothing', async () => {
+test('dismissing the sheet during the countdown sends the report', async () => {
   openSheet();
   pressText('Hazard');
-  pressText('Back');
+  pressText('Pothole');
+  fireEvent(screen.getByText('Send now'), 'accessibilityEscape');
+  await act(flushPromises);
+
+  expect(listPostedReports()).toMatchObject([{ subtype: 'pothole' }]);
+});
+
+test('leaving the app during the countdown sends the report', async () => {
+  openSheet();
+  pressText('Hazard');
+  act(() => app.device.isForeground.set(false));
+  await act(flushPromises);
+
+  expect(listPostedReports()).toMatchObject([{ type: 'hazard' }]);
+});
+
+test('a double tap on Send now sends one report', async () => {
+  openSheet();
+  pressText('Hazard');
+  await act(async () => {
+    pressText('Send now');
+    pressText('Send now');
+  });
+  await advanceSeconds(SEND_DELAY_S);
+
+  expect(listPostedReports()).toHaveLength(1);
+});
+
+test('closing the sheet after Cancel sends nothing', async () => {
+  openSheet();
+  pressText('Hazard');
+  pressText('Cancel');
+  fireEvent.press(screen.getByLabelText('Close'));
   await advanceSeconds(SEND_DELAY_S);
 
   expect(listPostedReports()).toEqual([]);
