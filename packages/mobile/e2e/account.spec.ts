@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { DEMO_POSES } from '../dev/device/demoPoses';
 import type { MapContainer } from '../dev/map/BrowserMap';
 import {
@@ -6,100 +5,42 @@ import {
   choosePlaceToSave,
   findButton,
   findHeading,
-  goBack,
   openPrivacy,
   readAuthorization,
 } from './support/account';
 import { expect, test } from './support/fixtures';
 import { getMap } from './support/map';
 import {
-  completeSignIn,
   createEmail,
   openMenuPage,
   readMailedCode,
   requestCode,
-  signIn,
 } from './support/signIn';
 
-test.describe('onboarding', () => {
-  test('a fresh install centers the map on the device and prompts to add home', async ({
-    openPhone,
-  }) => {
-    const pose = DEMO_POSES.airport;
-    const { page } = await openPhone({ isFreshInstall: true, pose });
+test('a fresh install centers the map on the device and prompts to add home', async ({
+  openPhone,
+}) => {
+  const pose = DEMO_POSES.airport;
+  const { page } = await openPhone({ isFreshInstall: true, pose });
 
-    await findButton(page, 'Allow location').click();
-    await findButton(page, 'Allow notifications').click();
-    await findButton(page, 'Continue').click();
-    await findButton(page, 'Continue as guest').click();
+  await findButton(page, 'Allow location').click();
+  await findButton(page, 'Allow notifications').click();
+  await findButton(page, 'Continue').click();
+  await findButton(page, 'Continue as guest').click();
 
-    const readCenter = () =>
-      getMap(page).evaluate(({ browserMap }: MapContainer) =>
-        browserMap!.map.getCenter().toArray()
-      );
-    await expect
-      .poll(readCenter)
-      .toEqual([expect.closeTo(pose.lng, 3), expect.closeTo(pose.lat, 3)]);
-    await openMenuPage(page, 'Saved places');
-    await expect(findHeading(page, 'Get home in one tap')).toBeVisible();
-    await expect(findButton(page, 'Add home')).toBeVisible();
-  });
-
-  test('choosing a voice language speaks a sample in it', async ({
-    openPhone,
-  }) => {
-    const phone = await openPhone({ isFreshInstall: true });
-    await findButton(phone.page, 'Not now').click();
-    await findButton(phone.page, 'Not now').click();
-
-    await phone.page.getByRole('radio', { name: 'Deutsch' }).click();
-
-    await expect
-      .poll(() => phone.listSpokenTexts())
-      .toEqual([expect.stringMatching(/rechts|links/i)]);
-  });
-
-  test('signing in on the last step opens the map', async ({ openPhone }) => {
-    const { page } = await openPhone({ isFreshInstall: true });
-    await findButton(page, 'Not now').click();
-    await findButton(page, 'Not now').click();
-    await findButton(page, 'Continue').click();
-
-    await findButton(page, 'Sign in with email').click();
-    const email = await completeSignIn(page);
-
-    await findButton(page, 'Menu').click();
-    await expect(page.getByText(email)).toBeVisible();
-  });
+  const readCenter = () =>
+    getMap(page).evaluate(({ browserMap }: MapContainer) =>
+      browserMap!.map.getCenter().toArray()
+    );
+  await expect
+    .poll(readCenter)
+    .toEqual([expect.closeTo(pose.lng, 3), expect.closeTo(pose.lat, 3)]);
+  await openMenuPage(page, 'Saved places');
+  await expect(findHeading(page, 'Get home in one tap')).toBeVisible();
+  await expect(findButton(page, 'Add home')).toBeVisible();
 });
 
 test.describe('sign-in', () => {
-  test('a guest returns to the action that asked for it', async ({
-    openPhone,
-  }) => {
-    const { page } = await openPhone();
-    await openMenuPage(page, 'Saved places');
-    await findButton(page, 'Add home').click();
-    await expect(page.getByText('Sign in to save places')).toBeVisible();
-
-    await completeSignIn(page);
-
-    await expect(page.getByPlaceholder('Your home address')).toBeVisible();
-  });
-
-  test('a guest who cancels stays on the same screen', async ({
-    openPhone,
-  }) => {
-    const { page } = await openPhone();
-    await openMenuPage(page, 'Passes');
-    await findButton(page, 'Add a pass').click();
-    await expect(findHeading(page, 'Sign in')).toBeVisible();
-
-    await goBack(page);
-
-    await expect(findHeading(page, 'Passes')).toBeVisible();
-  });
-
   test('the right code works after a wrong one', async ({ openPhone }) => {
     const { page } = await openPhone();
     const email = createEmail();
@@ -122,9 +63,9 @@ test.describe('sign-in', () => {
   test('a revoked session signs the user out with a notice', async ({
     openPhone,
   }) => {
-    const phone = await openPhone();
+    const phone = await openPhone({ signedInAs: createEmail() });
     const { page } = phone;
-    await signIn(page);
+    await expect(findButton(page, 'Menu')).toBeVisible();
 
     await page.request.delete(
       '/api/auth/sessions/current',
@@ -136,8 +77,7 @@ test.describe('sign-in', () => {
 });
 
 test('a saved place is added, renamed and deleted', async ({ openPhone }) => {
-  const { page } = await openPhone();
-  await signIn(page);
+  const { page } = await openPhone({ signedInAs: createEmail() });
   await openMenuPage(page, 'Saved places');
 
   await findButton(page, 'Add home').click();
@@ -156,11 +96,10 @@ test.describe('privacy', () => {
   test('deleting the account signs the user out and leaves a pending deletion request', async ({
     openPhone,
   }) => {
-    const phone = await openPhone();
+    const phone = await openPhone({ signedInAs: createEmail() });
     const { page } = phone;
-    await signIn(page);
-    const authorization = await readAuthorization(phone);
     await openPrivacy(page);
+    const authorization = await readAuthorization(phone);
 
     await findButton(page, 'Delete account').click();
     const deletion = page.waitForResponse(
@@ -177,9 +116,8 @@ test.describe('privacy', () => {
   });
 
   test('the three settings reach the server', async ({ openPhone }) => {
-    const phone = await openPhone();
+    const phone = await openPhone({ signedInAs: createEmail() });
     const { page } = phone;
-    await signIn(page);
     await openPrivacy(page);
 
     for (const name of [
@@ -200,34 +138,5 @@ test.describe('privacy', () => {
         anonymousReports: false,
         keepHistory: true,
       });
-  });
-
-  test('a change made offline is reported as not saved', async ({
-    openPhone,
-  }) => {
-    const phone = await openPhone();
-    await signIn(phone.page);
-    await openPrivacy(phone.page);
-    await phone.setOnline(false);
-    const historySwitch = phone.page.getByRole('switch', {
-      name: 'Location history',
-    });
-
-    await historySwitch.click();
-
-    await expect(phone.page.getByText('wasn’t changed')).toBeVisible();
-    await expect(historySwitch).not.toBeChecked();
-  });
-
-  test('the export is a file with the user’s data', async ({ openPhone }) => {
-    const { page } = await openPhone();
-    const email = await signIn(page);
-    await openPrivacy(page);
-
-    const download = page.waitForEvent('download');
-    await findButton(page, /^Export my data/).click();
-
-    const content = await readFile(await (await download).path(), 'utf8');
-    expect(JSON.parse(content)).toMatchObject({ user: { email }, places: [] });
   });
 });

@@ -11,7 +11,7 @@ import {
   openAlertDetail,
   tapButton,
 } from './support/reports';
-import { completeSignIn, signIn } from './support/signIn';
+import { completeSignIn, createEmail } from './support/signIn';
 
 const DELIVERY_TIMEOUT_MS = 10_000;
 
@@ -36,8 +36,7 @@ test('the Report Sheet is locked at 60 km/h until the user is a passenger', asyn
 test('a police report reaches a second user within 10 s with a count of 1', async ({
   openPhone,
 }) => {
-  const { page: reporter } = await openPhone();
-  await signIn(reporter);
+  const { page: reporter } = await openPhone({ signedInAs: createEmail() });
   const { page: viewer } = await openPhone();
   expect(await countAlertPins(viewer)).toBe(0);
 
@@ -57,22 +56,17 @@ test('a police report reaches a second user within 10 s with a count of 1', asyn
 test('three "not there" votes remove a report from every map', async ({
   openPhone,
 }) => {
-  test.slow();
-  const { page: viewer } = await openPhone();
-  const report = await reportAsAnotherDriver(viewer);
-  await openAlertDetail(viewer, report);
-  const pages = [viewer];
+  const openVoter = async () =>
+    (await openPhone({ signedInAs: createEmail() })).page;
+  const pages = await Promise.all([openVoter(), openVoter(), openVoter()]);
+  const report = await reportAsAnotherDriver(pages[0]);
 
-  for (let voteCount = 0; voteCount < 3; voteCount += 1) {
-    expect(await countAlertPins(viewer)).toBe(1);
-    const { page: voter } = await openPhone();
-    await openAlertDetail(voter, report);
-    await tapButton(getAlertDetail(voter), 'Not there');
-    await completeSignIn(voter);
-    await expect(getAlertDetail(voter)).toContainText(
+  for (const page of pages) {
+    await openAlertDetail(page, report);
+    await tapButton(getAlertDetail(page), 'Not there');
+    await expect(getAlertDetail(page)).toContainText(
       /You said it’s not there|has ended/
     );
-    pages.push(voter);
   }
 
   for (const page of pages) {

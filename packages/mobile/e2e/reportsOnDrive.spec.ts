@@ -5,6 +5,7 @@ import {
   startSignedInDrive,
 } from './support/reportsOnDrive';
 import { listServerReports, sendReport, tapButton } from './support/reports';
+import { createEmail } from './support/signIn';
 
 async function readManeuverDistanceKm(page: Page): Promise<number> {
   const distance = page
@@ -16,7 +17,7 @@ async function readManeuverDistanceKm(page: Page): Promise<number> {
 test('in airplane mode guidance continues, and a queued report is posted on reconnect', async ({
   openPhone,
 }) => {
-  const phone = await openPhone();
+  const phone = await openPhone({ signedInAs: createEmail() });
   const { page } = phone;
   await startSignedInDrive(phone);
   await phone.setOnline(false);
@@ -41,7 +42,7 @@ test('in airplane mode guidance continues, and a queued report is posted on reco
 });
 
 test('an alert ahead is shown, and spoken once', async ({ openPhone }) => {
-  const phone = await openPhone();
+  const phone = await openPhone({ signedInAs: createEmail() });
   const banner = phone.page.getByText(/^Police in /);
   await startSignedInDrive(phone);
   await reportPoliceAhead(phone, 600);
@@ -57,7 +58,7 @@ test('an alert ahead is shown, and spoken once', async ({ openPhone }) => {
 });
 
 test('one tap confirms an alert after passing it', async ({ openPhone }) => {
-  const phone = await openPhone();
+  const phone = await openPhone({ signedInAs: createEmail() });
   await startSignedInDrive(phone);
   await reportPoliceAhead(phone, 250);
   await phone.setSpeed(40);

@@ -6,7 +6,7 @@ import type { SimulatedDevice } from './SimulatedDevice';
 import { createSimulatedCarDisplay } from './simulatedCarDisplay';
 import { createSimulatedMediaControl } from './simulatedMediaControl';
 
-const TOKEN_KEY = 'keychain:token';
+export const TOKEN_KEY = 'keychain:token';
 
 const INSTALLED_VOICES = [
   'en-US',

@@ -13,12 +13,7 @@ import {
 import { captureScreen, scaleText } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { AIRPORT_QUERY, openPreview } from '../support/planning';
-import {
-  createEmail,
-  openMenuPage,
-  requestCode,
-  signIn,
-} from '../support/signIn';
+import { createEmail, openMenuPage, requestCode } from '../support/signIn';
 
 const SMALL_PHONE = { width: 320, height: 568 };
 
@@ -86,8 +81,7 @@ test('settings', async ({ openPhone }) => {
 });
 
 test('places and passes', async ({ openPhone }) => {
-  const { page } = await openPhone();
-  await signIn(page);
+  const { page } = await openPhone({ signedInAs: createEmail() });
   await openMenuPage(page, 'Saved places');
   await findButton(page, 'Add home').click();
   await choosePlaceToSave(page, 'Avenida Brasil');
@@ -122,9 +116,8 @@ test('places and passes', async ({ openPhone }) => {
 });
 
 test('trips and privacy', async ({ openPhone }) => {
-  const phone = await openPhone();
+  const phone = await openPhone({ signedInAs: createEmail() });
   const { page } = phone;
-  await signIn(page);
   const authorization = await readAuthorization(phone);
   const tomorrow = new Date(Date.now() + 86_400_000).toISOString();
   const { pocitos, airport } = DEMO_POSES;
@@ -165,8 +158,7 @@ test('trips and privacy', async ({ openPhone }) => {
 });
 
 test('the sharing consent card', async ({ openPhone }) => {
-  const { page } = await openPhone();
-  await signIn(page);
+  const { page } = await openPhone({ signedInAs: createEmail() });
   await openPreview(page, AIRPORT_QUERY);
   await findButton(page, 'Go').click();
   await expect(findButton(page, 'Share my speed')).toBeVisible();
@@ -174,8 +166,7 @@ test('the sharing consent card', async ({ openPhone }) => {
 });
 
 test('a moderator’s menu', async ({ openPhone }) => {
-  const { page } = await openPhone();
-  await signIn(page, 'moderator@example.com');
+  const { page } = await openPhone({ signedInAs: 'moderator@example.com' });
   await findButton(page, 'Menu').click();
   await captureScreen(page, 'menu-moderator');
 });

@@ -17,7 +17,7 @@ import {
   reportPoliceAhead,
   startSignedInDrive,
 } from '../support/reportsOnDrive';
-import { openMenuPage, signIn } from '../support/signIn';
+import { createEmail, openMenuPage } from '../support/signIn';
 
 const SMALL_PHONE = { width: 320, height: 568 };
 
@@ -41,9 +41,8 @@ async function openSamplePothole(page: Page): Promise<void> {
 }
 
 test('Report Sheet', async ({ openPhone }) => {
-  const phone = await openPhone();
+  const phone = await openPhone({ signedInAs: createEmail() });
   const { page } = phone;
-  await signIn(page);
   await disableCountdowns(page);
   await openReportSheet(page);
   await expect(page.getByRole('status')).toBeHidden();
@@ -71,8 +70,7 @@ test('Report Sheet without location', async ({ openPhone }) => {
 });
 
 test('Alert Detail', async ({ openPhone }) => {
-  const { page } = await openPhone();
-  await signIn(page);
+  const { page } = await openPhone({ signedInAs: createEmail() });
   await openSamplePothole(page);
   await expect(page.getByRole('status')).toBeHidden();
   await captureScreen(page, 'alert-detail');
@@ -85,7 +83,7 @@ test('Alert Detail', async ({ openPhone }) => {
 });
 
 test('"Still there?" on Drive', async ({ openPhone }) => {
-  const phone = await openPhone();
+  const phone = await openPhone({ signedInAs: createEmail() });
   await startSignedInDrive(phone);
   await reportPoliceAhead(phone, 250);
   await disableCountdowns(phone.page);
@@ -111,9 +109,8 @@ test('reporting in Spanish, with large text on a small phone', async ({
 });
 
 test('moderator pages', async ({ openPhone }) => {
-  const phone = await openPhone();
+  const phone = await openPhone({ signedInAs: MODERATOR_EMAIL });
   const { page } = phone;
-  await signIn(page, MODERATOR_EMAIL);
   await openMenuPage(page, 'Moderation queue');
   await expect(page.getByText('2 flags')).toBeVisible();
   await captureScreen(page, 'moderation-queue');

@@ -4,16 +4,19 @@
 import {
   test as base,
   expect,
+  type APIRequestContext,
   type BrowserContext,
   type BrowserContextOptions,
 } from '@playwright/test';
 import { PERMISSION_KEY, POSE_KEY } from '../../dev/browser/previewHandle';
 import { DEMO_POSES } from '../../dev/device/demoPoses';
+import { TOKEN_KEY } from '../../dev/device/simulatedAdapters';
 import type { Pose } from '../../dev/device/SimulatedCar';
 import type { PermissionStatus } from '../../src/platform/types';
 import type { PreferencesState } from '../../src/store/preferencesSlice';
 import { Phone } from './Phone';
 import { applySafeArea } from './safeArea';
+import { createSession } from './signIn';
 
 export interface PhoneOptions extends Pick<
   BrowserContextOptions,
@@ -24,33 +27,53 @@ export interface PhoneOptions extends Pick<
   permission?: PermissionStatus;
   pose?: Pose;
   preferences?: Partial<PreferencesState>;
+  /** Starts with a session for this email address, created through the API. */
+  signedInAs?: string;
 }
 
 // Chromium logs every 4xx response, and tests provoke refusals on purpose.
 const EXPECTED_CONSOLE_ERROR =
   /Failed to load resource: (.* status of 4\d\d|net::ERR_)/;
 
-function createStoredItems({
-  isFreshInstall,
-  permission,
-  pose = DEMO_POSES.pocitos,
-  preferences,
-}: PhoneOptions) {
-  // redux-persist encodes each field of a slice as JSON by itself.
-  const storedPreferences = Object.entries({
-    hasCompletedOnboarding: !isFreshInstall,
-    ...preferences,
-  }).map(([name, value]) => [name, JSON.stringify(value)]);
-  return [
+/** redux-persist encodes each field of a slice as JSON by itself. */
+function createStoredSlice(sliceName: string, state: object) {
+  const fields = Object.entries(state).map(([name, value]) => [
+    name,
+    JSON.stringify(value),
+  ]);
+  return {
+    name: `persist:${sliceName}`,
+    value: JSON.stringify(Object.fromEntries(fields)),
+  };
+}
+
+async function createStoredItems(
+  request: APIRequestContext,
+  {
+    isFreshInstall,
+    permission,
+    pose = DEMO_POSES.pocitos,
+    preferences,
+    signedInAs,
+  }: PhoneOptions
+) {
+  const items = [
     {
       name: PERMISSION_KEY,
       value: permission ?? (isFreshInstall ? 'undetermined' : 'granted'),
     },
     { name: POSE_KEY, value: JSON.stringify(pose) },
-    {
-      name: 'persist:preferences',
-      value: JSON.stringify(Object.fromEntries(storedPreferences)),
-    },
+    createStoredSlice('preferences', {
+      hasCompletedOnboarding: !isFreshInstall,
+      ...preferences,
+    }),
+  ];
+  if (!signedInAs) return items;
+  const { token, user } = await createSession(request, signedInAs);
+  return [
+    ...items,
+    { name: TOKEN_KEY, value: token },
+    createStoredSlice('session', { user }),
   ];
 }
 
@@ -73,7 +96,10 @@ export const test = base.extend<{
         storageState: {
           cookies: [],
           origins: [
-            { origin: baseURL!, localStorage: createStoredItems(options) },
+            {
+              origin: baseURL!,
+              localStorage: await createStoredItems(request, options),
+            },
           ],
         },
       });
@@ -95,8 +121,10 @@ export const test = base.extend<{
       return new Phone(page);
     });
 
+    // Closing a context aborts its requests, which the page can log as errors.
+    const errorsBeforeClose = [...new Set(consoleErrors)];
     await Promise.all(contexts.map(context => context.close()));
-    expect([...new Set(consoleErrors)]).toEqual([]);
+    expect(errorsBeforeClose).toEqual([]);
   },
 });
 

@@ -3,6 +3,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { DEMO_POSES } from '../../dev/device/demoPoses';
 import type { Report, ReportCreate } from '../../src/services/api.generated';
+import { findButton } from './account';
 import { getMap, listDrawnFeatures, tapAlert } from './map';
 
 const FIRST_DRAW_TIMEOUT_MS = 90_000;
@@ -16,17 +17,19 @@ export const getAlertDetail = (page: Page): Locator =>
   page.getByRole('dialog', { name: 'Alert', exact: true });
 
 export function tapButton(scope: Page | Locator, name: string): Promise<void> {
-  return scope.getByRole('button', { name, exact: true }).click();
+  return findButton(scope, name).click();
 }
 
 export function openReportSheet(page: Page): Promise<void> {
   return page.getByRole('button', { name: /^Report($|,)/ }).click();
 }
 
-/** Taps the report button and one tile, and waits for the countdown to end. */
+/** Taps the report button and one tile, then dismisses the sheet. */
 export async function sendReport(page: Page, tileName: string): Promise<void> {
   await openReportSheet(page);
   await tapButton(getReportSheet(page), tileName);
+  // Unlike a tap on Send now, this cannot fail if the countdown ends first.
+  await page.mouse.click(1, 1);
   await expect(getReportSheet(page)).toBeHidden();
 }
 

@@ -4,11 +4,9 @@ import { expect } from '@playwright/test';
 import type { Phone } from './Phone';
 import { AIRPORT_QUERY, driveTo } from './planning';
 import { reportAsAnotherDriver, tapButton } from './reports';
-import { signIn } from './signIn';
 
-/** The car stands at the start of the route until the test sets a speed. */
+/** `phone` must be signed in. The car stands at the start of the route until the test sets a speed. */
 export async function startSignedInDrive(phone: Phone): Promise<void> {
-  await signIn(phone.page);
   await phone.setSpeed(0);
   await driveTo(phone.page, AIRPORT_QUERY);
   await tapButton(phone.page, 'Not now');

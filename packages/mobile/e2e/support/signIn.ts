@@ -1,7 +1,8 @@
-// Signs in through the real screens, with the code from the development mailbox.
+// Signs in through the API or the screens, with the code from the development mailbox.
 
 import { randomUUID } from 'node:crypto';
-import { expect, type Page } from '@playwright/test';
+import { expect, type APIRequestContext, type Page } from '@playwright/test';
+import type { SessionCreated } from '../../src/services/api.generated';
 
 /** Returns an address that has no account yet. */
 export function createEmail(): string {
@@ -9,15 +10,30 @@ export function createEmail(): string {
 }
 
 export async function readMailedCode(
-  page: Page,
+  { request }: { request: APIRequestContext },
   email: string
 ): Promise<string> {
-  const response = await page.request.get('/api/dev/mail', {
+  const response = await request.get('/api/dev/mail', {
     params: { recipient: email },
   });
   await expect(response).toBeOK();
   const { text } = await response.json();
   return text.match(/\b\d{6}\b/)[0];
+}
+
+export async function createSession(
+  request: APIRequestContext,
+  email: string
+): Promise<SessionCreated> {
+  await expect(
+    await request.post('/api/auth/codes', { data: { email } })
+  ).toBeOK();
+  const code = await readMailedCode({ request }, email);
+  const response = await request.post('/api/auth/sessions', {
+    data: { email, code },
+  });
+  await expect(response).toBeOK();
+  return response.json();
 }
 
 export async function requestCode(page: Page, email: string): Promise<void> {
