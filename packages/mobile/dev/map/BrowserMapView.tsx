@@ -3,14 +3,14 @@
 import { addProtocol, setWorkerUrl } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?url';
 import 'maplibre-gl/dist/maplibre-gl.css';
-import { Protocol } from 'pmtiles';
 import { useEffect, useEffectEvent, useRef, type CSSProperties } from 'react';
 import type { MapViewProps } from '../../src/platform/map/types';
 import { darkColors, fonts, lightColors } from '../../src/theme';
+import { createBasemapProtocol } from './basemapProtocol';
 import { BrowserMap, OVERLAY_FONT } from './BrowserMap';
 
 setWorkerUrl(workerUrl);
-addProtocol('pmtiles', new Protocol().tile);
+addProtocol('pmtiles', createBasemapProtocol().tile);
 
 /** The map rasterizes each glyph once, so its fonts must load before it. */
 function loadFonts(): Promise<unknown> {

@@ -1,0 +1,20 @@
+// Serves basemap tiles from one download of the whole archive. With a range
+// request per tile, some requests failed in Chromium when the camera jumped.
+
+import { PMTiles, Protocol } from 'pmtiles';
+
+const BASEMAP_URL = '/basemap.pmtiles';
+
+export function createBasemapProtocol(): Protocol {
+  const archive = fetch(BASEMAP_URL).then(response => response.arrayBuffer());
+  const protocol = new Protocol();
+  protocol.add(
+    new PMTiles({
+      getKey: () => BASEMAP_URL,
+      getBytes: async (offset, length) => ({
+        data: (await archive).slice(offset, offset + length),
+      }),
+    })
+  );
+  return protocol;
+}
