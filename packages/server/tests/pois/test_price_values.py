@@ -11,13 +11,14 @@ ROME = ZoneInfo("Europe/Rome")
 
 
 @pytest.mark.parametrize(
-    "value", ["1234.5", "1234,50", "1,234.50", "1.234,5", "1 234,50", "€1234.5", "1234.5 EUR"]
+    "value",
+    ["1234.5", "1234,50", "1,234.50", "1.234,5", "1 234,50", "€1234.5", "1234.5 EUR", "1.2345E+03"],
 )
 def test_an_amount_is_read_in_any_common_notation(value):
     assert parse_amount("price", value, "EUR") == Decimal("1234.5")
 
 
-@pytest.mark.parametrize("value", ["", "-1", "NaN", "1e9", "1.2.3", "£2", "9" * 50])
+@pytest.mark.parametrize("value", ["", "-1", "NaN", "1e9", "e5", "1.2.3", "£2", "9" * 50])
 def test_anything_else_is_not_an_amount(value):
     with pytest.raises(ValueError, match="price"):
         parse_amount("price", value, "EUR")

@@ -2,6 +2,7 @@
 
 import csv
 import re
+import unicodedata
 from collections.abc import Callable, Iterable, Iterator, Sequence
 from contextlib import suppress
 from itertools import islice
@@ -79,24 +80,25 @@ def parse_degrees(column: str, value: str, limit: int) -> float:
 def parse_choice[Choice: str](column: str, value: str, choices: Sequence[Choice]) -> Choice:
     """Match `value` in any case and punctuation."""
     for choice in choices:
-        if _normalize_name(choice) == _normalize_name(value):
+        if normalize_name(choice) == normalize_name(value):
             return choice
     raise ValueError(f"{column} {value[:40]!r} is not one of {', '.join(choices)}")
 
 
-def _normalize_name(name: str) -> str:
-    return re.sub(r"[\W_]", "", name).casefold()
+def normalize_name(name: str) -> str:
+    """Ignore case, character width, spaces and punctuation."""
+    return re.sub(r"[\W_]", "", unicodedata.normalize("NFKC", name)).casefold()
 
 
 def _find_header(
     lines: Iterator[str], file_name: str, required_columns: Sequence[str]
 ) -> tuple[int, str, list[str]]:
     """Consume `lines` through the header, and return its line number, separator and cells."""
-    required_names = set(map(_normalize_name, required_columns))
+    required_names = set(map(normalize_name, required_columns))
     for line_number, line in enumerate(islice(lines, MAX_HEADER_LINE_NUMBER), start=1):
         for separator in SEPARATORS:
             cells = next(csv.reader([line], delimiter=separator, skipinitialspace=True), [])
-            if required_names <= set(map(_normalize_name, cells)):
+            if required_names <= set(map(normalize_name, cells)):
                 return line_number, separator, cells
     raise InvalidInputError(
         ErrorCode.FILE_INVALID,
@@ -106,10 +108,10 @@ def _find_header(
 
 
 def _index_columns(header: list[str], file_name: str, columns: Sequence[str]) -> dict[str, int]:
-    header_names = [_normalize_name(cell) for cell in header]
+    header_names = [normalize_name(cell) for cell in header]
     indices = {}
     for column in columns:
-        name = _normalize_name(column)
+        name = normalize_name(column)
         if header_names.count(name) > 1:
             raise InvalidInputError(
                 ErrorCode.FILE_INVALID, f"{file_name} has more than one column named {column}."

@@ -9,7 +9,7 @@ from zoneinfo import ZoneInfo
 
 from clearway.errors import ErrorCode, InvalidInputError
 from clearway.schemas.pois import FuelType
-from clearway.services.csv_files import parse_choice, parse_degrees
+from clearway.services.csv_files import normalize_name, parse_choice, parse_degrees
 from clearway.services.geometry import Coordinate
 from clearway.services.prices.files.price_file import FuelRecord, PriceFile
 from clearway.services.prices.files.values import parse_amount, parse_update_time
@@ -39,7 +39,7 @@ PRODUCTS_BY_FUEL_TYPE: dict[FuelType, list[str]] = {
     "cng": ["metano", "l-gnc"],
 }
 FUEL_TYPE_BY_PRODUCT = {
-    product: fuel_type
+    normalize_name(product): fuel_type
     for fuel_type, products in PRODUCTS_BY_FUEL_TYPE.items()
     for product in products
 }
@@ -94,9 +94,11 @@ def _parse_station(row: dict[str, str]) -> tuple[str, Coordinate | None]:
 
 
 def _parse_offer(row: dict[str, str], now: datetime) -> Offer:
+    if not row["descCarburante"]:
+        raise ValueError("descCarburante is empty")
     return Offer(
         station_id=_parse_station_id(row),
-        fuel_type=FUEL_TYPE_BY_PRODUCT.get(" ".join(row["descCarburante"].casefold().split())),
+        fuel_type=FUEL_TYPE_BY_PRODUCT.get(normalize_name(row["descCarburante"])),
         is_attended=parse_choice("isSelf", row["isSelf"], ["0", "1"]) == "0",
         price=parse_amount("prezzo", row["prezzo"], CURRENCY, PRICE_RANGE.maximum),
         updated_at=parse_update_time("dtComu", row["dtComu"], now, TIME_ZONE, is_day_first=True),

@@ -45,11 +45,11 @@ def read_fuel_file(file: PriceFile, now: datetime, region: ActiveRegion) -> list
 def read_parking_file(file: PriceFile, now: datetime, region: ActiveRegion) -> list[ParkingRecord]:
     def parse_row(row: dict[str, str]) -> ParkingRecord:
         _check_local_currency(row, region)
-        time_text = row.get("updated_at")
+        time_text = row.get("updated_at", now.isoformat())
         return ParkingRecord(
             _parse_coordinate(row),
             parse_amount("price_per_hour", row["price_per_hour"], region.currency),
-            parse_update_time("updated_at", time_text, now, region.time_zone) if time_text else now,
+            parse_update_time("updated_at", time_text, now, region.time_zone),
         )
 
     return file.read_records(PARKING_COLUMNS, parse_row, ["currency", "updated_at"])

@@ -11,7 +11,7 @@ from clearway.services.tolls.tariffs import CURRENCY_BY_SYMBOL
 AMOUNT_PATTERNS = [
     re.compile(pattern, re.ASCII)
     for pattern in (
-        r"(?P<whole>\d*)(?:[.,](?P<fraction>\d+))?",
+        r"(?=[.,]?\d)(?P<whole>\d*)(?:[.,](?P<fraction>\d+))?(?P<exponent>[eE][+-]?\d\d?)?",
         r"(?P<whole>\d{1,3}(?:,\d{3})+)(?:\.(?P<fraction>\d+))?",
         r"(?P<whole>\d{1,3}(?:\.\d{3})+)(?:,(?P<fraction>\d+))?",
         r"(?P<whole>\d{1,3}(?:[ '\u2019\xa0\u202f]\d{3})+)(?:[.,](?P<fraction>\d+))?",
@@ -30,14 +30,15 @@ def parse_amount(column: str, value: str, currency: str, maximum: Decimal = MAX_
     """Read `1.234` as a decimal fraction only if 1234 would exceed the plausible `maximum`."""
     number = _strip_currency(value, currency)
     match = next(filter(None, (pattern.fullmatch(number) for pattern in AMOUNT_PATTERNS)), None)
-    if not number or match is None:
+    if match is None:
         raise ValueError(f"{column} {value[:40]!r} is not an amount in {currency} such as 12.50")
     whole, fraction = re.sub(r"\D", "", match["whole"]), match["fraction"] or ""
     if AMBIGUOUS_AMOUNT_PATTERN.fullmatch(number) and Decimal(whole + fraction) <= maximum:
         raise ValueError(
             f"{column} {value[:40]!r} is ambiguous; write {whole}{fraction} or {whole}.{fraction}0"
         )
-    amount = Decimal(f"{whole}.{fraction}")
+    exponent = match.groupdict().get("exponent") or ""
+    amount = Decimal(f"{whole}.{fraction}{exponent}")
     if amount > MAX_AMOUNT:
         raise ValueError(f"{column} {value[:40]!r} exceeds {MAX_AMOUNT}")
     return round(amount, AMOUNT_DECIMAL_PLACES)
