@@ -51,6 +51,19 @@ export function createFormatter({
     });
   }
 
+  function formatCurrency(
+    value: number,
+    currency: string,
+    keepsDecimals: boolean
+  ): string {
+    return new Intl.NumberFormat(locale, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: keepsDecimals || !Number.isInteger(value) ? 2 : 0,
+      maximumFractionDigits: 3,
+    }).format(value);
+  }
+
   return {
     units,
     speedUnit: units === 'imperial' ? 'mph' : 'km/h',
@@ -89,16 +102,13 @@ export function createFormatter({
     ): string =>
       new Intl.DateTimeFormat(locale, options).format(new Date(instant)),
 
-    /** Whole amounts have no decimals; fuel prices keep their third one. */
-    formatMoney(amount: string, currency: string): string {
-      const value = Number(amount);
-      return new Intl.NumberFormat(locale, {
-        style: 'currency',
-        currency,
-        minimumFractionDigits: Number.isInteger(value) ? 0 : 2,
-        maximumFractionDigits: 3,
-      }).format(value);
-    },
+    /** Whole amounts have no decimals. */
+    formatMoney: (amount: string, currency: string): string =>
+      formatCurrency(Number(amount), currency, false),
+
+    /** Small whole amounts keep their decimals, so that a list of them aligns. */
+    formatFuelPrice: (amount: string, currency: string): string =>
+      formatCurrency(Number(amount), currency, Number(amount) < 100),
   };
 }
 

@@ -2,9 +2,15 @@
 
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { describeDetour, getPoiName } from '../../helpers/pois/poiText';
+import { isPriceOutdated } from '../../helpers/pois/fuelPrices';
+import {
+  describeDetour,
+  getPoiName,
+  getShortAddress,
+} from '../../helpers/pois/poiText';
 import { isSamePosition } from '../../helpers/positions';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { RoutePoi } from '../../services/api.generated';
@@ -39,6 +45,10 @@ export function PoiDetailPanel({
   const dispatch = useAppDispatch();
   const formatter = useFormatter();
   const { stops } = useAppSelector(selectTripItinerary);
+  const timeMs = useCurrentTime();
+  const hasOutdatedPrice = poi.fuelPrices?.some(price =>
+    isPriceOutdated(price, timeMs)
+  );
   const isStop = stops.some(stop => isSamePosition(stop, poi));
   const isTripFull = stops.length >= MAX_STOP_COUNT;
   const addition = useAsyncAction(async () => {
@@ -52,7 +62,7 @@ export function PoiDetailPanel({
     <>
       <SheetHeader
         title={getPoiName(poi)}
-        subtitle={poi.address}
+        subtitle={getShortAddress(poi)}
         leading={
           <IconBadge icon={CATEGORY_ICONS[poi.kind]} size={sizes.badgeLarge} />
         }
@@ -66,6 +76,13 @@ export function PoiDetailPanel({
         />
         {isStop && (
           <Tag label={t('pois.isStop')} tone="success" icon={icons.check} />
+        )}
+        {hasOutdatedPrice && (
+          <Tag
+            label={t('pois.outdated')}
+            tone="warning"
+            icon={icons.clockOutline}
+          />
         )}
         {poi.isCustomersOnly && <Tag label={t('pois.customersOnly')} />}
       </View>

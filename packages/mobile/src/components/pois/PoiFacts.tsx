@@ -29,7 +29,7 @@ function useFacts(poi: Poi): Fact[] {
   if (poi.fuelPrices) {
     return poi.fuelPrices.map(price => ({
       label: t(`pois.fuelTypes.${price.fuelType}`),
-      value: formatter.formatMoney(price.price, price.currency),
+      value: formatter.formatFuelPrice(price.price, price.currency),
       age: formatter.formatAge(getPriceAgeMs(price, timeMs)),
       isOutdated: isPriceOutdated(price, timeMs),
     }));
@@ -72,11 +72,6 @@ export function PoiFacts({ poi }: { poi: Poi }) {
               {age}
             </AppText>
           ) : null}
-          {isOutdated && (
-            <AppText variant="detail" color="warning">
-              {t('pois.outdated')}
-            </AppText>
-          )}
         </View>
       ))}
     </View>

@@ -2,6 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { findCheapestId } from '../../helpers/pois/poiComparison';
 import { getPoiName } from '../../helpers/pois/poiText';
@@ -10,6 +11,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { Poi } from '../../services/api.generated';
 import { selectPoiFilters } from '../../store/pois/poiFiltersSlice';
 import { sizes, spacing } from '../../theme';
+import { MIN_WIDTH_FOR_ROW_ICONS } from '../../theme/pois';
 import { AppText } from '../base/AppText';
 import { IconBadge } from '../base/IconBadge';
 import { Tag } from '../base/Tag';
@@ -41,6 +43,7 @@ export function PoiList<Item extends Poi>({
   const { colors } = useTheme();
   const timeMs = useCurrentTime();
   const filters = useAppSelector(selectPoiFilters);
+  const showsIcons = useSafeAreaFrame().width >= MIN_WIDTH_FOR_ROW_ICONS;
   const cheapestId = findCheapestId(pois, filters, timeMs);
 
   function renderRow(poi: Item) {
@@ -60,7 +63,7 @@ export function PoiList<Item extends Poi>({
             style={styles.spinner}
           />
         ) : (
-          <IconBadge icon={CATEGORY_ICONS[poi.kind]} />
+          showsIcons && <IconBadge icon={CATEGORY_ICONS[poi.kind]} />
         )}
         <View style={styles.text}>
           <View style={styles.title}>
@@ -68,7 +71,9 @@ export function PoiList<Item extends Poi>({
               {getPoiName(poi)}
             </AppText>
             {poi.id === cheapestId && (
-              <Tag label={t('pois.cheapest')} tone="success" />
+              <View>
+                <Tag label={t('pois.cheapest')} tone="success" />
+              </View>
             )}
           </View>
           <AppText variant="detail" color="secondaryText">
@@ -106,13 +111,7 @@ const styles = StyleSheet.create({
   },
   spinner: { width: sizes.badgeMedium },
   text: { flex: 1, gap: spacing.xxs },
-  title: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.xxs,
-  },
+  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flexShrink: 1 },
   tags: {
     flexDirection: 'row',

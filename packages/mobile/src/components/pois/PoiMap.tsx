@@ -6,7 +6,7 @@ import { formatPoiFigure } from '../../helpers/pois/poiText';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../hooks/useStore';
 import type { MapPadding } from '../../platform/map/types';
-import type { LatLng, Poi } from '../../services/api.generated';
+import type { LatLng, Poi, Report } from '../../services/api.generated';
 import { selectFix } from '../../store/driving/locationSlice';
 import { selectPoiFilters } from '../../store/pois/poiFiltersSlice';
 import {
@@ -18,6 +18,7 @@ import { computeBounds } from '../map/camera';
 import { LiveMap } from '../map/LiveMap';
 
 const SELECTED_POI_ZOOM = 14.5;
+const NO_REPORTS: Report[] = [];
 
 interface PoiMapProps {
   /** In the list's order. The first is highlighted unless one is selected. */
@@ -50,14 +51,16 @@ export function PoiMap({
   );
   const labels = useMemo(
     () =>
-      pois.map(poi => ({
-        id: poi.id,
-        position: poi,
-        text:
-          formatPoiFigure(poi, filters, formatter) ??
-          t(`pois.kinds.${poi.kind}`),
-        isSelected: poi === (selectedPoi ?? pois[0]),
-      })),
+      pois
+        .map(poi => ({ poi, figure: formatPoiFigure(poi, filters, formatter) }))
+        // Where labels collide the earlier one stays, so a figure comes first.
+        .sort((first, second) => Number(!first.figure) - Number(!second.figure))
+        .map(({ poi, figure }) => ({
+          id: poi.id,
+          position: poi,
+          text: figure ?? t(`pois.kinds.${poi.kind}`),
+          isSelected: poi === (selectedPoi ?? pois[0]),
+        })),
     [pois, selectedPoi, filters, formatter, t]
   );
 
@@ -74,6 +77,7 @@ export function PoiMap({
       stops={stops}
       destination={destination}
       labels={labels}
+      reports={NO_REPORTS}
       puck={fix && { position: fix, variant: 'dot' }}
       onPressLabel={onPressPoi}
     />

@@ -108,7 +108,9 @@ export function RoutePoiPanel({
         onChange={value => dispatch(poiFiltersChanged({ kind: value }))}
       />
       <View style={styles.result}>
-        <PoiFilterBar key={kind} pois={unfilteredPois ?? []} />
+        {unfilteredPois?.length !== 0 && (
+          <PoiFilterBar key={kind} pois={unfilteredPois ?? []} />
+        )}
         <ErrorLine error={error} onRetry={onRetry} />
         {renderResult()}
       </View>

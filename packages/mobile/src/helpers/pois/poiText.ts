@@ -21,11 +21,15 @@ export function getPoiName({ name, address, kind }: Poi): string {
     : i18n.t(`pois.unnamed.${kind}`);
 }
 
+/** The street and the most local of the areas after it. */
+export const getShortAddress = ({ address }: Poi): string =>
+  address.split(', ').slice(0, 2).join(', ');
+
 /** The price or power by which stops compare. Null is unknown. */
 export function formatPoiFigure(
   poi: Poi,
   filters: PoiFilters,
-  { formatMoney }: Formatter
+  { formatFuelPrice, formatMoney }: Formatter
 ): string | null {
   if (poi.kind === 'ev') {
     const kw = getPowerKw(poi, filters);
@@ -33,6 +37,7 @@ export function formatPoiFigure(
   }
   const price = findPrice(poi, filters);
   if (price === null) return null;
+  if (poi.kind === 'fuel') return formatFuelPrice(price, poi.currency);
   return Number(price) === 0
     ? i18n.t('pois.free')
     : formatMoney(price, poi.currency);

@@ -33,7 +33,7 @@ export function FuelPriceField({
   onChangeText,
 }: FuelPriceFieldProps) {
   const { t } = useTranslation();
-  const { formatAge, formatMoney } = useFormatter();
+  const { formatAge, formatFuelPrice } = useFormatter();
   const timeMs = useCurrentTime();
   const fuel = t(`pois.fuelTypes.${fuelType}`);
   const lastPrice = findFuelPrice(station, fuelType);
@@ -62,7 +62,7 @@ export function FuelPriceField({
           style={styles.lastPrice}
         >
           {lastPrice
-            ? `${formatMoney(lastPrice.price, lastPrice.currency)} · ${formatAge(getPriceAgeMs(lastPrice, timeMs))}`
+            ? `${formatFuelPrice(lastPrice.price, lastPrice.currency)} · ${formatAge(getPriceAgeMs(lastPrice, timeMs))}`
             : t('pois.unknownFigure.fuel')}
         </AppText>
         {lastPrice && (

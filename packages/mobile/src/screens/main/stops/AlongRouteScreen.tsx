@@ -3,8 +3,8 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ManeuverBanner } from '../../../components/drive/maneuver/ManeuverBanner';
 import { Sheet } from '../../../components/layout/Sheet';
+import { NextTurnBar } from '../../../components/pois/NextTurnBar';
 import { PoiDetailPanel } from '../../../components/pois/PoiDetailPanel';
 import { PoiMap } from '../../../components/pois/PoiMap';
 import { RoutePoiPanel } from '../../../components/pois/RoutePoiPanel';
@@ -16,7 +16,7 @@ import { useAppSelector } from '../../../hooks/useStore';
 import type { ScreenProps } from '../../../navigation/types';
 import { selectPoiFilters } from '../../../store/pois/poiFiltersSlice';
 import { selectTripRoute } from '../../../store/pois/tripChanges';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { poiHeightRatios } from '../../../theme/pois';
 
 export function AlongRouteScreen({
@@ -43,13 +43,10 @@ export function AlongRouteScreen({
   const { coveredLeft, height, isCompact, margins, sidePanel } =
     useDriveLayout();
   const listHeight =
-    height *
-    poiHeightRatios[
-      source === 'drive' && !isCompact ? 'driveListSheet' : 'listSheet'
-    ];
+    height * poiHeightRatios[isCompact ? 'compactListSheet' : 'listSheet'];
   const snapPoints = useMemo(() => [listHeight, '100%'], [listHeight]);
   const [sheetHeight, setSheetHeight] = useState(listHeight);
-  const [bannerHeight, setBannerHeight] = useState(0);
+  const barHeight = source === 'drive' ? sizes.driveTouchTarget : 0;
 
   // Android's back button closes the open stop first.
   usePreventRemove(selectedPoi !== undefined, ({ data: { action } }) =>
@@ -73,29 +70,19 @@ export function AlongRouteScreen({
         selectedPoi={selectedPoi}
         contextPoints={pointsAhead}
         padding={{
-          top: margins.top + bannerHeight,
+          top: margins.top + barHeight,
           bottom: sidePanel ? margins.bottom : sheetHeight,
           left: coveredLeft,
         }}
         onPressPoi={setSelectedId}
       />
-      {source === 'drive' && (
-        <View
-          onLayout={({ nativeEvent }) =>
-            setBannerHeight(nativeEvent.layout.height)
-          }
-          style={[
-            styles.banner,
-            {
-              top: margins.top,
-              right: margins.right,
-              left: coveredLeft + spacing.md,
-            },
-          ]}
-        >
-          <ManeuverBanner />
-        </View>
-      )}
+      <NextTurnBar
+        style={{
+          top: margins.top,
+          right: margins.right,
+          left: coveredLeft + spacing.md,
+        }}
+      />
       {selectedPoi ? (
         <Sheet key="detail" onHeightChange={setSheetHeight} style={sidePanel}>
           <PoiDetailPanel
@@ -130,7 +117,4 @@ export function AlongRouteScreen({
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  banner: { position: 'absolute' },
-});
+const styles = StyleSheet.create({ screen: { flex: 1 } });

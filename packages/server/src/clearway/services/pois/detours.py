@@ -14,6 +14,10 @@ SECTION_MARGIN_M = 750
 SECTION_GRID_M = 1000
 BEARING_CHORD_M = 5
 SNAP_CUTOFF_M = 300
+# Both depart now. The first selects a forward search, which is faster on short paths. The second
+# selects a bidirectional one, which fails fast when an exclusion disconnects the point.
+FORWARD_SEARCH_TIME = {"type": 0}
+BIDIRECTIONAL_SEARCH_TIME = {"type": 3, "value": "current"}
 
 
 class Baseline(NamedTuple):
@@ -71,11 +75,12 @@ class DetourTimer:
         return location
 
     def _measure_duration_s(self, locations: list[JsonObject], options: JsonObject) -> float | None:
+        has_exclusion = options.get("exclude_tolls") or options.get("exclude_highways")
         request = {
             "locations": locations,
             "costing": "auto",
             "costing_options": {"auto": options},
-            "date_time": {"type": 3, "value": "current"},
+            "date_time": BIDIRECTIONAL_SEARCH_TIME if has_exclusion else FORWARD_SEARCH_TIME,
             "directions_type": "none",
         }
         try:
