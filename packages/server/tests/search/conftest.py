@@ -7,9 +7,9 @@ from tests.support.regions import open_region_client, write_map
 GRID = """
       1 2 3 4   t   b   f                   s               g
     A-------------B-------------------------C-----------------D   P-----------Q
-          c       |     p                                         | T-U       |
-      n           |     q                   G--H-I-J              | W-V       |
-          m       E                                               S-----------R
+          c       |     p                     5 6 7               | T-U       |
+      n           |     q   r               G--H-I-J              | W-V       |
+          m       E                             o                 S-----------R
 
     K--L  x                                 v               M--N  y
 """
@@ -33,15 +33,25 @@ NODES = {
     "1": {"addr:street": "Avenida 18 de Julio", "addr:housenumber": "1200"},
     "2": {"addr:street": "Avenida 18 de Julio", "addr:housenumber": "1234,1236"},
     "3": {"addr:street": "Avenida 18 de Julio", "addr:housenumber": "1250A"},
-    "4": {"addr:street": "Avenida 18 de Julio", "addr:housenumber": "1900"},
+    "4": {
+        "addr:street": "Avenida 18 de Julio",
+        "addr:housenumber": "1900",
+        "addr:postcode": "NP20 1GD",
+    },
+    **{
+        node: {"addr:street": "Dr. Pouey", "addr:housenumber": node, "addr:city": "Montevideo"}
+        for node in "567"
+    },
     "b": {"shop": "books", "name": "Solís"},
     "c": {"place": "town", "name": "Montevideo"},
     "f": {"amenity": "fuel", "name": "ANCAP"},
     "g": {"amenity": "fuel", "name": "Axion"},
     "m": {"amenity": "fast_food", "name": "McDonald's"},
     "n": {"place": "suburb", "name": "Centro"},
-    "p": {"amenity": "parking"},
+    "o": {"place": "neighbourhood", "name": "Malvín"},
+    "p": {"amenity": "parking", "operator": "San Roque"},
     "q": {"amenity": "parking", "name": "Staff Garage", "access": "private"},
+    "r": {"amenity": "restaurant", "name": "Trouville", "cuisine": "pasta;pizza"},
     "s": {"amenity": "pharmacy", "name": "San Roque"},
     "t": {"amenity": "theatre", "name": "Teatro Solís", "name:en": "Old Opera House"},
     "v": {"place": "village", "name": "Pando"},

@@ -68,6 +68,14 @@ def test_a_category_lists_its_places_from_nearest_to_farthest(search, town, quer
     assert get_names(search(query, town["D"])) == ["Axion", "ANCAP"]
 
 
+def test_a_cuisine_finds_its_restaurants(search):
+    assert get_names(search("pizza")) == ["Trouville"]
+
+
+def test_a_lot_is_not_named_after_its_operator(search):
+    assert [result["category"] for result in search("san roque")] == ["health"]
+
+
 def test_a_locality_narrows_a_category(search, town):
     assert get_names(search("gas station in pando", town["A"])) == ["Axion"]
 
@@ -111,11 +119,23 @@ def test_a_house_number_is_found_at_its_own_position(search, town, query, expect
     assert get_position(search(query, town["A"])[0]) == town[expected_node]
 
 
-def test_a_missing_house_number_offers_the_street_and_the_closest_numbers(search):
-    assert get_names(search("18 de julio 1202"))[:2] == [
-        "Avenida 18 de Julio",
-        "Avenida 18 de Julio 1200",
-    ]
+def test_a_missing_house_number_offers_the_closest_numbers_and_then_the_street(search):
+    first_name, *_, last_name = get_names(search("18 de julio 1202"))
+
+    assert (first_name, last_name) == ("Avenida 18 de Julio 1200", "Avenida 18 de Julio")
+
+
+@pytest.mark.parametrize("query", ["NP20 1GD", "np201gd"])
+def test_a_postcode_is_found_at_its_addresses(search, town, query):
+    assert get_position(search(query)[0]) == town["4"]
+
+
+def test_a_spelled_out_number_matches_its_digits(search):
+    assert search("dieciocho de julio")[0]["name"] == "Avenida 18 de Julio"
+
+
+def test_nearby_addresses_decide_the_city_before_the_nearest_town(search):
+    assert search("malvin")[0]["address"] == "Montevideo"
 
 
 @pytest.mark.parametrize("query", ["18 de julio y ejido", "Ejido & 18 de Julio"])

@@ -31,14 +31,14 @@ _SELECT_HOUSES = text(f"""
 def find_address_matches(matcher: Matcher, query: AddressQuery) -> tuple[list[Match], list[Match]]:
     """Return the houses with exactly that number, and suggestions in case the map lacks it.
 
-    The suggestions are the best matching street itself and its most similar numbers.
+    The suggestions are the most similar numbers on the best matching street, then that street.
     """
     matches = matcher.find_matches(query.street_words, STREET_KIND)[:MAX_STREET_COUNT]
     if not matches:
         return [], []
     streets = {match.place_id: match for match in matches}
     suggested_street = matches[0]._replace(score=matches[0].score - MISSING_NUMBER_PENALTY)
-    exact_matches, suggestions = [], [suggested_street]
+    exact_matches, suggestions = [], []
     parameters = {"street_ids": list(streets), **query.number._asdict()}
     for house in matcher.session.execute(_SELECT_HOUSES, parameters):
         street = streets[house.street_id]
@@ -54,4 +54,4 @@ def find_address_matches(matcher: Matcher, query: AddressQuery) -> tuple[list[Ma
             exact_matches.append(street._replace(result=result, score=score))
         elif street.place_id == suggested_street.place_id:
             suggestions.append(suggested_street._replace(result=result))
-    return exact_matches, suggestions
+    return exact_matches, [*suggestions, suggested_street]

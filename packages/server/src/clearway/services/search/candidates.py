@@ -9,7 +9,11 @@ from sqlalchemy.orm import Session
 
 from clearway.services.geometry import METERS_PER_DEGREE, Coordinate
 from clearway.services.search import terms
-from clearway.services.search.query_words import QueryWord, count_places_by_term
+from clearway.services.search.query_words import (
+    QueryWord,
+    count_places_by_term,
+    list_matching_keywords,
+)
 
 MAX_CANDIDATE_COUNT = 50
 # When every word is in more places than this, the search starts near the driver and widens
@@ -85,11 +89,11 @@ def _select_candidates(
     session: Session, words: list[QueryWord], term_groups: list[list[str]], focus: Coordinate
 ) -> list[Candidate]:
     lng, lat = focus
-    named_kinds = set.intersection(*(set(word.kinds) for word in words if word.is_required))
+    common_kinds = set.intersection(*(set(word.kinds) for word in words if word.is_required))
     parameters = {
         "condition": " & ".join(_format_alternatives(group) for group in term_groups),
         "name_conditions": [_format_alternatives(word.word_terms, weight=":A") for word in words],
-        "named_kinds": list(named_kinds),
+        "named_kinds": [kind for kind in common_kinds if list_matching_keywords(words, kind)],
         "query_length": float(sum(len(word.text) + 1 for word in words)),
         "lat": lat,
         "lng": lng,

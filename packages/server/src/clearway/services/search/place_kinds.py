@@ -10,6 +10,7 @@ from clearway.schemas.search import PlaceCategory
 from clearway.services.search.words import split_words
 
 STREET_KIND = "street"
+POSTCODE_KIND = "postcode"
 
 
 class PlaceKind(BaseModel):

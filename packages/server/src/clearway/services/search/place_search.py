@@ -20,6 +20,7 @@ MAX_RESULT_COUNT = 10
 MIN_MATCH_COUNT = 5
 # Results with one name within this distance are one destination, such as a square and its road.
 MAX_DUPLICATE_DISTANCE_M = 150
+MAX_AIRPORT_DUPLICATE_DISTANCE_M = 3000
 # A result this far below the best one is noise.
 MAX_SCORE_GAP = 0.45
 
@@ -95,4 +96,6 @@ def _is_duplicate(first: SearchResult, second: SearchResult) -> bool:
     if first.name.casefold() != second.name.casefold():
         return False
     distance_m = measure_distance_m((first.lng, first.lat), (second.lng, second.lat))
-    return first.address == second.address or distance_m <= MAX_DUPLICATE_DISTANCE_M
+    is_airport = "airport" in (first.category, second.category)
+    max_distance_m = MAX_AIRPORT_DUPLICATE_DISTANCE_M if is_airport else MAX_DUPLICATE_DISTANCE_M
+    return first.address == second.address or distance_m <= max_distance_m

@@ -81,6 +81,17 @@ class QueryWord:
         return WEAK_PREFIX_QUALITY if word.startswith((self.text, *self.corrections)) else 0
 
 
+def list_matching_keywords(words: list[QueryWord], kind: str) -> list[str]:
+    """A keyword needs its first word: `station` alone does not ask for a `gas station`."""
+    if not any(kind in word.kinds for word in words):
+        return []
+    return [
+        keyword
+        for keyword, keyword_words in PLACE_KINDS[kind].words_by_keyword.items()
+        if any(word.rate_match(keyword_words[0]) for word in words)
+    ]
+
+
 def parse_strictly(words: list[str]) -> list[QueryWord]:
     """Require every word as it is spelled, except stop words."""
     required_words = set(words) - STOP_WORDS or set(words)

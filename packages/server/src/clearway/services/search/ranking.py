@@ -10,7 +10,12 @@ from clearway.schemas.search import SearchResult
 from clearway.services.geometry import Coordinate
 from clearway.services.search.candidates import Candidate, find_candidates
 from clearway.services.search.place_kinds import PLACE_KINDS
-from clearway.services.search.query_words import QueryWord, parse_leniently, parse_strictly
+from clearway.services.search.query_words import (
+    QueryWord,
+    list_matching_keywords,
+    parse_leniently,
+    parse_strictly,
+)
 from clearway.services.search.words import is_generic_word
 
 MAX_WORD_COUNT = 12
@@ -62,9 +67,8 @@ def sort_matches(matches: list[Match]) -> list[Match]:
 
 def _score_candidate(candidate: Candidate, words: list[QueryWord]) -> Match | None:
     kind = PLACE_KINDS[candidate.kind]
-    is_kind_named = any(candidate.kind in word.kinds for word in words)
     context_words = " ".join([candidate.normalized_context, *candidate.normalized_names]).split()
-    if is_kind_named:
+    if any(candidate.kind in word.kinds for word in words):
         context_words.extend(kind.keyword_words)
     context_qualities = [CONTEXT_QUALITY * word.rate_best_match(context_words) for word in words]
 
@@ -74,10 +78,8 @@ def _score_candidate(candidate: Candidate, words: list[QueryWord]) -> Match | No
         for index, name in enumerate(candidate.normalized_names)
     )
     keyword_scores = {
-        keyword: _score_name(keyword_words, words, context_qualities, frozenset())
-        for keyword, keyword_words in kind.words_by_keyword.items()
-        # "Station" alone does not ask for a "gas station".
-        if is_kind_named and any(word.rate_match(keyword_words[0]) for word in words)
+        keyword: _score_name(kind.words_by_keyword[keyword], words, context_qualities, frozenset())
+        for keyword in list_matching_keywords(words, candidate.kind)
     }
     text_score = max([name_score, *keyword_scores.values()])
     if text_score == 0:

@@ -29,6 +29,17 @@ ABBREVIATIONS = {
     "piazzale": "ple", "praca": "pc pca", "rua": "r", "sainte": "ste", "sankt": "st", "sint": "st",
     "strasse": "str", "travessa": "tv", "via": "v", "viale": "vle",
 }
+# Names write these as digits, and dictation as words. Each list counts from 1.
+NUMBER_WORDS = (
+    "one two three four five six seven eight nine ten eleven twelve",
+    "uno dos tres cuatro cinco seis siete ocho nueve diez once doce trece catorce quince dieciseis "
+    "diecisiete dieciocho diecinueve veinte veintiuno veintidos veintitres veinticuatro "
+    "veinticinco veintiseis veintisiete veintiocho veintinueve treinta",
+)
+ORDINALS = {
+    "first": "1st", "second": "2nd", "third": "3rd", "fourth": "4th", "fifth": "5th",
+    "sixth": "6th", "seventh": "7th", "eighth": "8th", "ninth": "9th", "tenth": "10th",
+}
 STOP_WORDS = frozenset({
     "and", "at", "in", "me", "near", "nearby", "nearest", "of", "the",
     "cerca", "de", "del", "el", "en", "la", "las", "los", "mi", "y",
@@ -39,15 +50,23 @@ STOP_WORDS = frozenset({
 
 def _build_synonyms() -> dict[str, frozenset[str]]:
     synonyms: dict[str, set[str]] = defaultdict(set)
-    for word, abbreviations in ABBREVIATIONS.items():
+    digits_by_word = {
+        word: str(number)
+        for words in NUMBER_WORDS
+        for number, word in enumerate(words.split(), start=1)
+    }
+    for word, abbreviations in (ABBREVIATIONS | ORDINALS | digits_by_word).items():
         spellings = {word, *abbreviations.split()}
         for spelling in spellings:
             # A single letter in a name is more often an initial than an abbreviation.
-            synonyms[spelling] |= {other for other in spellings - {spelling} if len(other) > 1}
+            synonyms[spelling] |= {
+                other for other in spellings - {spelling} if len(other) > 1 or other.isdigit()
+            }
     return {spelling: frozenset(others) for spelling, others in synonyms.items()}
 
 
 _SYNONYMS = _build_synonyms()
+_GENERIC_WORDS = STOP_WORDS.union(ABBREVIATIONS, " ".join(ABBREVIATIONS.values()).split())
 
 
 def split_words(text: str) -> list[str]:
@@ -61,9 +80,9 @@ def normalize_text(text: str) -> str:
 
 def is_generic_word(word: str) -> bool:
     """People omit or add such words: `Italia` for Avenida Italia, `Calle Ejido` for Ejido."""
-    return word in STOP_WORDS or word in _SYNONYMS
+    return word in _GENERIC_WORDS
 
 
 def get_synonyms(word: str) -> frozenset[str]:
-    """Return the other spellings of `word`: its abbreviations, or what it abbreviates."""
+    """Return the other spellings of `word`: `avenue` for `ave`, `8` for `ocho`, and back."""
     return _SYNONYMS.get(word, frozenset())

@@ -23,20 +23,24 @@ class Address(NamedTuple):
     street: str
     number: str
     city: str
-    """Empty when the map does not state it."""
+    """Empty when the map does not state it, as is `postcode`."""
+    postcode: str
     coordinate: Coordinate
 
 
 def read_addresses(extract_path: Path) -> Iterator[Address]:
-    """Addresses outnumber all other features, so this reads four tags and builds no geometry."""
+    """Addresses outnumber all other features, so this reads five tags and builds no geometry."""
     for entity in open_extract(extract_path).with_filter(KeyFilter("addr:housenumber")):
         tags = entity.tags
         street = tags.get("addr:street") or tags.get("addr:place")
         coordinate = _find_center(entity)
         if street and coordinate:
             city = sys.intern(tags.get("addr:city") or "")
+            postcode = sys.intern(tags.get("addr:postcode") or "")
             for number in _LIST_SEPARATOR.split(tags["addr:housenumber"]):
-                yield Address(sys.intern(street), sys.intern(number.strip()), city, coordinate)
+                yield Address(
+                    sys.intern(street), sys.intern(number.strip()), city, postcode, coordinate
+                )
 
 
 def _find_center(entity: object) -> Coordinate | None:

@@ -1,17 +1,19 @@
-"""Estimates the neighborhood and city of a position from the nearest `place` features.
+"""Estimates the neighborhood and city of a position from nearby addresses and `place` features.
 
 Administrative boundaries would be exact, but a clipped extract rarely contains them whole.
 """
 
 import math
+from collections import Counter, defaultdict
 from collections.abc import Iterable
 
 from shapely import Point, STRtree
 
 from clearway.models.regions import RegionRow
 from clearway.services.geometry import METERS_PER_DEGREE, Coordinate
+from clearway.services.regions.osm.addresses import Address
 from clearway.services.regions.osm.features import Feature
-from clearway.services.search.terms import Cell, get_cell
+from clearway.services.search.terms import Cell, get_cell, get_surrounding_cells
 
 # The typical radius of each `place` value. Distances are compared as multiples of it.
 NEIGHBORHOOD_RADII_M = {"suburb": 1200, "quarter": 600, "neighbourhood": 300, "hamlet": 300}
@@ -19,10 +21,20 @@ CITY_RADII_M = {"city": 8000, "town": 3000, "village": 1200}
 MAX_NEIGHBORHOOD_DISTANCE_RATIO = 1.5
 MAX_CITY_DISTANCE_RATIO = 4
 CACHE_CELL_SIZE_DEG = 0.002
+CITY_CELL_SIZE_DEG = 0.005
+# Fewer addresses that name a city may be a mapper's mistake.
+MIN_CITY_ADDRESS_COUNT = 3
 
 
 class LocalityIndex:
-    def __init__(self, features: Iterable[Feature], region: RegionRow) -> None:
+    def __init__(
+        self, features: Iterable[Feature], addresses: Iterable[Address], region: RegionRow
+    ) -> None:
+        self._city_counts_by_cell: dict[Cell, Counter[str]] = defaultdict(Counter)
+        for address in addresses:
+            if address.city:
+                cell = get_cell(address.coordinate, CITY_CELL_SIZE_DEG)
+                self._city_counts_by_cell[cell][address.city] += 1
         self._region_name = region.name
         self._lng_scale = math.cos(math.radians(region.center_lat))
         self._names_by_cell: dict[Cell, tuple[str, str]] = {}
@@ -48,9 +60,19 @@ class LocalityIndex:
             point = self._project(coordinate)
             self._names_by_cell[cell] = (
                 self._find_name(point, NEIGHBORHOOD_RADII_M, MAX_NEIGHBORHOOD_DISTANCE_RATIO),
-                self._find_name(point, CITY_RADII_M, MAX_CITY_DISTANCE_RATIO) or self._region_name,
+                self._find_city_of_addresses(coordinate)
+                or self._find_name(point, CITY_RADII_M, MAX_CITY_DISTANCE_RATIO)
+                or self._region_name,
             )
         return self._names_by_cell[cell]
+
+    def _find_city_of_addresses(self, coordinate: Coordinate) -> str:
+        """The outskirts of a large city are nearer to the center of the next one."""
+        city_counts: Counter[str] = Counter()
+        for cell in get_surrounding_cells(get_cell(coordinate, CITY_CELL_SIZE_DEG)):
+            city_counts.update(self._city_counts_by_cell.get(cell))
+        city = max(city_counts, key=city_counts.__getitem__, default="")
+        return city if city_counts[city] >= MIN_CITY_ADDRESS_COUNT else ""
 
     def _find_name(self, point: Point, radii_m: dict[str, int], max_ratio: float) -> str:
         candidates = [(max_ratio, "")]

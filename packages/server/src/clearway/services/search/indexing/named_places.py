@@ -1,5 +1,6 @@
 """Turns localities, businesses and landmarks into places."""
 
+import re
 from collections.abc import Iterator
 from dataclasses import replace
 from pathlib import Path
@@ -26,6 +27,9 @@ UNNAMED_KINDS = frozenset(
 IMPORTANCE_BONUS_BY_KEY = {"iata": 0.4, "wikidata": 0.1, "wikipedia": 0.1}
 # How far a terminal can be from an airport that is mapped as a single node.
 MAX_TERMINAL_DISTANCE_DEG = 0.02
+
+# People omit the end of a name such as `Hospital de Clínicas "Doctor Manuel Quintela"`.
+_NAME_SUFFIX = re.compile(r' ["“«(].*')
 
 
 def read_place_features(extract_path: Path) -> list[tuple[str, Feature]]:
@@ -59,12 +63,16 @@ def create_places(
             address = address_formatter.format_address(feature)
         bonus = max(IMPORTANCE_BONUS_BY_KEY.get(key, 0) for key in tags)
         alternative_names = get_alternative_names(tags)
+        # A lot named after its operator would outrank that operator's own shop or office.
+        name = tags.get("name", "") if kind == "parking" else get_poi_name(tags)
+        name = name or next(iter(alternative_names), "")
+        cuisines = tags["cuisine"].split(";") if "cuisine" in tags else []
         yield Place(
             kind=kind,
-            name=get_poi_name(tags) or next(iter(alternative_names), ""),
-            alternative_names=alternative_names,
+            name=name,
+            alternative_names=[*alternative_names, _NAME_SUFFIX.sub("", name), *cuisines],
             address=address,
-            context=tags.get("cuisine", ""),
+            context=tags.get("operator", ""),
             coordinate=coordinate,
             importance=min(PLACE_KINDS[kind].importance + bonus, 1),
         )

@@ -13,12 +13,14 @@ from sqlalchemy.orm import Session
 
 from clearway.models.base import Base
 from clearway.models.regions import HouseNumberRow, PlaceRow, RegionRow, SearchTermRow
+from clearway.services.regions.osm.addresses import read_addresses
 from clearway.services.search import terms
 from clearway.services.search.house_numbers import parse_house_number
 from clearway.services.search.indexing.address_formatter import AddressFormatter
 from clearway.services.search.indexing.localities import LocalityIndex
 from clearway.services.search.indexing.named_places import create_places, read_place_features
 from clearway.services.search.indexing.place import Place, Street
+from clearway.services.search.indexing.postcodes import create_postcodes
 from clearway.services.search.indexing.streets import read_streets
 from clearway.services.search.words import get_synonyms, normalize_text, split_words
 
@@ -33,11 +35,16 @@ def replace_search_index(
 ) -> AddressFormatter:
     """Return the formatter of the places' address lines, for use on other features."""
     features = read_place_features(extract_path)
-    localities = LocalityIndex((feature for _, feature in features), region)
-    streets = read_streets(extract_path, localities)
+    addresses = list(read_addresses(extract_path))
+    localities = LocalityIndex((feature for _, feature in features), addresses, region)
+    streets = read_streets(extract_path, addresses, localities)
     address_formatter = AddressFormatter(streets, localities, region.country)
     # A place's id is its index, so a street has the same index in both lists.
-    places = [*streets, *create_places(features, localities, address_formatter, region.country)]
+    places = [
+        *streets,
+        *create_places(features, localities, address_formatter, region.country),
+        *create_postcodes(addresses, localities),
+    ]
 
     term_counts: Counter[str] = Counter()
     _replace_rows(session, PlaceRow, _create_place_rows(places, term_counts))

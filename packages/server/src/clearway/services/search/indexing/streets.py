@@ -1,23 +1,28 @@
 """Merges road segments and house numbers into one place for each street."""
 
-from collections import Counter, defaultdict
-from collections.abc import Iterator
+from collections import defaultdict
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass, field
 from functools import cache
 from pathlib import Path
 from typing import NamedTuple
 
-import numpy as np
 import shapely
 from osmium.filter import KeyFilter
 from shapely import LineString, MultiLineString
 
 from clearway.services.geometry import Coordinate
-from clearway.services.regions.osm.addresses import Address, read_addresses
-from clearway.services.regions.osm.features import COORDINATE_DECIMALS, read_features
+from clearway.services.regions.osm.addresses import Address
+from clearway.services.regions.osm.features import read_features
 from clearway.services.regions.osm.road_tags import DRIVABLE_HIGHWAYS
 from clearway.services.search.indexing.localities import LocalityIndex
-from clearway.services.search.indexing.place import House, Street, get_alternative_names
+from clearway.services.search.indexing.place import (
+    House,
+    Street,
+    get_alternative_names,
+    get_middle_point,
+    get_most_common,
+)
 from clearway.services.search.place_kinds import PLACE_KINDS, STREET_KIND
 from clearway.services.search.terms import Cell, get_cell, get_surrounding_cells
 from clearway.services.search.words import normalize_text
@@ -48,12 +53,14 @@ class _StreetParts:
     addresses: list[Address] = field(default_factory=list)
 
 
-def read_streets(extract_path: Path, localities: LocalityIndex) -> list[Street]:
+def read_streets(
+    extract_path: Path, addresses: Iterable[Address], localities: LocalityIndex
+) -> list[Street]:
     normalize_name = cache(normalize_text)
     parts_by_name: dict[str, _StreetParts] = defaultdict(_StreetParts)
     for segment in _read_segments(extract_path):
         parts_by_name[normalize_name(segment.name)].segments.append(segment)
-    for address in read_addresses(extract_path):
+    for address in addresses:
         parts_by_name[normalize_name(address.street)].addresses.append(address)
     return [
         _create_street(cluster, localities)
@@ -106,17 +113,17 @@ def _create_street(parts: _StreetParts, localities: LocalityIndex) -> Street:
     segments, addresses = parts.segments, parts.addresses
     drivable_segments = [segment for segment in segments if segment.highway in DRIVABLE_HIGHWAYS]
     address_points = [address.coordinate for address in addresses]
-    coordinate = _get_middle_point(_sample_points(drivable_segments or segments) or address_points)
-    city = _get_most_common([address.city for address in addresses if address.city])
+    coordinate = get_middle_point(_sample_points(drivable_segments or segments) or address_points)
+    city = get_most_common([address.city for address in addresses if address.city])
     houses = [
         House(number, localities.format_locality(point, address_city or city), point)
-        for _, number, address_city, point in addresses
+        for _, number, address_city, _, point in addresses
     ]
     importances = [IMPORTANCE_BY_HIGHWAY.get(segment.highway, 0) for segment in segments]
     lines = [segment.line for segment in segments]
     return Street(
         kind=STREET_KIND,
-        name=_get_most_common([segment.name for segment in segments] or [addresses[0].street]),
+        name=get_most_common([segment.name for segment in segments] or [addresses[0].street]),
         alternative_names=sorted({name for item in segments for name in item.alternative_names}),
         address=localities.format_locality(coordinate, city),
         context=" ".join(sorted({house.locality for house in houses})),
@@ -131,14 +138,3 @@ def _create_street(parts: _StreetParts, localities: LocalityIndex) -> Street:
 def _sample_points(segments: list[_Segment]) -> list[Coordinate]:
     lines = shapely.segmentize([segment.line for segment in segments], SAMPLE_SPACING_DEG)
     return [(lng, lat) for lng, lat in shapely.get_coordinates(lines).tolist()]
-
-
-def _get_middle_point(coordinates: list[Coordinate]) -> Coordinate:
-    points = np.array(coordinates)
-    distances = np.linalg.norm(points - points.mean(axis=0), axis=1)
-    lng, lat = points[distances.argmin()].round(COORDINATE_DECIMALS).tolist()
-    return lng, lat
-
-
-def _get_most_common(values: list[str]) -> str:
-    return Counter(values).most_common(1)[0][0] if values else ""
