@@ -88,6 +88,29 @@ def test_roadside_camera_belongs_only_to_its_nearest_road(draw_map):
     assert list_hazards(scenario.find_route("CD")) == []
 
 
+@pytest.mark.parametrize(
+    ("other_class", "expected"), [("primary", [("camera_speed", 30)]), ("tertiary", [])]
+)
+def test_camera_between_two_roads_belongs_to_the_main_ones(draw_map, other_class, expected):
+    oneway = {"oneway": "yes"}
+    scenario = draw_map(
+        """
+        A-----------------------------B
+        .
+        .
+                       1
+        .
+        C-----------------------------D
+        """,
+        {"BA": oneway, "CD": oneway | {"highway": other_class}, "AC": {}, "BD": {}},
+        nodes={"1": CAMERA},
+        grid_size_m=2,
+    )
+
+    assert list_hazards(scenario.find_route("BA")) == [("camera_speed", 30)]
+    assert list_hazards(scenario.find_route("CD")) == expected
+
+
 def test_cameras_are_hidden_where_the_country_forbids_alerts(draw_bypass):
     route = draw_bypass(nodes={"1": CAMERA, "2": BUMP}, anchor=GERMANY).find_route("AD")
 
@@ -111,6 +134,19 @@ def test_turn_at_a_junction_is_not_a_sharp_curve(draw_map):
     route = draw_map(CORNER, {"ABD": {"maxspeed": "80"}, "BC": {"maxspeed": "80"}}).find_route("AC")
 
     assert route["hazards"] == []
+
+
+def test_curve_just_before_a_spoken_turn_is_omitted(draw_map):
+    grid = """
+        A-------B
+                |
+            E---C---D
+    """
+    fast = {"maxspeed": "80"}
+    scenario = draw_map(grid, {"ABC": fast, "ECD": fast}, grid_size_m=25)
+
+    assert list_hazards(scenario.find_route("AC")) == [("sharp_curve", 200)]
+    assert list_hazards(scenario.find_route("AD")) == []
 
 
 def test_curve_has_the_same_id_on_a_route_and_on_the_road_ahead(draw_map):

@@ -26,6 +26,7 @@ ROUNDABOUT = """
           |
           S
 """
+ROUNDABOUT_ARMS = {"Se": {}, "cE": {}, "aN": {}, "gW": {}}
 
 
 @pytest.fixture
@@ -57,6 +58,20 @@ def test_spoken_text_has_no_distance_and_no_following_maneuver(crossroads):
         "Turn right onto Oak Road.",
         "You will arrive at your destination.",
     ]
+
+
+def test_departure_is_spoken_without_the_slash_between_names(draw_map):
+    route = draw_map("A-B", {"AB": {"name": "Cardiff Road", "ref": "B4237"}}).find_route("AB")
+
+    assert route["steps"][0]["spokenText"] == "Drive east on Cardiff Road, B4237."
+
+
+def test_road_whose_name_includes_its_number_is_spoken_by_name(draw_map):
+    trunk = {"highway": "trunk", "name": "Ruta 101", "ref": "101"}
+
+    route = draw_map(CROSSROADS, {"ABC": {}, "NBS": trunk}).find_route("AS")
+
+    assert route["steps"][1]["spokenText"] == "Turn right onto Ruta 101."
 
 
 @pytest.mark.parametrize(
@@ -99,9 +114,17 @@ def test_staying_on_the_road_is_spoken_only_at_a_fork_of_equals(draw_map, branch
     ],
 )
 def test_roundabout_is_one_step_with_its_exit_and_turn(draw_map, anchor, ring, expected):
-    ways = {ring: {"junction": "roundabout", "name": None}, "Se": {}, "cE": {}, "aN": {}, "gW": {}}
+    ways = {ring: {"junction": "roundabout", "name": None}} | ROUNDABOUT_ARMS
     scenario = draw_map(ROUNDABOUT, ways, anchor=anchor, grid_size_m=25)
 
     for destination, exit_and_turn in expected.items():
         _depart, step, _arrive = scenario.find_route("S" + destination)["steps"]
         assert (step["roundabout"]["exitNumber"], step["roundabout"]["turnDeg"]) == exit_and_turn
+
+
+def test_roundabout_step_names_the_road_of_its_exit(draw_map):
+    ways = {"edcbahgfe": {"junction": "roundabout", "name": "Ring"}} | ROUNDABOUT_ARMS
+
+    route = draw_map(ROUNDABOUT, ways, grid_size_m=25).find_route("SN")
+
+    assert route["steps"][1]["roadName"] == "aN"

@@ -52,10 +52,6 @@ class RoutingEngine:
         response: JsonObject = orjson.loads(self._run_action(Actor.trace_attributes, request))
         return response
 
-    def trace_route(self, request: JsonObject) -> JsonObject:
-        response: JsonObject = orjson.loads(self._run_action(Actor.trace_route, request))
-        return response
-
     def _run_action(self, action: Callable[[Actor, str], str], request: JsonObject) -> str:
         request_json = orjson.dumps(request, option=orjson.OPT_SERIALIZE_NUMPY).decode()
         with self._acquire_actor() as actor:

@@ -3,7 +3,7 @@
 import re
 from dataclasses import dataclass
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from clearway.models.routing import VignetteSchemeRow
@@ -11,6 +11,10 @@ from clearway.services.engine.path_edges import PathEdge
 from clearway.services.passes.pass_types import format_pass_type
 
 BUILT_UP_SPEED_KPH = 50
+
+_SELECT_SCHEMES = select(VignetteSchemeRow.region, VignetteSchemeRow.road_names).where(
+    VignetteSchemeRow.country == bindparam("country")
+)
 
 
 @dataclass(frozen=True)
@@ -52,6 +56,6 @@ def list_vignette_schemes(session: Session, country: str) -> list[VignetteScheme
     """Return the national and stored schemes whose roads lie in `country`."""
     stored_schemes = [
         VignetteScheme(row.region, "|".join(map(re.escape, row.road_names)), covers_motorways=False)
-        for row in session.scalars(select(VignetteSchemeRow).filter_by(country=country))
+        for row in session.connection().execute(_SELECT_SCHEMES, {"country": country})
     ]
     return [scheme for scheme in NATIONAL_SCHEMES if scheme.region == country] + stored_schemes

@@ -11,13 +11,18 @@ from sqlalchemy.orm import Session
 from clearway.models.regions import HazardRow, TurnLaneRow
 from clearway.schemas.roads import HazardKind
 from clearway.services.engine.located_edges import locate_edges
+from clearway.services.engine.path_edges import ROAD_CLASSES
+from clearway.services.geometry import Coordinate, measure_turn_deg
 from clearway.services.passes.zones import Zone, load_zones
-from clearway.services.point_index import DirectedPoint, PointIndex
+from clearway.services.point_index import ON_ROAD_RADIUS_M, DirectedPoint, PointIndex
 from clearway.services.regions.manager import ActiveRegion
 from clearway.services.tolls.facilities import TollFacilities, load_toll_facilities
 
 CAMERA_KINDS = frozenset({"camera_speed", "camera_redlight"})
 ROADSIDE_CAMERA_RADIUS_M = 30
+# Roads whose distances from a camera differ by less than this are equally near.
+MAPPING_TOLERANCE_M = 3
+MIN_OPPOSITE_DEG = 135
 
 
 class Hazard(NamedTuple):
@@ -53,8 +58,9 @@ def _load_features(session: Session, region: ActiveRegion) -> MapFeatures:
     return MapFeatures(
         region_id=region.id,
         hazards=PointIndex(
-            (_get_road_point(region, row), Hazard(row.id, row.kind, row.lat, row.lng))
+            (DirectedPoint(coordinate, row.heading_deg), Hazard(row.id, row.kind, row.lat, row.lng))
             for row in session.scalars(select(HazardRow))
+            for coordinate in _find_road_coordinates(region, row)
         ),
         tolls=load_toll_facilities(session, region.currency),
         zones=load_zones(session),
@@ -65,11 +71,22 @@ def _load_features(session: Session, region: ActiveRegion) -> MapFeatures:
     )
 
 
-def _get_road_point(region: ActiveRegion, hazard: HazardRow) -> DirectedPoint:
-    """Move a roadside camera onto the nearest road. Other hazards are nodes of their road."""
-    point = DirectedPoint((hazard.lng, hazard.lat), hazard.heading_deg)
-    if hazard.kind in CAMERA_KINDS:
-        edges = locate_edges(region.engine, *point, ROADSIDE_CAMERA_RADIUS_M)
-        if edges:
-            return point._replace(coordinate=edges[0].coordinate)
-    return point
+def _find_road_coordinates(region: ActiveRegion, hazard: HazardRow) -> set[Coordinate]:
+    """Move a roadside camera onto its road. Other hazards are nodes of their road."""
+    coordinate = (hazard.lng, hazard.lat)
+    if hazard.kind not in CAMERA_KINDS:
+        return {coordinate}
+    edges = locate_edges(region.engine, coordinate, hazard.heading_deg, ROADSIDE_CAMERA_RADIUS_M)
+    if not edges or edges[0].distance_m <= ON_ROAD_RADIUS_M:
+        return {edges[0].coordinate if edges else coordinate}
+    max_distance_m = edges[0].distance_m + MAPPING_TOLERANCE_M
+    edges = [edge for edge in edges if edge.distance_m <= max_distance_m]
+    main_edge = min(edges, key=lambda edge: ROAD_CLASSES.index(edge.road_class))
+    # A camera in the median may watch either carriageway.
+    opposite_edges = (
+        edge
+        for edge in edges
+        if edge.road_class == main_edge.road_class
+        and abs(measure_turn_deg(edge.heading_deg, main_edge.heading_deg)) >= MIN_OPPOSITE_DEG
+    )
+    return {main_edge.coordinate, next(opposite_edges, main_edge).coordinate}

@@ -10,6 +10,7 @@ from clearway.schemas.route_requests import RouteRequest
 from clearway.schemas.routes import Route, RouteOptions
 from clearway.services.routing.context import RoutingContext
 from clearway.services.routing.guidance.conditions import build_conditions
+from clearway.services.routing.guidance.curves import omit_curves_at_maneuvers
 from clearway.services.routing.guidance.path_reports import load_nearby_reports
 from clearway.services.routing.guidance.road_path import build_road_path, list_intervals
 from clearway.services.routing.guidance.steps import build_steps
@@ -17,6 +18,7 @@ from clearway.services.routing.path import choose_road_name
 from clearway.services.routing.search.candidates import Candidate
 from clearway.services.routing.search.selection import find_candidates
 from clearway.services.routing.search.warnings import list_warnings
+from clearway.services.routing.stored_routes import store_routes
 from clearway.services.tolls.pricing import price_toll_sections
 
 SHARED_ROAD_WEIGHT = 0.2
@@ -43,7 +45,7 @@ def find_route_options(
         )
         rows.append(row)
         routes.append(_build_route(context, candidate, row, via, reports))
-    context.session.add_all(rows)
+    store_routes(context.session, rows)
     return RouteOptions(routes=routes, warnings=list_warnings(context, request, candidates))
 
 
@@ -56,8 +58,11 @@ def _build_route(
 ) -> Route:
     path, schedule = candidate.path, candidate.schedule
     toll = price_toll_sections(context.session, context.region.country, candidate.toll_sections)
+    steps = build_steps(context, path, candidate.legs)
+    road_path = build_road_path(context, path)
+    road_path.hazards = omit_curves_at_maneuvers(road_path.hazards, steps)
     return Route(
-        **dict(build_road_path(context, path)),
+        **dict(road_path),
         **dict(build_conditions(path, schedule, candidate.closed_edges, nearby_reports)),
         id=row.id,
         trip_id=row.trip_id,
@@ -70,7 +75,7 @@ def _build_route(
         toll_currency=toll.currency if toll else None,
         requires_pass_types=candidate.required_pass_types,
         missing_pass_types=candidate.missing_pass_types,
-        steps=build_steps(context, path, candidate.legs),
+        steps=steps,
         tunnels=list_intervals(path, [edge.is_tunnel for edge in path.edges]),
     )
 

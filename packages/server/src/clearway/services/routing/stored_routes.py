@@ -1,10 +1,10 @@
-"""Reads and expires the routes that were offered to a caller."""
+"""Stores, reads and expires the routes that were offered to a caller."""
 
 from datetime import datetime, timedelta
 from uuid import UUID
 
 import numpy as np
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, delete, select, text, update
 from sqlalchemy.orm import Session
 
 from clearway.errors import ErrorCode, NotFoundError
@@ -20,6 +20,12 @@ def is_accessible_by(table: type[RouteRow | TripRow], user: UserRow | None) -> C
     """A guest's row stays accessible to that guest after signing in during the drive."""
     is_guest_row = table.user_id.is_(None)
     return is_guest_row | (table.user_id == user.id) if user else is_guest_row
+
+
+def store_routes(session: Session, routes: list[RouteRow]) -> None:
+    """Make the transaction's commit asynchronous: the app replaces a route that a crash loses."""
+    session.execute(text("SET LOCAL synchronous_commit = off"))
+    session.add_all(routes)
 
 
 def get_stored_route(session: Session, route_id: UUID, user: UserRow | None) -> RouteRow:

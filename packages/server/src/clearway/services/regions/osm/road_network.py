@@ -15,6 +15,7 @@ from clearway.schemas.common import BoundingBox, LatLng
 from clearway.services.regions.osm.features import find_way_line, get_located_nodes, open_extract
 from clearway.services.regions.osm.road_tags import (
     DRIVABLE_HIGHWAYS,
+    has_redundant_number,
     mentions_hov,
     normalize_hov_tags,
 )
@@ -52,11 +53,15 @@ def write_road_network(extract_path: Path, output_path: Path) -> RoadExtent:
 
 
 def _normalize_way(way: Way, *, is_clipped: bool) -> Way | mutable.Way:
-    if not is_clipped and not mentions_hov(way.tags):
+    omits_ref = has_redundant_number(way.tags)
+    if not (is_clipped or omits_ref or mentions_hov(way.tags)):
         return way
+    tags = normalize_hov_tags(dict(way.tags))
+    if omits_ref:
+        del tags["ref"]
     # Valhalla would drop the whole way for one missing node.
     node_ids = [node.id for node in get_located_nodes(way)]
-    return way.replace(nodes=node_ids, tags=normalize_hov_tags(dict(way.tags)))
+    return way.replace(nodes=node_ids, tags=tags)
 
 
 def _measure_extent(coordinates: array[float]) -> RoadExtent:

@@ -21,6 +21,12 @@ def mentions_hov(tags: TagList) -> bool:
     return "hov" in tags or any(tags.get(key) == "hov" for key in CAR_ACCESS_KEYS)
 
 
+def has_redundant_number(tags: TagList) -> bool:
+    """For `ref=101` and `name=Ruta 101`, Valhalla says "onto 101" and writes "101/Ruta 101"."""
+    ref = tags.get("ref") or ""
+    return ref.isdigit() and ref in (tags.get("name") or "").split()
+
+
 def normalize_hov_tags(tags: Tags) -> Tags:
     """Rewrite each way of tagging an HOV-only road to the one that Valhalla recognizes.
 

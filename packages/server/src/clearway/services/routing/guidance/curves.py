@@ -7,6 +7,7 @@ from collections.abc import Iterator
 import numpy as np
 
 from clearway.schemas.roads import MappedHazard
+from clearway.schemas.routes import Step
 from clearway.services.geometry import measure_turn_deg
 from clearway.services.routing.path import GraphPath
 
@@ -48,6 +49,17 @@ def find_sharp_curves(path: GraphPath) -> Iterator[MappedHazard]:
                 lng=lng,
                 offset_m=round(apex_m, 1),
             )
+
+
+def omit_curves_at_maneuvers(hazards: list[MappedHazard], steps: list[Step]) -> list[MappedHazard]:
+    """The prompt for a maneuver already slows the driver down."""
+    maneuver_offsets_m = [step.start_m for step in steps[1:-1] if step.spoken_text]
+    return [
+        hazard
+        for hazard in hazards
+        if hazard.kind != "sharp_curve"
+        or all(abs(hazard.offset_m - offset_m) > CURVE_LENGTH_M for offset_m in maneuver_offsets_m)
+    ]
 
 
 def _is_sharp_curve(path: GraphPath, apex_m: float, angle_deg: float) -> bool:

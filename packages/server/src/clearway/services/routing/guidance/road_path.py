@@ -1,8 +1,8 @@
 """The fixed facts along a path: speed limits, highways and mapped hazards."""
 
+from clearway.schemas.features import Feature
 from clearway.schemas.roads import Interval, MappedHazard, RoadPath, SpeedLimitInterval, SpeedUnit
 from clearway.services.countries import find_country, get_speed_unit
-from clearway.services.features import Feature
 from clearway.services.routing.context import RoutingContext
 from clearway.services.routing.guidance.curves import find_sharp_curves
 from clearway.services.routing.map_features import CAMERA_KINDS, Hazard

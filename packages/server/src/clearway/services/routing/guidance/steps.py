@@ -77,22 +77,32 @@ def _build_step(
     path: GraphPath, engine_maneuver: JsonObject, maneuver: Maneuver, start_m: float
 ) -> Step:
     lanes = parse_engine_lanes(engine_maneuver.get("lanes", []))
-    instruction: str = engine_maneuver["instruction"]
-    # The engine's other spoken variants include a distance or the following maneuver.
-    spoken_text = engine_maneuver.get("verbal_transition_alert_instruction", instruction)
     is_silent = maneuver in FORK_MANEUVERS and _is_minor_fork(path, engine_maneuver, start_m, lanes)
     exit_number = engine_maneuver.get("roundabout_exit_count") if maneuver == "roundabout" else None
+    roundabout = _build_roundabout(path, start_m, exit_number) if exit_number else None
+    road_name = _get_road_name(engine_maneuver)
+    if roundabout:
+        # The engine names the roundabout itself, but the driver looks for the exit's road.
+        exit_edge = get_edge_at(path.edges, roundabout.exit_m + EDGE_MARGIN_M)
+        road_name = choose_road_name(exit_edge.names) or road_name
     return Step(
-        instruction=_capitalize(instruction),
+        instruction=_capitalize(engine_maneuver["instruction"]),
         maneuver=maneuver,
-        road_name=_get_road_name(engine_maneuver),
+        road_name=road_name,
         start_m=round(start_m, 1),
         distance_m=0,
         lanes=lanes,
         speed_limit_kph=get_edge_at(path.edges, start_m + EDGE_MARGIN_M).speed_limit_kph,
-        roundabout=_build_roundabout(path, start_m, exit_number) if exit_number else None,
-        spoken_text=None if is_silent else _capitalize(spoken_text),
+        roundabout=roundabout,
+        spoken_text=None if is_silent else _get_spoken_text(engine_maneuver),
     )
+
+
+def _get_spoken_text(engine_maneuver: JsonObject) -> str:
+    """The engine's other spoken variants include a distance or the following maneuver."""
+    # A departure has only the written text, where a voice would read the slash between names.
+    written_text = engine_maneuver["instruction"].replace("/", ", ")
+    return _capitalize(engine_maneuver.get("verbal_transition_alert_instruction", written_text))
 
 
 def _is_minor_fork(
