@@ -10,3 +10,6 @@ export const carSizes = {
 
 /** The camera's zoom while there is no route. */
 export const CAR_IDLE_ZOOM = 15.5;
+
+/** The smallest CarPlay display is 240 pt high. */
+export const CAR_GAUGE_SCALE = 0.8;

@@ -1,6 +1,8 @@
 // The car display's map. It always follows the car, with or without a route.
 
 import { useMemo } from 'react';
+import { isArrivalStep } from '../../guidance/course';
+import { getCompletionM } from '../../guidance/maneuvers';
 import { useAppSelector } from '../../hooks/useStore';
 import type { CarMapProps } from '../../platform/car/types';
 import {
@@ -13,6 +15,7 @@ import {
 } from '../../store/driving/driveSlice';
 import {
   selectCarPose,
+  selectNextManeuver,
   selectRoadPath,
   selectRouteOffsetM,
 } from '../../store/driving/selectors';
@@ -29,7 +32,9 @@ export function CarRoadMap({
   const itinerary = useAppSelector(selectDriveItinerary);
   const offsetM = useAppSelector(selectRouteOffsetM);
   const pose = useAppSelector(selectCarPose);
-  const followingZoom = useAppSelector(selectFollowingZoom);
+  const maneuver = useAppSelector(selectNextManeuver);
+  const followingZoom =
+    useAppSelector(selectFollowingZoom) + driveCamera.compactZoomOffset;
   const reports = useAppSelector(selectVisibleReports);
   const allHazards = useAppSelector(state => selectRoadPath(state)?.hazards);
   const isAlertEnabled = useAppSelector(selectIsAlertEnabled);
@@ -57,6 +62,9 @@ export function CarRoadMap({
       padding={{ top: top + shift, right, bottom, left }}
       route={route}
       drivenM={offsetM}
+      turnOffsetM={
+        maneuver && !isArrivalStep(maneuver) ? getCompletionM(maneuver) : null
+      }
       destination={itinerary?.destination}
       stops={itinerary?.stops}
       reports={reports}

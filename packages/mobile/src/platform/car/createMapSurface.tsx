@@ -33,6 +33,7 @@ export function createMapSurface(CarMap: ComponentType<CarMapProps>) {
     return (
       <CarMap
         colorScheme={colorScheme}
+        width={props.window.width}
         height={props.window.height}
         insets={insets}
       />

@@ -55,6 +55,7 @@ export interface CarAlert extends NotificationText {
 export interface CarMapProps {
   /** The car's own day or night mode. */
   colorScheme: 'light' | 'dark';
+  width: number;
   height: number;
   /** The edges that the car's cards and buttons cover. */
   insets: MapPadding;

@@ -8,6 +8,9 @@ import {
 } from '../../../store/preferencesSlice';
 import { CarMap } from '../CarMap';
 
+// The library's mock has default insets, which would hide a missing provider.
+jest.unmock('react-native-safe-area-context');
+
 const INSETS = { top: 0, right: 0, bottom: 0, left: 160 };
 
 async function renderCarMap(
@@ -17,7 +20,7 @@ async function renderCarMap(
   store.dispatch(preferencesChanged(preferences));
   render(
     <AppProviders adapters={adapters} store={store}>
-      <CarMap colorScheme="dark" height={240} insets={INSETS} />
+      <CarMap colorScheme="dark" width={400} height={240} insets={INSETS} />
     </AppProviders>
   );
   fireEvent(screen.root, 'layout', {
