@@ -11,7 +11,7 @@ GRID = """
       n           |     q   r               G--H-I-J              | W-V       |
           m       E                             o                 S-----------R
 
-    K--L  x                                 v               M--N  y
+    K--L  x     X-u-Y                       v               M--N  y
 """
 WAYS = {
     "AB": {"highway": "primary", "name": "Avenida 18 de Julio"},
@@ -20,6 +20,7 @@ WAYS = {
     "BE": {"highway": "residential", "name": "Ejido"},
     "GH": {"highway": "residential", "name": "Dr. Pouey"},
     "IJ": {"highway": "residential", "name": "Dr. Pouey"},
+    "XY": {"highway": "footway", "name": "Sendero"},
     "KL": {"highway": "residential", "name": "Sarandí"},
     "MN": {"highway": "residential", "name": "Sarandí"},
     "PQRSP": {
@@ -54,6 +55,7 @@ NODES = {
     "r": {"amenity": "restaurant", "name": "Trouville", "cuisine": "pasta;pizza"},
     "s": {"amenity": "pharmacy", "name": "San Roque"},
     "t": {"amenity": "theatre", "name": "Teatro Solís", "name:en": "Old Opera House"},
+    "u": {"tourism": "museum", "name": "Museo Nacional de Artes Visuales"},
     "v": {"place": "village", "name": "Pando"},
     "x": {"addr:street": "Sarandí", "addr:housenumber": "5"},
     "y": {"addr:street": "Sarandí", "addr:housenumber": "5", "addr:city": "Pando"},

@@ -110,6 +110,7 @@ def test_distant_streets_with_one_name_are_separate_results(search, town):
         ("1236 av 18 de julio", "2"),
         ("18 de julio 1250 a", "3"),
         ("18 de julio 1250A", "3"),
+        ("np20 1gd 1900", "4"),
         ("sarandi 5", "x"),
         ("sarandi 5 pando", "y"),
         ("Av. 18 de Julio 1200, 11100 Montevideo, Uruguay", "1"),
@@ -123,6 +124,18 @@ def test_a_missing_house_number_offers_the_closest_numbers_and_then_the_street(s
     first_name, *_, last_name = get_names(search("18 de julio 1202"))
 
     assert (first_name, last_name) == ("Avenida 18 de Julio 1200", "Avenida 18 de Julio")
+
+
+def test_a_house_number_far_from_every_mapped_one_offers_only_the_street(search):
+    assert get_names(search("18 de julio 5000")) == ["Avenida 18 de Julio"]
+
+
+def test_a_museum_is_found_by_its_initials(search):
+    assert search("mnav")[0]["name"] == "Museo Nacional de Artes Visuales"
+
+
+def test_an_address_names_the_nearest_street_instead_of_a_nearer_footway(search):
+    assert search("museo")[0]["address"] == "Ejido, Centro, Montevideo"
 
 
 @pytest.mark.parametrize("query", ["NP20 1GD", "np201gd"])

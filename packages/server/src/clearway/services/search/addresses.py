@@ -1,15 +1,19 @@
 """Finds house numbers on the streets that match a query."""
 
+from dataclasses import replace
+
 from sqlalchemy import text
 
 from clearway.schemas.search import SearchResult
 from clearway.services.countries import format_street_address
 from clearway.services.search.house_numbers import AddressQuery
-from clearway.services.search.place_kinds import STREET_KIND
+from clearway.services.search.place_kinds import POSTCODE_KIND, STREET_KIND
 from clearway.services.search.ranking import Match, Matcher
+from clearway.services.search.words import split_words
 
 MAX_STREET_COUNT = 8
 MAX_SUGGESTION_COUNT = 3
+MAX_NUMBER_DIFFERENCE = 100
 EXACT_NUMBER_BONUS = 0.05
 MISSING_NUMBER_PENALTY = 0.15
 
@@ -17,7 +21,10 @@ _SELECT_HOUSES = text(f"""
     SELECT house.* FROM unnest(CAST(:street_ids AS integer[])) AS street(id), LATERAL (
         SELECT street_id, number, locality, lat, lng, normalized_number = :normalized AS is_exact
         FROM house_numbers
-        WHERE street_id = street.id
+        WHERE street_id = street.id AND (
+            starts_with(normalized_number, :normalized)
+            OR abs(numeric_part - :numeric_part) <= {MAX_NUMBER_DIFFERENCE}
+        )
         ORDER BY
             is_exact DESC,
             starts_with(normalized_number, :normalized) DESC,
@@ -34,6 +41,7 @@ def find_address_matches(matcher: Matcher, query: AddressQuery) -> tuple[list[Ma
     The suggestions are the most similar numbers on the best matching street, then that street.
     """
     matches = matcher.find_matches(query.street_words, STREET_KIND)[:MAX_STREET_COUNT]
+    matches = matches or _find_street_of_postcode(matcher, query.street_words)
     if not matches:
         return [], []
     streets = {match.place_id: match for match in matches}
@@ -55,3 +63,18 @@ def find_address_matches(matcher: Matcher, query: AddressQuery) -> tuple[list[Ma
         elif street.place_id == suggested_street.place_id:
             suggestions.append(suggested_street._replace(result=result))
     return exact_matches, [*suggestions, suggested_street]
+
+
+def _find_street_of_postcode(matcher: Matcher, words: list[str]) -> list[Match]:
+    """In some countries, a postcode and a house number are a whole address."""
+    if "".join(words).isalpha():
+        return []
+    postcodes = matcher.find_matches(words, POSTCODE_KIND)
+    if not postcodes or not postcodes[0].is_complete:
+        return []
+    postcode = postcodes[0].result
+    # The address of a postcode starts with its street, if it has only one.
+    street_name = postcode.address.partition(",")[0]
+    nearby_matcher = replace(matcher, focus=(postcode.lng, postcode.lat))
+    streets = nearby_matcher.find_matches(split_words(street_name), STREET_KIND)
+    return [street for street in streets[:1] if street.result.name == street_name]

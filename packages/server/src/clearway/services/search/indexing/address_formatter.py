@@ -12,8 +12,8 @@ MAX_STREET_DISTANCE_DEG = 0.005
 
 class AddressFormatter:
     def __init__(self, streets: list[Street], localities: LocalityIndex, country: str) -> None:
-        self._streets = streets
-        self._street_tree = STRtree([street.shape for street in streets])
+        self._streets = [street for street in streets if not street.is_path]
+        self._street_tree = STRtree([street.shape for street in self._streets])
         self._localities = localities
         self._country = country
 

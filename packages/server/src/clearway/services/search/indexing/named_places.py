@@ -15,6 +15,7 @@ from clearway.services.search.indexing.address_formatter import AddressFormatter
 from clearway.services.search.indexing.localities import CITY_RADII_M, LocalityIndex
 from clearway.services.search.indexing.place import Place, get_alternative_names
 from clearway.services.search.place_kinds import PLACE_KINDS, find_place_kind
+from clearway.services.search.words import STOP_WORDS, split_words
 
 # These are named after the destination beside them, and would duplicate it.
 IGNORED_AMENITIES = frozenset(
@@ -24,6 +25,8 @@ IGNORED_AMENITIES = frozenset(
 UNNAMED_KINDS = frozenset(
     {"fuel", "charger", "parking", "pharmacy", "atm", "car_wash", "toilets", "airport_terminal"}
 )
+KINDS_KNOWN_BY_INITIALS = frozenset({"hospital", "university", "museum"})
+MIN_INITIAL_COUNT = 3
 IMPORTANCE_BONUS_BY_KEY = {"iata": 0.4, "wikidata": 0.1, "wikipedia": 0.1}
 # How far a terminal can be from an airport that is mapped as a single node.
 MAX_TERMINAL_DISTANCE_DEG = 0.02
@@ -66,16 +69,27 @@ def create_places(
         # A lot named after its operator would outrank that operator's own shop or office.
         name = tags.get("name", "") if kind == "parking" else get_poi_name(tags)
         name = name or next(iter(alternative_names), "")
-        cuisines = tags["cuisine"].split(";") if "cuisine" in tags else []
         yield Place(
             kind=kind,
             name=name,
-            alternative_names=[*alternative_names, _NAME_SUFFIX.sub("", name), *cuisines],
+            alternative_names=[*alternative_names, *_derive_names(kind, name, tags)],
             address=address,
             context=tags.get("operator", ""),
             coordinate=coordinate,
             importance=min(PLACE_KINDS[kind].importance + bonus, 1),
         )
+
+
+def _derive_names(kind: str, name: str, tags: Tags) -> Iterator[str]:
+    """Yield what drivers type for a place besides its mapped names."""
+    short_name = _NAME_SUFFIX.sub("", name)
+    yield short_name
+    if kind in KINDS_KNOWN_BY_INITIALS:
+        initials = "".join(word[0] for word in split_words(short_name) if word not in STOP_WORDS)
+        if len(initials) >= MIN_INITIAL_COUNT:
+            yield initials
+    if "cuisine" in tags:
+        yield from tags["cuisine"].split(";")
 
 
 def _find_searchable_kind(tags: Tags) -> str | None:

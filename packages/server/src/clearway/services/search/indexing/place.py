@@ -38,6 +38,8 @@ class Place:
 @dataclass(frozen=True, slots=True)
 class Street(Place):
     city: str
+    is_path: bool
+    """A footway, cycleway, track or service road without house numbers."""
     shape: BaseGeometry
     houses: list[House] = field(repr=False)
 

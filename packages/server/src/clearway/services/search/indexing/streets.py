@@ -27,7 +27,8 @@ from clearway.services.search.place_kinds import PLACE_KINDS, STREET_KIND
 from clearway.services.search.terms import Cell, get_cell, get_surrounding_cells
 from clearway.services.search.words import normalize_text
 
-SEARCHABLE_HIGHWAYS = DRIVABLE_HIGHWAYS | {"pedestrian", "footway", "cycleway", "track"}
+PATH_HIGHWAYS = frozenset({"footway", "cycleway", "track", "service"})
+SEARCHABLE_HIGHWAYS = DRIVABLE_HIGHWAYS | PATH_HIGHWAYS | {"pedestrian"}
 IMPORTANCE_BY_HIGHWAY = {
     "motorway": 0.5,
     "trunk": 0.5,
@@ -72,6 +73,8 @@ def read_streets(
 def _read_segments(extract_path: Path) -> Iterator[_Segment]:
     for feature in read_features(extract_path, KeyFilter("highway"), KeyFilter("name", "ref")):
         tags = feature.tags
+        if tags["highway"] in PATH_HIGHWAYS and "name" not in tags:
+            continue
         if tags["highway"] in SEARCHABLE_HIGHWAYS and isinstance(feature.geometry, LineString):
             refs = tags["ref"].split(";") if "ref" in tags else []
             name = tags["name"] if "name" in tags else refs[0]
@@ -130,6 +133,7 @@ def _create_street(parts: _StreetParts, localities: LocalityIndex) -> Street:
         coordinate=coordinate,
         importance=max([PLACE_KINDS[STREET_KIND].importance, *importances]),
         city=city,
+        is_path=not houses and all(segment.highway in PATH_HIGHWAYS for segment in segments),
         shape=MultiLineString(lines) if lines else shapely.multipoints(address_points),
         houses=houses,
     )
