@@ -2,6 +2,7 @@ import {
   buildHazard,
   buildPlace,
   buildRoute,
+  buildStep,
 } from '../../../../dev/fixtures/drawnRoutes';
 import {
   buildTurnRoute,
@@ -99,6 +100,21 @@ describe('a waiting prompt', () => {
     await app.finishUtterance();
     expect(app.device.spokenTexts).toEqual([]);
   });
+});
+
+test('a stop is followed by the direction in which to leave it', async () => {
+  const steps = [
+    buildStep('arrive_stop', 100),
+    buildStep('depart', 100, { spokenText: 'Drive north.' }),
+  ];
+  const app = await startTestDrive({
+    route: buildTurnRoute({ steps }),
+    stops: [buildPlace('Bakery', '0,100')],
+  });
+  await driveAlong(app, '0,0 0,100');
+  expect(app.device.spokenTexts.at(-1)).toBe(
+    'You have reached your stop. Drive north.'
+  );
 });
 
 test('End stops the utterance that is playing', async () => {

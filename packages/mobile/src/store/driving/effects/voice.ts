@@ -20,6 +20,7 @@ import {
   driveEnded,
   driveStarted,
   planChanged,
+  selectActiveRoute,
   selectIsDriving,
 } from '../driveSlice';
 import { guidanceEventEmitted, selectGuidance } from '../guidanceSlice';
@@ -79,6 +80,19 @@ const announceNotice = (
     selectIsCurrent(state) ? describeNotice(name, voice) : null,
 });
 
+/** The notice, and then the direction in which the current leg sets off. */
+const announceDeparture = (name: NoticeName): Announcement => ({
+  category: 'direction',
+  compose(state, voice) {
+    const departures = selectActiveRoute(state)?.steps.filter(
+      step => step.maneuver === 'depart'
+    );
+    const legIndex = selectGuidance(state).reachedWaypointCount;
+    const text = departures?.[legIndex]?.spokenText;
+    return [...describeNotice(name, voice), ...(text ? [{ text }] : [])];
+  },
+});
+
 const announcePrompt = (prompt: Prompt): Announcement => ({
   category: 'direction',
   compose(state, voice) {
@@ -118,7 +132,7 @@ function announceEvent(event: GuidanceEvent): Announcement | null {
         state => selectIsDriving(state) && selectIsGpsLost(state)
       );
     case 'stopReached':
-      return announceNotice('stopReached', 'direction');
+      return announceDeparture('stopReached');
     default:
       return null;
   }
@@ -167,13 +181,8 @@ export function addVoiceListeners(startListening: StartListening): void {
 
   startListening({
     actionCreator: driveStarted,
-    effect({ payload: { plan } }, { dispatch }) {
-      const text = plan.route.steps[0]?.spokenText;
-      const compose = (_: RootState, voice: Voice): Utterance => [
-        ...describeNotice('start', voice),
-        ...(text ? [{ text }] : []),
-      ];
-      dispatch(speak({ category: 'direction', compose }));
+    effect(_, { dispatch }) {
+      dispatch(speak(announceDeparture('start')));
     },
   });
 
