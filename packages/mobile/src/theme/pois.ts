@@ -7,5 +7,5 @@ export const poiHeightRatios = {
   arrivalSheet: 0.72,
 };
 
-/** On a narrower screen, a row leaves its icon's space to the name. */
-export const MIN_WIDTH_FOR_ROW_ICONS = 360;
+/** Below this width, a row drops its icon and wraps its tag to fit the name. */
+export const NARROW_SCREEN_WIDTH = 360;

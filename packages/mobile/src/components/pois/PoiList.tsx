@@ -11,7 +11,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { Poi } from '../../services/api.generated';
 import { selectPoiFilters } from '../../store/pois/poiFiltersSlice';
 import { sizes, spacing } from '../../theme';
-import { MIN_WIDTH_FOR_ROW_ICONS } from '../../theme/pois';
+import { NARROW_SCREEN_WIDTH } from '../../theme/pois';
 import { AppText } from '../base/AppText';
 import { IconBadge } from '../base/IconBadge';
 import { Tag } from '../base/Tag';
@@ -43,7 +43,7 @@ export function PoiList<Item extends Poi>({
   const { colors } = useTheme();
   const timeMs = useCurrentTime();
   const filters = useAppSelector(selectPoiFilters);
-  const showsIcons = useSafeAreaFrame().width >= MIN_WIDTH_FOR_ROW_ICONS;
+  const isNarrow = useSafeAreaFrame().width < NARROW_SCREEN_WIDTH;
   const cheapestId = findCheapestId(pois, filters, timeMs);
 
   function renderRow(poi: Item) {
@@ -63,10 +63,10 @@ export function PoiList<Item extends Poi>({
             style={styles.spinner}
           />
         ) : (
-          showsIcons && <IconBadge icon={CATEGORY_ICONS[poi.kind]} />
+          !isNarrow && <IconBadge icon={CATEGORY_ICONS[poi.kind]} />
         )}
         <View style={styles.text}>
-          <View style={styles.title}>
+          <View style={[styles.title, isNarrow && styles.wrapped]}>
             <AppText variant="row" numberOfLines={1} style={styles.name}>
               {getPoiName(poi)}
             </AppText>
@@ -112,6 +112,7 @@ const styles = StyleSheet.create({
   spinner: { width: sizes.badgeMedium },
   text: { flex: 1, gap: spacing.xxs },
   title: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  wrapped: { flexWrap: 'wrap', rowGap: spacing.xxs },
   name: { flexShrink: 1 },
   tags: {
     flexDirection: 'row',
