@@ -12,8 +12,7 @@ from sqlalchemy.orm import Session
 from clearway.errors import ErrorCode, InvalidInputError
 from clearway.events import Channel, publish_event
 from clearway.models.reports import FeatureAvailabilityRow
-from clearway.schemas.features import Country, Features
-from clearway.schemas.features import Feature as Feature
+from clearway.schemas.features import Country, Feature, Features
 from clearway.schemas.reports import ReportType
 from clearway.services.countries import find_country
 
