@@ -9,7 +9,7 @@ from typing import NamedTuple
 
 import numpy as np
 from numpy.typing import ArrayLike, NDArray
-from shapely import LineString
+from shapely import LineString, linestrings
 
 EARTH_RADIUS_M = 6_371_008.8
 METERS_PER_DEGREE = math.radians(EARTH_RADIUS_M)
@@ -17,6 +17,8 @@ POLYLINE_SCALE = 1e6
 
 type Coordinate = tuple[float, float]
 type FloatArray = NDArray[np.float64]
+type IndexArray = NDArray[np.int64]
+type Indexer = IndexArray | slice
 
 
 def decode_polyline(polyline: str) -> FloatArray:
@@ -109,6 +111,10 @@ class Line:
         return LineString(self.coordinates)
 
     @cached_property
+    def segment_shapes(self) -> NDArray[np.object_]:
+        return np.asarray(linestrings(np.stack((self.coordinates[:-1], self.coordinates[1:]), 1)))
+
+    @cached_property
     def bearings_deg(self) -> FloatArray:
         """Direction of each segment, clockwise from north."""
         east, north = np.diff(self.coordinates, axis=0).T
@@ -138,30 +144,31 @@ class Line:
         return Line(np.vstack((self.interpolate(start_m), inner, self.interpolate(end_m))))
 
     def project(self, coordinate: Coordinate) -> Projection:
-        offsets_m, distances_m = self._project_onto_segments(coordinate)
-        index = np.argmin(distances_m)
-        return Projection(
-            float(offsets_m[index]), float(distances_m[index]), float(self.bearings_deg[index])
-        )
+        rows = self._project_onto_segments(coordinate, slice(None))
+        return Projection(*rows[np.argmin(rows[:, 1])].tolist())
 
     def project_within(self, coordinate: Coordinate, radius_m: float) -> list[Projection]:
         """Return one projection for each segment within `radius_m`, in the line's order."""
-        offsets_m, distances_m = self._project_onto_segments(coordinate)
-        return [
-            Projection(
-                float(offsets_m[index]), float(distances_m[index]), float(self.bearings_deg[index])
-            )
-            for index in np.flatnonzero(distances_m <= radius_m)
-        ]
+        rows = self._project_onto_segments(coordinate, slice(None))
+        return [Projection(*row) for row in rows[rows[:, 1] <= radius_m].tolist()]
 
-    def _project_onto_segments(self, coordinate: Coordinate) -> tuple[FloatArray, FloatArray]:
-        """Return the offset and distance of each segment's point nearest to `coordinate`."""
-        lng, lat = coordinate
-        x = (self.coordinates[:, 0] - lng) * math.cos(math.radians(lat))
-        y = self.coordinates[:, 1] - lat
-        dx, dy = x[1:] - x[:-1], y[1:] - y[:-1]
+    def project_pairs(
+        self, coordinates: FloatArray, segment_indices: IndexArray
+    ) -> list[Projection]:
+        """Project each row of `coordinates` onto the corresponding segment."""
+        rows = self._project_onto_segments(coordinates, segment_indices)
+        return [Projection(*row) for row in rows.tolist()]
+
+    def _project_onto_segments(self, coordinates: ArrayLike, indices: Indexer) -> FloatArray:
+        """Return a row of `Projection` fields for each segment; a single coordinate broadcasts."""
+        lng, lat = np.asarray(coordinates).T
+        lng_scale = np.cos(np.radians(lat))
+        starts, ends = self.coordinates[:-1][indices], self.coordinates[1:][indices]
+        x, y = (starts[:, 0] - lng) * lng_scale, starts[:, 1] - lat
+        dx, dy = (ends[:, 0] - starts[:, 0]) * lng_scale, ends[:, 1] - starts[:, 1]
         squared_lengths = np.maximum(dx * dx + dy * dy, np.finfo(np.float64).tiny)
-        fractions = np.clip(-(x[:-1] * dx + y[:-1] * dy) / squared_lengths, 0, 1)
-        offsets_m = self.offsets_m[:-1] + fractions * (self.offsets_m[1:] - self.offsets_m[:-1])
-        distances = np.hypot(x[:-1] + fractions * dx, y[:-1] + fractions * dy)
-        return offsets_m, distances * METERS_PER_DEGREE
+        fractions = np.clip(-(x * dx + y * dy) / squared_lengths, 0, 1)
+        starts_m, ends_m = self.offsets_m[:-1][indices], self.offsets_m[1:][indices]
+        offsets_m = starts_m + fractions * (ends_m - starts_m)
+        distances_m = np.hypot(x + fractions * dx, y + fractions * dy) * METERS_PER_DEGREE
+        return np.column_stack((offsets_m, distances_m, self.bearings_deg[indices]))

@@ -73,7 +73,7 @@ def _is_sharp_curve(path: GraphPath, apex_m: float, angle_deg: float) -> bool:
     if road_speed_kph < max(MIN_ROAD_SPEED_KPH, comfortable_speed_kph / MAX_SPEED_RATIO):
         return False
     # Drivers expect to slow down on ramps, in roundabouts, at stops and for turns at junctions.
-    stop_offsets_m = path.line.offsets_m[list(path.leg_start_indices[1:])]
+    stop_offsets_m = (path.line.offsets_m[index] for index in path.leg_start_indices[1:])
     return not (
         any(edge.use != "road" or edge.is_roundabout for edge in edges)
         or any(start_m <= offset_m <= end_m for offset_m in stop_offsets_m)
