@@ -3,6 +3,7 @@ import { buildReportDetail } from '../../../../../dev/fixtures/reports';
 import { advanceSeconds } from '../../../../../dev/testing/advanceSeconds';
 import { signInAs, START } from '../../../../../dev/testing/alertActions';
 import { renderApp } from '../../../../../dev/testing/renderApp';
+import { pressText } from '../../../../../dev/testing/screenActions';
 import {
   flushPromises,
   type TestApp,
@@ -19,7 +20,6 @@ const listPostedReports = () =>
 const emitFix = (fix: Partial<Fix>) =>
   act(async () => app.device.emitFix({ ...START, ...fix }));
 const openSheet = () => fireEvent.press(screen.getByLabelText(/^Report($|,)/));
-const pressText = (text: string) => fireEvent.press(screen.getByText(text));
 
 beforeEach(async () => {
   jest.useFakeTimers();
@@ -31,7 +31,7 @@ beforeEach(async () => {
 test('two taps send a report from where the sheet was opened', async () => {
   await emitFix({ headingDeg: 90.4 });
   openSheet();
-  pressText('Police');
+  await pressText('Police');
   await emitFix({ ...movePoint(START, 90, 80), headingDeg: 180, speedMps: 14 });
   await advanceSeconds(SEND_DELAY_S);
 
@@ -42,7 +42,7 @@ test('two taps send a report from where the sheet was opened', async () => {
 
 test('a report from a phone that has not moved has no heading', async () => {
   openSheet();
-  pressText('Hazard');
+  await pressText('Hazard');
   await advanceSeconds(SEND_DELAY_S);
 
   expect(listPostedReports()).toMatchObject([{ isHeadingKnown: false }]);
@@ -50,10 +50,10 @@ test('a report from a phone that has not moved has no heading', async () => {
 
 test('a refinement restarts the countdown', async () => {
   openSheet();
-  pressText('Hazard');
+  await pressText('Hazard');
   await advanceSeconds(SEND_DELAY_S - 1);
-  pressText('Pothole');
-  pressText('Right lane');
+  await pressText('Pothole');
+  await pressText('Right lane');
   await advanceSeconds(SEND_DELAY_S - 1);
   expect(listPostedReports()).toEqual([]);
 
@@ -65,8 +65,8 @@ test('a refinement restarts the countdown', async () => {
 
 test('dismissing the sheet during the countdown sends the report', async () => {
   openSheet();
-  pressText('Hazard');
-  pressText('Pothole');
+  await pressText('Hazard');
+  await pressText('Pothole');
   fireEvent(screen.getByText('Send now'), 'accessibilityEscape');
   await act(flushPromises);
 
@@ -75,7 +75,7 @@ test('dismissing the sheet during the countdown sends the report', async () => {
 
 test('leaving the app during the countdown sends the report', async () => {
   openSheet();
-  pressText('Hazard');
+  await pressText('Hazard');
   act(() => app.device.isForeground.set(false));
   await act(flushPromises);
 
@@ -84,10 +84,11 @@ test('leaving the app during the countdown sends the report', async () => {
 
 test('a double tap on Send now sends one report', async () => {
   openSheet();
-  pressText('Hazard');
+  await pressText('Hazard');
+  const button = screen.getByText('Send now');
   await act(async () => {
-    pressText('Send now');
-    pressText('Send now');
+    fireEvent.press(button);
+    fireEvent.press(button);
   });
   await advanceSeconds(SEND_DELAY_S);
 
@@ -96,8 +97,8 @@ test('a double tap on Send now sends one report', async () => {
 
 test('closing the sheet after Cancel sends nothing', async () => {
   openSheet();
-  pressText('Hazard');
-  pressText('Cancel');
+  await pressText('Hazard');
+  await pressText('Cancel');
   fireEvent.press(screen.getByLabelText('Close'));
   await advanceSeconds(SEND_DELAY_S);
 
@@ -116,7 +117,7 @@ test('the speed lock closes by itself', async () => {
 test('a second report within a minute is refused at once while offline', async () => {
   act(() => app.device.isOnline.set(false));
   openSheet();
-  pressText('Hazard');
+  await pressText('Hazard');
   await advanceSeconds(SEND_DELAY_S);
   openSheet();
 
