@@ -13,6 +13,7 @@ import {
 import { toastShown } from '../toastSlice';
 import type { AppThunk, RootState } from '../types';
 import {
+  cancellationQueued,
   plannedTripAdded,
   plannedTripRemoved,
   selectPlannedTrips,
@@ -44,12 +45,7 @@ export const cancelPlannedTrip =
   (tripId: string): AppThunk =>
   dispatch => {
     dispatch(plannedTripRemoved(tripId));
-    void dispatch(
-      api.endpoints.updateTrip.initiate({
-        tripId,
-        tripUpdate: { status: 'cancelled' },
-      })
-    );
+    dispatch(cancellationQueued(tripId));
   };
 
 /** Saves the plan as a Trip, in place of the one that it was opened from. */

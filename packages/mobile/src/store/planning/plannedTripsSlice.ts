@@ -14,7 +14,13 @@ export interface PlannedTrip extends Schedule {
   plannedTime: PlannedTime;
 }
 
-const initialState: { trips: PlannedTrip[] } = { trips: [] };
+interface PlannedTripsState {
+  trips: PlannedTrip[];
+  /** The ids of cancelled trips that are still planned on the server. */
+  unsentCancellations: string[];
+}
+
+const initialState: PlannedTripsState = { trips: [], unsentCancellations: [] };
 
 export const plannedTripsSlice = createSlice({
   name: 'plannedTrips',
@@ -26,6 +32,14 @@ export const plannedTripsSlice = createSlice({
     },
     plannedTripRemoved(state, action: PayloadAction<string>) {
       state.trips = state.trips.filter(trip => trip.id !== action.payload);
+    },
+    cancellationQueued(state, action: PayloadAction<string>) {
+      state.unsentCancellations.push(action.payload);
+    },
+    cancellationSettled(state, action: PayloadAction<string>) {
+      state.unsentCancellations = state.unsentCancellations.filter(
+        tripId => tripId !== action.payload
+      );
     },
     /** The payload is the current time in milliseconds. */
     pastTripsRemoved(state, action: PayloadAction<number>) {
@@ -42,9 +56,18 @@ export const plannedTripsSlice = createSlice({
         const index = state.trips.findIndex(trip => trip.id === id);
         if (index >= 0 && status !== 'planned') state.trips.splice(index, 1);
       }),
-  selectors: { selectPlannedTrips: state => state.trips },
+  selectors: {
+    selectPlannedTrips: state => state.trips,
+    selectUnsentCancellations: state => state.unsentCancellations,
+  },
 });
 
-export const { plannedTripAdded, plannedTripRemoved, pastTripsRemoved } =
-  plannedTripsSlice.actions;
-export const { selectPlannedTrips } = plannedTripsSlice.selectors;
+export const {
+  plannedTripAdded,
+  plannedTripRemoved,
+  cancellationQueued,
+  cancellationSettled,
+  pastTripsRemoved,
+} = plannedTripsSlice.actions;
+export const { selectPlannedTrips, selectUnsentCancellations } =
+  plannedTripsSlice.selectors;

@@ -1,9 +1,9 @@
 // Keeps one "time to leave" notification scheduled for each planned trip.
 
-import { createFormatter } from '../../helpers/formatter';
 import { MINUTE_MS } from '../../helpers/units';
 import { i18n } from '../../locales/i18n';
 import { appStarted } from '../appEvents';
+import { getFormatter } from '../getFormatter';
 import type { AppThunk, StartListening } from '../types';
 import {
   pastTripsRemoved,
@@ -18,12 +18,8 @@ const getReminderId = ({ id }: PlannedTrip): string => `trip-${id}`;
 
 const scheduleReminder =
   (trip: PlannedTrip): AppThunk<Promise<void>> =>
-  (_, getState, { adapters: { clock, notifications, system } }) => {
-    const { formatTime } = createFormatter({
-      locale: i18n.language,
-      units: getState().preferences.units,
-      uses24HourClock: system.getLocale().uses24HourClock,
-    });
+  (dispatch, _, { adapters: { clock, notifications } }) => {
+    const { formatTime } = dispatch(getFormatter());
     const text = {
       title: i18n.t('preview.reminderTitle', {
         name: trip.itinerary.destination.name,

@@ -13,7 +13,10 @@ import { roundToMinute } from '../../../helpers/plannedTime';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../helpers/units';
 import { signedOut } from '../../appEvents';
 import { cancelPlannedTrip, savePlannedTrip } from '../plannedTrips';
-import { selectPlannedTrips } from '../plannedTripsSlice';
+import {
+  selectPlannedTrips,
+  selectUnsentCancellations,
+} from '../plannedTripsSlice';
 import { plannedTimeChosen } from '../planSlice';
 
 const DURATION_MS = 30 * MINUTE_MS;
@@ -98,6 +101,32 @@ test('cancelling offline still removes the reminder', async () => {
   await flushPromises();
 
   expect(listReminders(app)).toEqual([]);
+});
+
+test('a trip cancelled offline is cancelled on the server after a restart online', async () => {
+  const app = await startWithTripServer();
+  await saveTrip(app);
+  app.device.isOnline.set(false);
+  app.store.dispatch(cancelPlannedTrip('trip1'));
+  await flushPromises();
+  await app.stop();
+  app.device.isOnline.set(true);
+
+  const { server } = await startTestApp({ device: app.device });
+
+  expect(server.listRequests('PATCH /trips/trip1')[0]).toMatchObject({
+    body: { status: 'cancelled' },
+  });
+});
+
+test('a cancellation that the server refuses is dropped', async () => {
+  const app = await startWithTripServer();
+  app.server.respondTo('PATCH /trips/*', () => new Failure(404, 'not_found'));
+
+  app.store.dispatch(cancelPlannedTrip('trip1'));
+  await flushPromises();
+
+  expect(selectUnsentCancellations(app.store.getState())).toEqual([]);
 });
 
 test('signing out removes the reminder', async () => {
