@@ -56,9 +56,11 @@ export const mapSizes = {
   /** Height that controls leave free above a sheet for the attribution. */
   attribution: 30,
   /** Space around fitted bounds, which holds a pin or a label. */
-  boundsMargin: { top: 52, right: 44, bottom: 44, left: 44 },
+  boundsMargin: { top: 48, right: 40, bottom: 40, left: 40 },
   /** Least width and height that padding leaves for the camera. */
   minimumViewport: 48,
+  pin: { width: 28, height: 44 },
+  routeLabel: { width: 70, height: 44 },
   labelCharacterWidth: 7.4,
   labelPadding: 14,
   /** From a label's tip to the middle of its text. */

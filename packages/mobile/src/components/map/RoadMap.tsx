@@ -88,6 +88,7 @@ export function RoadMap(props: RoadMapProps) {
 
   return (
     <View
+      testID="map-container"
       onLayout={handleLayout}
       style={[
         StyleSheet.absoluteFill,

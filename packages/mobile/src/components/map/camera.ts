@@ -50,6 +50,12 @@ const projectLatitude = (lat: number): number =>
 const unprojectLatitude = (y: number): number =>
   (Math.atan(Math.sinh(y * 2 * Math.PI)) * 180) / Math.PI;
 
+/** Gives coordinates in screen points, with y growing southward. */
+export function projectPosition({ lat, lng }: LatLng, zoom: number) {
+  const worldSize = WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom;
+  return { x: (worldSize * lng) / 360, y: -worldSize * projectLatitude(lat) };
+}
+
 /** Shrinks `padding` in proportion where it would cover the whole map. */
 function limitPadding(padding: MapPadding, size: MapSize): MapPadding {
   const computeScale = (length: number, covered: number) =>
@@ -64,7 +70,7 @@ function limitPadding(padding: MapPadding, size: MapSize): MapPadding {
   };
 }
 
-function fitBounds(
+export function fitBounds(
   [west, south, east, north]: BoundingBox,
   covered: MapPadding,
   size: MapSize

@@ -1,8 +1,8 @@
 // The route options on the map, each labelled with its duration.
 
 import { useMemo } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { decodePath } from '../../guidance/geometry';
-import { placeRouteLabels } from '../../helpers/routeComparison';
 import { useCoarsePosition } from '../../hooks/planning/useCoarsePosition';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -15,11 +15,13 @@ import {
   selectRoutes,
   selectSelectedRoute,
 } from '../../store/planning/planSlice';
-import { computeBounds } from '../map/camera';
+import { computeBounds, fitBounds } from '../map/camera';
 import { LiveMap } from '../map/LiveMap';
+import { placeRouteLabels } from '../map/routeLabels';
 
-export function PreviewMap({ padding }: { padding: Partial<MapPadding> }) {
+export function PreviewMap({ padding }: { padding: MapPadding }) {
   const dispatch = useAppDispatch();
+  const frame = useSafeAreaFrame();
   const { formatDuration } = useFormatter();
   const { origin, stops, destination } = useAppSelector(selectItinerary);
   const routes = useAppSelector(selectRoutes);
@@ -30,23 +32,39 @@ export function PreviewMap({ padding }: { padding: Partial<MapPadding> }) {
   // Routes include their origin, and a moving car must not keep refitting them.
   const start = routes.length > 0 ? null : (origin ?? position);
 
+  const paths = useMemo(
+    () => routes.map(({ geometry }) => decodePath(geometry)),
+    [routes]
+  );
+  const pins = useMemo(
+    () =>
+      [paths[0]?.points[0] ?? start, ...stops, destination].filter(
+        place => place !== null
+      ),
+    [paths, start, stops, destination]
+  );
   const camera = useMemo(() => {
-    const points = [
-      ...routes.flatMap(({ geometry }) => decodePath(geometry).points),
-      ...[start, ...stops, destination].filter(place => place !== null),
-    ];
+    const points = [...paths.flatMap(path => path.points), ...pins];
     return points.length > 0 ? { bounds: computeBounds(points) } : null;
-  }, [routes, start, stops, destination]);
+  }, [paths, pins]);
 
-  const placements = useMemo(() => placeRouteLabels(routes), [routes]);
+  const zoom = camera ? fitBounds(camera.bounds, padding, frame).zoom : 0;
+  const placements = useMemo(
+    () => placeRouteLabels(paths, pins, zoom),
+    [paths, pins, zoom]
+  );
   const labels = useMemo(
     () =>
-      routes.map((route, index) => ({
-        id: route.id,
-        ...placements[index]!,
-        text: formatDuration(route.durationS),
-        isSelected: route === selectedRoute,
-      })),
+      routes.flatMap((route, index) => {
+        const placement = placements[index];
+        if (!placement) return [];
+        return {
+          ...placement,
+          id: route.id,
+          text: formatDuration(route.durationS),
+          isSelected: route === selectedRoute,
+        };
+      }),
     [routes, placements, selectedRoute, formatDuration]
   );
   const alternatives = useMemo(

@@ -9,7 +9,13 @@ import { borderWidths, radii, spacing } from '../../theme';
 import { mapColors } from '../../theme/map';
 import { AppText } from '../base/AppText';
 import { Touchable } from '../controls/Touchable';
-import { AlertIcons, DelayLine, PassTags, TollTag } from './RouteTags';
+import {
+  AlertIcons,
+  DelayFigure,
+  DelayLine,
+  PassTags,
+  TollTag,
+} from './RouteTags';
 
 interface RouteCardProps {
   route: Route;
@@ -72,9 +78,10 @@ export function RouteCard({
         >
           {description}
         </AppText>
+        {!isSelected && <DelayFigure route={route} />}
         <AlertIcons route={route} />
       </View>
-      <DelayLine route={route} />
+      {isSelected && <DelayLine route={route} />}
       <PassTags route={route} />
     </Touchable>
   );

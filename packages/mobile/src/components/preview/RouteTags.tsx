@@ -17,6 +17,8 @@ import { ReportBadge } from '../reports/ReportBadge';
 
 const MAX_ALERT_ICON_COUNT = 3;
 
+const getDelayCause = (route: Route) => route.delayCause?.type ?? 'traffic_jam';
+
 export function TollTag({ route }: { route: Route }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
@@ -58,18 +60,32 @@ export function DelayLine({ route }: { route: Route }) {
     <AppText variant="detail" color="warning" numberOfLines={1}>
       {t(road ? 'preview.delayOnRoad' : 'preview.delay', {
         duration: formatDuration(route.trafficDelayS),
-        cause: getAlertLabel(route.delayCause?.type ?? 'traffic_jam'),
+        cause: getAlertLabel(getDelayCause(route)),
         road,
       })}
     </AppText>
   );
 }
 
+/** The delay without words. The first of the alert icons gives its cause. */
+export function DelayFigure({ route }: { route: Route }) {
+  const { formatDuration } = useFormatter();
+  if (!hasNoticeableDelay(route)) return null;
+  return (
+    <AppText variant="detail" color="warning">
+      +{formatDuration(route.trafficDelayS)}
+    </AppText>
+  );
+}
+
 export function AlertIcons({ route }: { route: Route }) {
   const isAlertEnabled = useAppSelector(selectIsAlertEnabled);
-  const types = [...new Set(route.reports.map(({ type }) => type))]
-    .filter(isAlertEnabled)
-    .slice(0, MAX_ALERT_ICON_COUNT);
+  const types = [
+    ...new Set([
+      ...(hasNoticeableDelay(route) ? [getDelayCause(route)] : []),
+      ...route.reports.map(({ type }) => type).filter(isAlertEnabled),
+    ]),
+  ].slice(0, MAX_ALERT_ICON_COUNT);
   if (types.length === 0) return null;
   return (
     <View

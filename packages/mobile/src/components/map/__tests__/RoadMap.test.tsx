@@ -1,16 +1,20 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import type { LineString } from 'geojson';
 import { buildRoute, toPosition } from '../../../../dev/fixtures/drawnRoutes';
 import region from '../../../../dev/fixtures/region.json';
 import { buildReport } from '../../../../dev/fixtures/reports';
 import { FixedJsonServer } from '../../../../dev/testing/FixedJsonServer';
 import {
+  getMapProps,
+  getOverlay,
+  layOutMap,
+} from '../../../../dev/testing/mapScreenActions';
+import {
   flushPromises,
   startTestApp,
 } from '../../../../dev/testing/startTestApp';
 import { AppProviders } from '../../../context/AppProviders';
 import { measureDistanceM } from '../../../guidance/geometry';
-import type { MapViewProps } from '../../../platform/map/types';
 import { RoadMap, type RoadMapProps } from '../RoadMap';
 
 const ORIGIN = toPosition('0,0');
@@ -18,11 +22,6 @@ const NEIGHBORING_REPORTS = [
   buildReport({ id: 'works', type: 'roadworks', ...toPosition('0,0') }),
   buildReport({ id: 'crash', type: 'accident', ...toPosition('0,150') }),
 ];
-
-const getMapProps = () => screen.getByTestId('map').props as MapViewProps;
-
-const getOverlay = (overlayId: string) =>
-  getMapProps().overlays.find(({ id }) => id === overlayId)!;
 
 const listProperties = (overlayId: string) =>
   getOverlay(overlayId).data.features.map(({ properties }) => properties);
@@ -48,9 +47,7 @@ async function renderMap(
     </AppProviders>
   );
   render(createMap({}));
-  fireEvent(screen.root, 'layout', {
-    nativeEvent: { layout: { width: 390, height: 844 } },
-  });
+  layOutMap();
   act(() =>
     getMapProps().onViewportChange({ bounds: [-56.2, -35, -56.1, -34.8], zoom })
   );

@@ -58,8 +58,9 @@ export function RoutePreviewScreen({
       <PreviewMap
         padding={{
           top: cardTop + cardHeight,
-          right: spacing.xl,
+          right: mapSizes.floatingButton,
           bottom: sheetHeight,
+          left: 0,
         }}
       />
       <View
