@@ -3,6 +3,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { PropsWithChildren } from 'react';
 import { ToastHost } from '../components/feedback/ToastHost';
+import { useAppSelector } from '../hooks/useStore';
 import { ModerationQueueScreen } from '../screens/admin/ModerationQueueScreen';
 import { PriceImportScreen } from '../screens/admin/PriceImportScreen';
 import { VoicePackUploadScreen } from '../screens/admin/VoicePackUploadScreen';
@@ -33,16 +34,15 @@ import { AlongRouteScreen } from '../screens/main/stops/AlongRouteScreen';
 import { FuelPriceEditorScreen } from '../screens/main/stops/FuelPriceEditorScreen';
 import { ZoneParkingScreen } from '../screens/main/stops/ZoneParkingScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { selectIsDriving } from '../store/driving/driveSlice';
+import { selectTripSummary } from '../store/driving/guidanceSlice';
 import type { RootRoutes } from './types';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
 // Each screen hosts the toast, because iOS presents modals above the root view.
 const renderScreenLayout = ({ children }: PropsWithChildren) => (
-  <>
-    {children}
-    <ToastHost />
-  </>
+  <ToastHost>{children}</ToastHost>
 );
 
 export function RootStack({
@@ -50,11 +50,18 @@ export function RootStack({
 }: {
   initialRoute: keyof RootRoutes;
 }) {
+  // A mounted phone must not turn upright when a screen opens over Drive.
+  const canRotate = useAppSelector(
+    state => selectIsDriving(state) || selectTripSummary(state) !== null
+  );
   return (
     <Stack.Navigator
       initialRouteName={initialRoute}
       screenLayout={renderScreenLayout}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{
+        headerShown: false,
+        orientation: canRotate ? 'default' : 'portrait_up',
+      }}
     >
       <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />

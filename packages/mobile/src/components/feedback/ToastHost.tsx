@@ -1,11 +1,15 @@
 // Shows the store's toast on the focused screen and dismisses it after a while.
 
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
+import {
+  ToastAreaContext,
+  type ToastArea,
+} from '../../context/ToastAreaContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { toastDismissed, type Toast } from '../../store/toastSlice';
@@ -21,16 +25,29 @@ const TONE_ICONS = {
   error: icons.alertCircle,
 };
 
-export function ToastHost() {
+export function ToastHost({ children }: PropsWithChildren) {
   const isFocused = useIsFocused();
   const toast = useAppSelector(state => state.toast.current);
-  return isFocused && toast ? <ToastView key={toast.id} toast={toast} /> : null;
+  const [area, setArea] = useState<ToastArea>({});
+  return (
+    <>
+      <ToastAreaContext value={setArea}>{children}</ToastAreaContext>
+      {isFocused && toast && (
+        <ToastView key={toast.id} toast={toast} area={area} />
+      )}
+    </>
+  );
 }
 
-function ToastView({ toast }: { toast: Toast }) {
+function ToastView({ toast, area }: { toast: Toast; area: ToastArea }) {
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const {
+    bottom = insets.bottom + spacing.lg,
+    left = insets.left + spacing.lg,
+    right = insets.right + spacing.lg,
+  } = area;
   useAnnouncement(toast.text);
   useEffect(() => {
     const timer = setTimeout(
@@ -41,7 +58,7 @@ function ToastView({ toast }: { toast: Toast }) {
   }, [dispatch]);
 
   return (
-    <View style={[styles.container, { bottom: bottom + spacing.lg }]}>
+    <View style={[styles.container, { bottom, left, right }]}>
       <Animated.View
         role="status"
         entering={FadeInDown}

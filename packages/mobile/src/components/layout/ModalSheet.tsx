@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { Sheet, type SheetProps } from './Sheet';
 
@@ -22,6 +23,7 @@ export function ModalSheet({
 }: PropsWithChildren<ModalSheetProps>) {
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
   const closeRoute = () => {
     if (navigation.isFocused()) navigation.goBack();
   };
@@ -45,7 +47,12 @@ export function ModalSheet({
         onPress={closeRoute}
         style={StyleSheet.absoluteFill}
       />
-      <Sheet enablePanDownToClose onClose={closeRoute} {...props} />
+      <Sheet
+        enablePanDownToClose
+        onClose={closeRoute}
+        style={{ marginLeft: insets.left, marginRight: insets.right }}
+        {...props}
+      />
     </View>
   );
 }

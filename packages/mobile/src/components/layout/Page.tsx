@@ -2,19 +2,24 @@
 // footer that stays above the keyboard.
 
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import {
+  SafeAreaView,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
-import { icons, iconSizes, spacing } from '../../theme';
+import { useToastArea } from '../../context/ToastAreaContext';
+import { spacing, typography } from '../../theme';
 import { AppText } from '../base/AppText';
-import { IconButton } from '../controls/IconButton';
+import { PageBar } from './PageBar';
+
+const SCROLL_EVENT_INTERVAL_MS = 32;
 
 interface PageProps {
   title: string;
@@ -31,26 +36,34 @@ export function Page({
   onBack,
   children,
 }: PropsWithChildren<PageProps>) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const [isTitleHidden, setIsTitleHidden] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+  useToastArea(footer ? { bottom: insets.bottom + footerHeight } : {});
+
   return (
     <SafeAreaView
+      // Without a footer, the content scrolls under the home indicator.
+      edges={footer ? undefined : ['top', 'left', 'right']}
       style={[styles.fill, { backgroundColor: colors.groupedBackground }]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <IconButton
-          icon={icons.chevronLeft}
-          iconSize={iconSizes.xl}
-          label={t('common.back')}
-          variant="plain"
-          color="primaryText"
-          onPress={onBack ?? (() => navigation.goBack())}
-          style={styles.back}
+        <PageBar
+          title={isTitleHidden ? title : null}
+          onBack={onBack ?? (() => navigation.goBack())}
         />
         <ScrollView
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[
+            styles.content,
+            !footer && { paddingBottom: insets.bottom + spacing.xl },
+          ]}
           keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+          onScroll={({ nativeEvent: { contentOffset } }) =>
+            setIsTitleHidden(contentOffset.y > typography.screenTitle.fontSize)
+          }
         >
           <View style={styles.heading}>
             <AppText role="heading" variant="screenTitle">
@@ -62,7 +75,16 @@ export function Page({
           </View>
           {children}
         </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View
+            onLayout={({ nativeEvent }) =>
+              setFooterHeight(nativeEvent.layout.height)
+            }
+            style={styles.footer}
+          >
+            {footer}
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
@@ -70,13 +92,12 @@ export function Page({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  back: { margin: spacing.xs },
   content: {
     flexGrow: 1,
     gap: spacing.xl,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xl,
   },
-  heading: { gap: spacing.sm, paddingHorizontal: spacing.xs },
-  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
+  heading: { gap: spacing.sm },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
 });

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
+import { useToastArea } from '../../context/ToastAreaContext';
 import { useSharingConsent } from '../../hooks/account/useSharingConsent';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import {
@@ -21,7 +22,7 @@ import {
   selectCanStartDrive,
   startPlannedDrive,
 } from '../../store/planning/startPlannedDrive';
-import { icons, spacing } from '../../theme';
+import { icons, sizes, spacing } from '../../theme';
 import { Button } from '../controls/Button';
 import { ReminderButton } from './ReminderButton';
 
@@ -36,6 +37,8 @@ export function PreviewFooter(props: BottomSheetFooterProps) {
   const plannedTime = useAppSelector(selectPlannedTime);
   const canStartDrive = useAppSelector(selectCanStartDrive);
   const [isStarting, setIsStarting] = useState(false);
+  const paddingBottom = insets.bottom + spacing.md;
+  useToastArea({ bottom: paddingBottom + sizes.button + spacing.md });
 
   async function startDrive() {
     setIsStarting(true);
@@ -56,7 +59,7 @@ export function PreviewFooter(props: BottomSheetFooterProps) {
           styles.footer,
           {
             backgroundColor: colors.background,
-            paddingBottom: insets.bottom + spacing.md,
+            paddingBottom,
           },
         ]}
       >
