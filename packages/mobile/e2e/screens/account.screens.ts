@@ -10,12 +10,10 @@ import {
   openSetting,
   readAuthorization,
 } from '../support/account';
-import { captureScreen, scaleText } from '../support/captureScreen';
+import { captureScreen, scaleText, VIEWPORTS } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { AIRPORT_QUERY, openPreview } from '../support/planning';
 import { createEmail, openMenuPage, requestCode } from '../support/signIn';
-
-const SMALL_PHONE = { width: 320, height: 568 };
 
 test('onboarding and sign-in', async ({ openPhone }) => {
   const { page } = await openPhone({ isFreshInstall: true });
@@ -174,7 +172,7 @@ test('a moderator’s menu', async ({ openPhone }) => {
 test('a small phone in Spanish with large text', async ({ openPhone }) => {
   const { page } = await openPhone({
     isFreshInstall: true,
-    viewport: SMALL_PHONE,
+    viewport: VIEWPORTS.small,
     locale: 'es-UY',
   });
   await scaleText(page, 1.3);

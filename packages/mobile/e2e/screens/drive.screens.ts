@@ -1,6 +1,6 @@
 // The Drive screen in each of its states and layouts.
 
-import { captureScreen, scaleText } from '../support/captureScreen';
+import { captureScreen, scaleText, VIEWPORTS } from '../support/captureScreen';
 import {
   createJam,
   findLaneTurn,
@@ -14,7 +14,12 @@ import {
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 import { chooseFirstResult } from '../support/planning';
-import { reportAsAnotherDriver, tapButton } from '../support/reports';
+import {
+  openReportSheet,
+  reportAsAnotherDriver,
+  tapButton,
+} from '../support/reports';
+import { getStopRows } from '../support/stops';
 
 /** Stops 350 m before the first turn with lanes, with police reported ahead. */
 async function approachTurn(phone: Phone): Promise<void> {
@@ -80,13 +85,21 @@ test('roundabout and arrival', async ({ openPhone }) => {
 });
 
 test('landscape', async ({ openPhone }) => {
-  const phone = await openPhone({ viewport: { width: 844, height: 390 } });
+  const phone = await openPhone({ viewport: VIEWPORTS.landscape });
   await approachTurn(phone);
   await captureScreen(phone.page, 'drive-landscape');
+  await openReportSheet(phone.page);
+  await captureScreen(phone.page, 'report-locked-landscape');
+  await tapButton(phone.page, 'I’m a passenger');
+  await captureScreen(phone.page, 'report-types-landscape');
+  await tapButton(phone.page, 'Close');
+  await tapButton(phone.page, 'Search along route');
+  await expect(getStopRows(phone.page).first()).toBeVisible();
+  await captureScreen(phone.page, 'stops-landscape');
 });
 
 test('problems on a small phone', async ({ openPhone }) => {
-  const phone = await openPhone({ viewport: { width: 320, height: 568 } });
+  const phone = await openPhone({ viewport: VIEWPORTS.small });
   const { page } = phone;
   await approachTurn(phone);
   await captureScreen(page, 'drive-small');

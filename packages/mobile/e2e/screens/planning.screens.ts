@@ -1,7 +1,12 @@
 // Map, Search, Route Preview and the departure time, in each of their states.
 
 import { DEMO_POSES } from '../../dev/device/demoPoses';
-import { captureScreen, scaleText } from '../support/captureScreen';
+import {
+  captureLoading,
+  captureScreen,
+  scaleText,
+  VIEWPORTS,
+} from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { dropPin, getMap } from '../support/map';
 import { getTimeSheet, openTimeSheet, pickTime } from '../support/plannedTime';
@@ -24,6 +29,7 @@ test('map and search', async ({ openPhone }) => {
   await dropPin(page, { lat: -34.9125, lng: -56.1505 });
   await captureScreen(page, 'map-dropped-pin');
   await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Show my location' }).click();
 
   await page.getByRole('button', { name: 'Add home' }).click();
   await completeSignIn(page);
@@ -41,6 +47,9 @@ test('map and search', async ({ openPhone }) => {
 
   await page.getByRole('button', { name: 'Where to?' }).click();
   await captureScreen(page, 'search-saved-and-recent');
+  await captureLoading(page, 'search-loading', /api\/search/, () =>
+    page.getByRole('searchbox').fill('zzzz')
+  );
   await typeQuery(page, 'zzzzqq');
   await captureScreen(page, 'search-empty');
   await typeQuery(page, 'carrasco');
@@ -66,9 +75,9 @@ test('route preview', async ({ openPhone }) => {
   await captureScreen(page, 'preview-time');
   await page.getByRole('button', { name: 'Set time' }).click();
   await waitForRoutes(page);
-  await captureScreen(page, 'preview-planned');
   await page.getByRole('button', { name: 'Remind me' }).click();
   await expect(page.getByRole('button', { name: 'Reminder on' })).toBeVisible();
+  await captureScreen(page, 'preview-planned');
   await returnToMap(page);
   await captureScreen(page, 'map-planned-trip');
 
@@ -107,10 +116,15 @@ test('outside the covered region', async ({ openPhone }) => {
   const { page } = await openPhone({ pose: DEMO_POSES.zurich });
   await page.getByRole('button', { name: 'Show area' }).click();
   await captureScreen(page, 'map-outside-region');
+  await captureLoading(page, 'preview-loading', /api\/routes/, () =>
+    chooseDestination(page, 'Teatro Solis')
+  );
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'preview-not-covered');
 });
 
 test('small phone with large text', async ({ openPhone }) => {
-  const { page } = await openPhone({ viewport: { width: 320, height: 568 } });
+  const { page } = await openPhone({ viewport: VIEWPORTS.small });
   await scaleText(page, 1.3);
   await expect(getMap(page)).toBeVisible();
   await captureScreen(page, 'map-small');
@@ -119,4 +133,23 @@ test('small phone with large text', async ({ openPhone }) => {
   await openTimeSheet(page);
   await expect(getTimeSheet(page).getByRole('status')).toBeVisible();
   await captureScreen(page, 'preview-time-small');
+});
+
+test('large phone in Spanish', async ({ openPhone }) => {
+  const phone = await openPhone({ viewport: VIEWPORTS.large, locale: 'es-UY' });
+  const { page } = phone;
+  await expect(getMap(page)).toBeVisible();
+  await captureScreen(page, 'map-large');
+  await page.getByRole('button', { name: '¿A dónde vas?' }).click();
+  await page.getByRole('searchbox').fill(AIRPORT_QUERY);
+  await page
+    .getByRole('button', { name: /^Aeropuerto Internacional/ })
+    .first()
+    .click();
+  await expect(page.getByRole('radio', { checked: true })).toBeVisible();
+  await captureScreen(page, 'preview-large');
+  await phone.driveFor(1);
+  await page.getByRole('button', { name: 'Ir', exact: true }).click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'drive-large');
 });

@@ -1,7 +1,13 @@
 // The Report Sheet, Alert Detail and the moderator's pages, in each state.
 
 import type { Page } from '@playwright/test';
-import { captureScreen, scaleText } from '../support/captureScreen';
+import { goBack, openSetting } from '../support/account';
+import {
+  captureLoading,
+  captureScreen,
+  scaleText,
+  VIEWPORTS,
+} from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import {
   chooseClips,
@@ -19,15 +25,13 @@ import {
 } from '../support/reportsOnDrive';
 import { createEmail, openMenuPage } from '../support/signIn';
 
-const SMALL_PHONE = { width: 320, height: 568 };
-
-/** Disables timeouts of 5 s or more, so that no countdown ends mid-capture. */
+/** Disables timeouts of 4 s or more, so that no toast or countdown ends mid-capture. */
 async function disableCountdowns(page: Page): Promise<void> {
   await page.evaluate(() => {
     const { setTimeout: scheduleTimeout } = window;
     Object.assign(window, {
       setTimeout: (handler: () => void, delayMs = 0, ...args: unknown[]) =>
-        delayMs < 5000 ? scheduleTimeout(handler, delayMs, ...args) : 0,
+        delayMs < 4000 ? scheduleTimeout(handler, delayMs, ...args) : 0,
     });
   });
 }
@@ -91,13 +95,16 @@ test('"Still there?" on Drive', async ({ openPhone }) => {
   await phone.driveFor(26);
   await expect(phone.page.getByText('Still there?')).toBeVisible();
   await captureScreen(phone.page, 'alert-still-there');
+  await tapButton(phone.page, 'Still there');
+  await expect(phone.page.getByText(/^Thanks/)).toBeVisible();
+  await captureScreen(phone.page, 'drive-toast');
 });
 
 test('reporting in Spanish, with large text on a small phone', async ({
   openPhone,
 }) => {
   const { page } = await openPhone({
-    viewport: SMALL_PHONE,
+    viewport: VIEWPORTS.small,
     preferences: { language: 'es' },
   });
   await scaleText(page, 1.3);
@@ -111,7 +118,9 @@ test('reporting in Spanish, with large text on a small phone', async ({
 test('moderator pages', async ({ openPhone }) => {
   const phone = await openPhone({ signedInAs: MODERATOR_EMAIL });
   const { page } = phone;
-  await openMenuPage(page, 'Moderation queue');
+  await captureLoading(page, 'moderation-loading', /api\/moderation/, () =>
+    openMenuPage(page, 'Moderation queue')
+  );
   await expect(page.getByText('2 flags')).toBeVisible();
   await captureScreen(page, 'moderation-queue');
   for (const name of ['Ice', 'Hidden police']) {
@@ -138,6 +147,14 @@ test('moderator pages', async ({ openPhone }) => {
   await tapButton(page, 'Upload');
   await expect(page.getByText('Harbor pilot')).toBeVisible();
   await captureScreen(page, 'voice-packs');
+  await goBack(page);
+  await openMenuPage(page, 'Settings');
+  await openSetting(page, 'Voice');
+  await expect(page.getByText('Harbor pilot')).toBeVisible();
+  await captureScreen(page, 'settings-voice-recorded');
+  await goBack(page);
+  await goBack(page);
+  await openMenuPage(page, 'Voice packs');
   await tapButton(page, 'Delete Harbor pilot');
   await tapButton(page, 'Delete');
   await expect(page.getByText('Harbor pilot')).toHaveCount(0);

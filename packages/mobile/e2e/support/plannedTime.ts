@@ -16,7 +16,7 @@ export async function pickTime(
   time: string
 ): Promise<void> {
   const date = await getDateAfter(page, dayCount);
-  await getTimeSheet(page)
-    .getByLabel(/^(Departure|Arrival) time$/)
-    .fill(`${date}T${time}`);
+  const field = getTimeSheet(page).getByLabel(/^(Departure|Arrival) time$/);
+  await field.fill(`${date}T${time}`);
+  await field.blur();
 }

@@ -1,22 +1,35 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildPlace } from '../../../../../dev/fixtures/drawnRoutes';
 import fixedOptions from '../../../../../dev/fixtures/routes.json';
 import { startNorthboundDrive } from '../../../../../dev/testing/alertActions';
 import { Failure } from '../../../../../dev/testing/FixedJsonServer';
+import {
+  advanceTimers,
+  choosePlace,
+  getOverlay,
+  layOutMap,
+  typeQuery,
+} from '../../../../../dev/testing/mapScreenActions';
 import { renderApp } from '../../../../../dev/testing/renderApp';
-
-/** Runs the search debounce, and the responses and renders that follow it. */
-async function advanceTimers() {
-  await act(() => jest.advanceTimersByTimeAsync(200));
-  await act(() => jest.advanceTimersByTimeAsync(200));
-}
 
 async function previewTheatre() {
   fireEvent.press(screen.getByText('Where to?'));
-  fireEvent.changeText(screen.getByLabelText('Search for a place'), 'teatro');
-  await advanceTimers();
-  fireEvent.press(screen.getByText('Teatro Solís'));
-  await advanceTimers();
+  await choosePlace('Teatro Solís');
 }
+
+async function previewWithStops(): Promise<void> {
+  const { server } = await renderApp();
+  await previewTheatre();
+  const stops = [buildPlace('Bakery', '0,500'), buildPlace('School', '0,900')];
+  server.respondTo('GET /search', () => ({ results: stops }));
+  for (const { name } of stops) {
+    fireEvent.press(screen.getByLabelText('Add a stop'));
+    await choosePlace(name);
+  }
+}
+
+const listStopNames = (): string[] =>
+  screen.queryAllByText(/^(Bakery|School)$/).map(({ props }) => props.children);
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -27,6 +40,49 @@ test('a search result leads to its route options', async () => {
   await previewTheatre();
 
   expect(screen.getByText('Fastest · via Avenida Sarmiento')).toBeOnTheScreen();
+});
+
+test('a failed search keeps the last results, with an error line', async () => {
+  const { device } = await renderApp();
+  fireEvent.press(screen.getByText('Where to?'));
+  await typeQuery('teatro');
+  act(() => device.isOnline.set(false));
+
+  await typeQuery('teatro sol');
+
+  expect(screen.getByText(/Can’t reach Clearway/)).toBeOnTheScreen();
+  expect(screen.getByText('Teatro Solís')).toBeOnTheScreen();
+});
+
+test('pressing the label of an alternative selects it', async () => {
+  await renderApp();
+  await previewTheatre();
+  layOutMap();
+  const { data, onPress } = getOverlay('labels');
+
+  act(() => onPress!(data.features[1]!));
+
+  expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(
+    /Rambla Mahatma Gandhi/
+  );
+});
+
+test('a stop moves earlier', async () => {
+  await previewWithStops();
+
+  fireEvent.press(screen.getByLabelText('Move School earlier'));
+  await advanceTimers();
+
+  expect(listStopNames()).toEqual(['School', 'Bakery']);
+});
+
+test('a stop is removed', async () => {
+  await previewWithStops();
+
+  fireEvent.press(screen.getByLabelText('Remove Bakery'));
+  await advanceTimers();
+
+  expect(listStopNames()).toEqual(['School']);
 });
 
 test('a toll without a price is shown as unknown, not as free', async () => {
