@@ -13,7 +13,7 @@ test('with avoid tolls on, no listed route shows a toll cost', async ({
   const { page } = await openPhone({ signedInAs: createEmail() });
   await openPreview(page, AIRPORT_QUERY);
   const cards = getRouteCards(page);
-  await expect(cards.first()).toContainText(/Toll UYU\s160/);
+  await expect(cards.first()).toContainText(/Toll \$U\s160/);
 
   await page.getByRole('checkbox', { name: 'Avoid tolls' }).click();
 
@@ -29,7 +29,7 @@ test('the toll route is shown with a warning when no other exists', async ({
   await openPreview(page, TOLL_ROAD_QUERY);
 
   await expect(page.getByText('There’s no toll-free route')).toBeVisible();
-  await expect(getRouteCards(page).first()).toContainText(/Toll UYU\s160/);
+  await expect(getRouteCards(page).first()).toContainText(/Toll \$U\s160/);
 });
 
 test('a departure tomorrow at 08:00 shows a planned ETA', async ({

@@ -24,7 +24,7 @@ import {
   ZONE_DESTINATION_QUERY,
 } from './support/stops';
 
-const PRICE_PATTERN = /UYU\s[\d.]+/;
+const PRICE_PATTERN = /\$U\s[\d.]+/;
 
 test('a fuel stop is added mid-drive', async ({ openPhone }) => {
   const phone = await openPhone();
@@ -114,7 +114,7 @@ test('a driver at a station corrects a refused price and sees it listed', async 
 
   await savePetrolPrice(page, '74,25');
 
-  await expect(page.getByText('UYU 74.25')).toBeVisible();
+  await expect(page.getByText('$U 74.25')).toBeVisible();
 });
 
 test('a moderator corrects the refused line of an import and sees its price listed', async ({
@@ -131,6 +131,6 @@ test('a moderator corrects the refused line of an import and sees its price list
   await goBack(page);
   await openAlongRoute(page);
   await expect(getStopRows(page).filter({ hasText: 'nearby' })).toContainText(
-    'UYU 73.15'
+    '$U 73.15'
   );
 });

@@ -1,5 +1,6 @@
 // Formats distances, durations, times and money for one locale and unit system.
 
+import getCurrencySymbol from 'currency-symbol-map';
 import { i18n } from '../locales/i18n';
 import type { Units } from '../services/api.generated';
 import { DAY_MS, HOUR_MS, MINUTE_MS, roundDistance } from './units';
@@ -56,12 +57,14 @@ export function createFormatter({
     currency: string,
     keepsDecimals: boolean
   ): string {
-    return new Intl.NumberFormat(locale, {
+    const text = new Intl.NumberFormat(locale, {
       style: 'currency',
       currency,
       minimumFractionDigits: keepsDecimals || !Number.isInteger(value) ? 2 : 0,
       maximumFractionDigits: 3,
     }).format(value);
+    // Intl gives the ISO code of a foreign currency, and road signs its symbol.
+    return text.replace(currency, () => getCurrencySymbol(currency) ?? currency);
   }
 
   return {

@@ -54,3 +54,7 @@ test.each([
 ])('EUR %s reads as %s', (amount, expected) => {
   expect(metric.formatMoney(amount, 'EUR')).toBe(expected);
 });
+
+test('a foreign currency has its local symbol, not its ISO code', () => {
+  expect(metric.formatMoney('160', 'UYU')).toBe('$U\u00a0160');
+});
