@@ -1,6 +1,6 @@
 import { DEMO_POSES } from '../../dev/device/demoPoses';
 import { findButton, findHeading } from '../support/account';
-import { captureScreen, scaleText } from '../support/captureScreen';
+import { captureScreen, scaleText, VIEWPORTS } from '../support/captureScreen';
 import { driveToOffset, startAirportDrive } from '../support/drive';
 import { expect, test } from '../support/fixtures';
 import { chooseDestination } from '../support/planning';
@@ -62,7 +62,7 @@ test('on a drive', async ({ openPhone }) => {
 });
 
 test('large text on a small phone', async ({ openPhone }) => {
-  const { page } = await openPhone({ viewport: { width: 320, height: 568 } });
+  const { page } = await openPhone({ viewport: VIEWPORTS.small });
   await openAlongRoute(page);
   await scaleText(page, 1.3);
   await captureScreen(page, 'stops-small-large-text');

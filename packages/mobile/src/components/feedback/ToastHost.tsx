@@ -76,8 +76,6 @@ function ToastView({ toast, area }: { toast: Toast; area: ToastArea }) {
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
     alignItems: 'center',
     pointerEvents: 'none',
   },
@@ -88,9 +86,9 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     width: '100%',
     maxWidth: sizes.contentWidth,
-    minHeight: sizes.button,
+    minHeight: sizes.driveTouchTarget,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radii.lg,
   },
   text: { flexShrink: 1 },

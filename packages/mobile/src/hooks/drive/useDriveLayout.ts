@@ -22,6 +22,7 @@ export function useDriveLayout() {
     width / 2 - margins.left
   );
   return {
+    width,
     height,
     margins,
     isCompact: height < driveSizes.compactHeight,

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useToastArea } from '../../../context/ToastAreaContext';
 import { useDriveLayout } from '../../../hooks/drive/useDriveLayout';
 import { icons, sizes, spacing } from '../../../theme';
 import { driveSizes } from '../../../theme/drive';
@@ -20,6 +21,7 @@ import { TripEstimate } from './TripEstimate';
 
 /** The details mount once the sheet has risen by this fraction of its travel. */
 const DETAILS_THRESHOLD = 0.02;
+const TOAST_INSET = spacing.lg + sizes.driveTouchTarget + spacing.sm;
 
 interface DriveSheetProps {
   collapsedHeight: number;
@@ -41,7 +43,14 @@ export function DriveSheet({
 }: DriveSheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { margins, sidePanel } = useDriveLayout();
+  const { coveredLeft, margins, sidePanel, width } = useDriveLayout();
+  // Between the two buttons, a toast hides no guidance and no control.
+  useToastArea({
+    bottom:
+      collapsedHeight - driveSizes.sheetHandleHeight - sizes.driveTouchTarget,
+    left: (sidePanel ? margins.left : 0) + TOAST_INSET,
+    right: (sidePanel ? width - coveredLeft : 0) + TOAST_INSET,
+  });
   const sheet = useRef<BottomSheet>(null);
   const snapPoints = useMemo(
     () => [collapsedHeight, expandedHeight],

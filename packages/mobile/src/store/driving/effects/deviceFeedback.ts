@@ -3,12 +3,13 @@
 
 import { shallowEqual } from 'react-redux';
 import type { PathAlert } from '../../../guidance/alerts';
-import { createFormatter, type Formatter } from '../../../helpers/formatter';
+import type { Formatter } from '../../../helpers/formatter';
 import { getAlertLabel } from '../../../helpers/reportLabels';
 import { i18n } from '../../../locales/i18n';
 import type { NotificationText } from '../../../platform/types';
 import { appStopped } from '../../appEvents';
 import { selectIsForeground } from '../../device/deviceSlice';
+import { getFormatter } from '../../getFormatter';
 import type { AppThunk, RootState, StartListening } from '../../types';
 import { selectIsDriving } from '../driveSlice';
 import { guidanceAdvanced, guidanceEventEmitted } from '../guidanceSlice';
@@ -26,15 +27,6 @@ const ALERT_NOTIFICATION_ID = 'alert-ahead';
 /** Android refuses to start a location service without the permission. */
 const selectIsGuiding = (state: RootState): boolean =>
   selectIsDriving(state) && selectLocationPermission(state) === 'granted';
-
-const getFormatter =
-  (): AppThunk<Formatter> =>
-  (_, getState, { adapters }) =>
-    createFormatter({
-      locale: i18n.language,
-      units: getState().preferences.units,
-      uses24HourClock: adapters.system.getLocale().uses24HourClock,
-    });
 
 function describeNextTurn(
   state: RootState,
@@ -68,7 +60,7 @@ export const describeAlertAhead =
   };
 
 function addBackgroundListener(startListening: StartListening): void {
-  let shown: { text: NotificationText; formatter: Formatter } | null = null;
+  let shown: NotificationText | null = null;
 
   startListening({
     predicate: (action, state, previousState) =>
@@ -84,15 +76,10 @@ function addBackgroundListener(startListening: StartListening): void {
         if (previous) await backgroundDrive.stop();
         return;
       }
-      // Creating Intl formats is too slow to repeat on each fix.
-      const formatter =
-        previous?.formatter.units === state.preferences.units
-          ? previous.formatter
-          : dispatch(getFormatter());
-      const text = describeNextTurn(state, formatter);
-      shown = { text, formatter };
+      const text = describeNextTurn(state, dispatch(getFormatter()));
+      shown = text;
       if (!previous) await backgroundDrive.start(text);
-      else if (!shallowEqual(text, previous.text))
+      else if (!shallowEqual(text, previous))
         await backgroundDrive.update(text);
     },
   });
