@@ -35,7 +35,7 @@ async function approachTurn(phone: Phone): Promise<void> {
   await expect(phone.page.getByText(/^Police in/)).toBeVisible();
 }
 
-test('guidance', async ({ openPhone }) => {
+test('guidance @readme', async ({ openPhone }) => {
   const phone = await openPhone();
   const { page } = phone;
   await approachTurn(phone);
@@ -57,7 +57,7 @@ test('guidance', async ({ openPhone }) => {
   await captureScreen(page, 'drive-end');
 });
 
-test('faster route, speeding and audio', async ({ openPhone }) => {
+test('faster route, speeding and audio @readme', async ({ openPhone }) => {
   const phone = await openPhone({ preferences: { isAudioAppLinked: true } });
   const { page } = phone;
   await startAirportDrive(phone);

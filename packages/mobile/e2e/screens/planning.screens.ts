@@ -21,7 +21,7 @@ import {
 } from '../support/planning';
 import { completeSignIn } from '../support/signIn';
 
-test('map and search', async ({ openPhone }) => {
+test('map and search @readme', async ({ openPhone }) => {
   const phone = await openPhone();
   const { page } = phone;
   await expect(getMap(page)).toBeVisible();
@@ -61,7 +61,7 @@ test('map and search', async ({ openPhone }) => {
   await captureScreen(page, 'map-offline');
 });
 
-test('route preview', async ({ openPhone }) => {
+test('route preview @readme', async ({ openPhone }) => {
   const phone = await openPhone();
   const { page } = phone;
   await openPreview(page, AIRPORT_QUERY);

@@ -44,7 +44,7 @@ async function openSamplePothole(page: Page): Promise<void> {
   );
 }
 
-test('Report Sheet', async ({ openPhone }) => {
+test('Report Sheet @readme', async ({ openPhone }) => {
   const phone = await openPhone({ signedInAs: createEmail() });
   const { page } = phone;
   await disableCountdowns(page);

@@ -64,7 +64,12 @@ export function RootStack({
       }}
     >
       <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen
+        name="SignIn"
+        component={SignInScreen}
+        // Above a sheet, iOS would use a page sheet, whose button the keyboard covers.
+        options={{ presentation: 'fullScreenModal' }}
+      />
       <Stack.Screen
         name="Map"
         component={MapScreen}

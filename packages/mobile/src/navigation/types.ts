@@ -1,12 +1,7 @@
 // The routes of the root stack and their parameters.
 
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type {
-  LatLng,
-  PlaceKind,
-  Poi,
-  PoiKind,
-} from '../services/api.generated';
+import type { LatLng, PlaceKind, Poi } from '../services/api.generated';
 
 /** The trip that a screen changes: the one in Route Preview or in Drive. */
 export type TripSource = 'preview' | 'drive';
@@ -32,7 +27,7 @@ export type RootRoutes = {
   Report: undefined;
   AlertDetail: { reportId: string };
 
-  AlongRoute: { source: TripSource; kind?: PoiKind };
+  AlongRoute: { source: TripSource };
   ZoneParking: { near: LatLng };
   FuelPriceEditor: { station: Poi };
 

@@ -9,10 +9,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import {
-  SafeAreaView,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { useToastArea } from '../../context/ToastAreaContext';
 import { spacing, typography } from '../../theme';
@@ -42,12 +39,22 @@ export function Page({
   const [isTitleHidden, setIsTitleHidden] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
   useToastArea(footer ? { bottom: insets.bottom + footerHeight } : {});
+  // SafeAreaView finds no provider inside a native modal on iOS.
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    // Without a footer, the content scrolls under the home indicator.
+    paddingBottom: footer ? insets.bottom : 0,
+    paddingLeft: insets.left,
+  };
 
   return (
-    <SafeAreaView
-      // Without a footer, the content scrolls under the home indicator.
-      edges={footer ? undefined : ['top', 'left', 'right']}
-      style={[styles.fill, { backgroundColor: colors.groupedBackground }]}
+    <View
+      style={[
+        styles.fill,
+        safeArea,
+        { backgroundColor: colors.groupedBackground },
+      ]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <PageBar
@@ -86,7 +93,7 @@ export function Page({
           </View>
         ) : null}
       </KeyboardAvoidingView>
-    </SafeAreaView>
+    </View>
   );
 }
 

@@ -2,6 +2,7 @@
 
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { measureDistanceM } from '../../guidance/geometry';
 import { formatPoiFigure } from '../../helpers/pois/poiText';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../hooks/useStore';
@@ -18,6 +19,8 @@ import { computeBounds } from '../map/camera';
 import { LiveMap } from '../map/LiveMap';
 
 const SELECTED_POI_ZOOM = 14.5;
+/** The area that the destination's pin needs, relative to the fitted bounds. */
+const PIN_RADIUS_RATIO = 0.2;
 const NO_REPORTS: Report[] = [];
 
 interface PoiMapProps {
@@ -49,8 +52,16 @@ export function PoiMap({
     () => computeBounds([...contextPoints, ...pois]),
     [contextPoints, pois]
   );
-  const labels = useMemo(
-    () =>
+  const labels = useMemo(() => {
+    const [west, south, east, north] = bounds;
+    const pinRadiusM =
+      PIN_RADIUS_RATIO *
+      measureDistanceM({ lat: south, lng: west }, { lat: north, lng: east });
+    const wouldCoverPin = (poi: Poi) =>
+      destination !== null &&
+      poi.lat < destination.lat &&
+      measureDistanceM(poi, destination) < pinRadiusM;
+    return (
       pois
         .map(poi => ({ poi, figure: formatPoiFigure(poi, filters, formatter) }))
         // Where labels collide the earlier one stays, so a figure comes first.
@@ -60,9 +71,10 @@ export function PoiMap({
           position: poi,
           text: figure ?? t(`pois.kinds.${poi.kind}`),
           isSelected: poi === (selectedPoi ?? pois[0]),
-        })),
-    [pois, selectedPoi, filters, formatter, t]
-  );
+          isBelow: wouldCoverPin(poi),
+        }))
+    );
+  }, [bounds, destination, pois, selectedPoi, filters, formatter, t]);
 
   return (
     <LiveMap
