@@ -106,10 +106,15 @@ test('reporting in Spanish, with large text on a small phone', async ({
   const { page } = await openPhone({
     viewport: VIEWPORTS.small,
     preferences: { language: 'es' },
+    signedInAs: createEmail(),
   });
   await scaleText(page, 1.3);
   await tapButton(page, 'Reportar');
   await captureScreen(page, 'report-types-small');
+  await disableCountdowns(page);
+  await tapButton(page, 'Peligro');
+  await captureScreen(page, 'report-refinement-small');
+  await tapButton(page, 'Cancelar');
   await tapButton(page, 'Cerrar');
   await openSamplePothole(page);
   await captureScreen(page, 'alert-detail-small');

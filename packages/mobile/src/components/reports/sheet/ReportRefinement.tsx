@@ -4,6 +4,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { REPORT_TYPE_CONFIG } from '../../../config/reportTypes';
 import { getAlertLabel } from '../../../helpers/reportLabels';
 import { useCountdown } from '../../../hooks/reports/useCountdown';
@@ -17,6 +18,7 @@ import type {
 } from '../../../services/api.generated';
 import { selectIsReportingLocked } from '../../../store/alerts/reporting/speedLock';
 import { icons, sizes, spacing } from '../../../theme';
+import { reportSizes } from '../../../theme/reports';
 import { AppText } from '../../base/AppText';
 import { Button } from '../../controls/Button';
 import { Chip } from '../../controls/Chip';
@@ -57,6 +59,25 @@ export function ReportRefinement({
   const name = getAlertLabel(type);
   useSendOnClose(() => onSend({ type, subtype, lane }));
   useAnnouncement(t('reports.sheet.sendingSoon', { name }));
+  // On a short screen the options scroll, and Cancel must stay in view.
+  const isCompact = useSafeAreaFrame().height < reportSizes.compactScreenHeight;
+
+  const buttons = (
+    <View style={styles.buttons}>
+      <Button
+        label={t('common.cancel')}
+        variant="secondary"
+        onPress={onCancel}
+        style={styles.cancel}
+      />
+      <Button
+        label={t('reports.sheet.sendNow')}
+        icon={icons.send}
+        onPress={onClose}
+        style={styles.send}
+      />
+    </View>
+  );
 
   return (
     <>
@@ -66,6 +87,7 @@ export function ReportRefinement({
         leading={<ReportBadge kind={type} size={sizes.badgeLarge} />}
       />
       <SendCountdown key={`${subtype}:${lane}`} onElapsed={onClose} />
+      {isCompact && buttons}
       {!isLocked && subtypes.length > 0 && (
         <View style={styles.section}>
           <AppText role="heading" variant="section" color="secondaryText">
@@ -103,20 +125,7 @@ export function ReportRefinement({
           </View>
         </View>
       )}
-      <View style={styles.buttons}>
-        <Button
-          label={t('common.cancel')}
-          variant="secondary"
-          onPress={onCancel}
-          style={styles.cancel}
-        />
-        <Button
-          label={t('reports.sheet.sendNow')}
-          icon={icons.send}
-          onPress={onClose}
-          style={styles.send}
-        />
-      </View>
+      {!isCompact && buttons}
     </>
   );
 }
