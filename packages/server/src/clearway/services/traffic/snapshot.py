@@ -73,11 +73,11 @@ class TrafficSnapshot:
                 for edge in edges
             ]
         )
-        factors = self.model.predict_factors(
+        factors, clear_factors = self.model.predict_factors(
             edges, depart_at or self.taken_at, engine_s.cumsum() - engine_s
         )
         learned_durations_s = (engine_s * factors).tolist()
-        clear_durations_s = (engine_s * self.model.predict_clear_factors(edges)).tolist()
+        clear_durations_s = (engine_s * clear_factors).tolist()
         conditions = self.conditions if depart_at is None else {}
         timings = []
         elapsed_s = 0.0

@@ -14,9 +14,10 @@ from sqlalchemy import Executable, Row, case, func, select
 from sqlalchemy.orm import Session
 
 from clearway.models.traffic import EdgeHistoryRow
+from clearway.services.engine.path_edges import ROAD_CLASSES
 from clearway.services.geometry import FloatArray
 from clearway.services.regions.manager import ActiveRegion
-from clearway.services.traffic.history.model import ROAD_CLASSES, IntArray, SpeedModel
+from clearway.services.traffic.history.model import IntArray, SpeedModel
 from clearway.services.traffic.history.week import (
     FIRST_WEEKEND_HOUR,
     HOURS_PER_DAY,

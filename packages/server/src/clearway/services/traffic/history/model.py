@@ -7,7 +7,7 @@ from datetime import UTC, datetime, tzinfo
 import numpy as np
 from numpy.typing import NDArray
 
-from clearway.services.engine.path_edges import PathEdge
+from clearway.services.engine.path_edges import ROAD_CLASSES, PathEdge
 from clearway.services.geometry import FloatArray
 from clearway.services.traffic.history.week import (
     HOURS_PER_WEEK,
@@ -17,16 +17,6 @@ from clearway.services.traffic.history.week import (
     get_hour_of_week,
 )
 
-ROAD_CLASSES = (
-    "motorway",
-    "trunk",
-    "primary",
-    "secondary",
-    "tertiary",
-    "unclassified",
-    "residential",
-    "service_other",
-)
 MIN_BOTTLENECK_FACTOR = 1.5
 
 type IntArray = NDArray[np.int64]
@@ -54,8 +44,8 @@ class SpeedModel:
 
     def predict_factors(
         self, edges: Sequence[PathEdge], depart_at: datetime, elapsed_s: FloatArray
-    ) -> FloatArray:
-        """Return the factor of each edge at `elapsed_s` after `depart_at`.
+    ) -> tuple[FloatArray, FloatArray]:
+        """Return each edge's factor at `elapsed_s` after `depart_at`, and at the quietest hour.
 
         A factor holds at the middle of its hour, and is interpolated towards a learned neighbor.
         """
@@ -64,12 +54,9 @@ class SpeedModel:
         hours = whole_hours.astype(np.int64) % HOURS_PER_WEEK
         neighbors = (hours + np.where(fractions < 0.5, -1, 1)) % HOURS_PER_WEEK
         weights = np.abs(fractions - 0.5) * self.is_hour_learned[neighbors]
-        factors, neighbor_factors = self._get_factors(edges, np.stack((hours, neighbors)))
-        interpolated: FloatArray = factors + (neighbor_factors - factors) * weights
-        return interpolated
-
-    def predict_clear_factors(self, edges: Sequence[PathEdge]) -> FloatArray:
-        return self._get_factors(edges, np.full(len(edges), self.quietest_hour))
+        rows = np.stack((hours, neighbors, np.full_like(hours, self.quietest_hour)))
+        factors, neighbor_factors, clear_factors = self._get_factors(edges, rows)
+        return factors + (neighbor_factors - factors) * weights, clear_factors
 
     def list_bottlenecks(self, now: datetime) -> dict[int, float]:
         """Return a speed in km/h for each edge that is usually far slower than its class now."""
