@@ -34,6 +34,14 @@ def test_stale_and_future_fixes_are_rejected(scenario, clock, offset):
     assert scenario.upload_fixes(fixes).status_code == 422
 
 
+@pytest.mark.parametrize("skew_s", [-90, 90])
+def test_phone_with_a_skewed_clock_contributes_every_fix(scenario, clock, runtime, skew_s):
+    scenario.drive_along("13", FREE_KPH, driver_count=1, end_at=clock() + timedelta(seconds=skew_s))
+
+    [row] = list_stored_traversals(runtime)
+    assert row.end_m - row.start_m == pytest.approx(600, abs=2)
+
+
 @pytest.mark.parametrize("time", ["0001-01-01T00:00:00+14:00", "9999-12-31T23:59:59-12:00"])
 def test_extreme_dates_are_rejected(scenario, time):
     fixes = [fix | {"recordedAt": time} for fix in scenario.create_fixes("13", 40)]

@@ -30,7 +30,7 @@ from clearway.services.traffic.snapshot import TrafficSnapshot
 
 # A batch every 15 s is 20 per window. The rest allows a phone to send its backlog.
 UPLOAD_LIMIT = RateLimit("probe_uploads", max_requests=100, window=timedelta(minutes=5))
-MAX_CLOCK_SKEW = timedelta(minutes=1)
+MAX_CLOCK_SKEW = timedelta(minutes=2)
 # A driver who turns around at a barrier may get somewhat past the reported position.
 MIN_DISTANCE_PAST_CLOSURE_M = 100
 EDGE_END_TOLERANCE_M = 5
