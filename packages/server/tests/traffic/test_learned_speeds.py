@@ -1,7 +1,9 @@
 """How past traversals shape the durations and the choice of routes."""
 
 import pytest
+from sqlalchemy import select
 
+from clearway.models.traffic import EdgeHistoryRow
 from clearway.services.engine.traffic_file import TrafficFile
 from tests.support.waiting import wait_until
 from tests.traffic.support import CRAWL_KPH, MONDAY, SUNDAY, TUESDAY
@@ -10,6 +12,11 @@ from tests.traffic.support import CRAWL_KPH, MONDAY, SUNDAY, TUESDAY
 @pytest.fixture
 def clear_duration_s(scenario):
     return scenario.get_planned_duration_s(MONDAY, 8)
+
+
+def list_history_rows(runtime):
+    with runtime.session_factory() as session:
+        return session.scalars(select(EdgeHistoryRow)).all()
 
 
 def list_warning_codes(scenario, depart_at):
@@ -104,3 +111,37 @@ def test_probes_are_learned_once_they_leave_the_live_window(scenario, clock, run
 
     wait_until(lambda: not list_warning_codes(scenario, scenario.get_next_time(TUESDAY, 8)))
     assert scenario.get_planned_duration_s(TUESDAY, 8) > 1.2 * clear_duration_s
+
+
+def test_path_of_fewer_than_three_drivers_is_not_stored(scenario, clock, runtime, run_jobs):
+    scenario.drive_along("AD", CRAWL_KPH, driver_count=2)
+    clock.advance(minutes=16)
+
+    run_jobs()
+
+    assert list_history_rows(runtime) == []
+
+
+def test_drivers_still_in_the_live_window_count_towards_learning(
+    scenario, clock, runtime, run_jobs
+):
+    scenario.drive_along("13", 30, driver_count=1)
+    clock.advance(minutes=10)
+    scenario.drive_along("13", 30, driver_count=2)
+    clock.advance(minutes=6)
+
+    run_jobs()
+
+    assert [row.traversal_count for row in list_history_rows(runtime)] == [1]
+
+
+@pytest.mark.parametrize("outlier_kph", [5, 150])
+def test_one_driver_cannot_skew_a_learned_speed(scenario, clock, runtime, run_jobs, outlier_kph):
+    scenario.drive_along("13", 30, driver_count=2)
+    scenario.drive_along("13", outlier_kph, driver_count=1)
+    clock.advance(minutes=16)
+
+    run_jobs()
+
+    [row] = list_history_rows(runtime)
+    assert row.observed_s / row.traversal_count == pytest.approx(72, abs=2)

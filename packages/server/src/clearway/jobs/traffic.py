@@ -3,7 +3,7 @@
 from datetime import timedelta
 
 from clearway.jobs.job import Job
-from clearway.services.traffic.history.totals import learn_expired_traversals
+from clearway.services.traffic.history.probe_learning import learn_expired_traversals
 from clearway.services.traffic.retention import (
     delete_ended_incident_records,
     delete_outdated_history,

@@ -1,28 +1,23 @@
 """Adds traversals to the anonymous totals of each edge and hour of the week."""
 
-from collections import defaultdict
 from collections.abc import Iterable, Iterator
 from datetime import datetime, tzinfo
 from itertools import batched
 from typing import NamedTuple
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 import orjson
 from sqlalchemy import func, select, text
 from sqlalchemy.orm import Session
 
-from clearway.models.regions import RegionRow
 from clearway.services.engine.map_matching import Traversal
 from clearway.services.traffic.changes import TrafficChange, publish_change
 from clearway.services.traffic.history.week import get_hour_of_week
 from clearway.services.traffic.probes.matching import compute_duration_s, is_measurable
-from clearway.services.traffic.probes.speeds import LIVE_WINDOW
-from clearway.services.traffic.probes.traversals import delete_traversals
+from clearway.services.traffic.probes.speeds import MAX_SIGNAL_WAIT_S
 
 # Time beyond a crawl plus one red light is attributed to the driver, such as a stop to load.
 MAX_SLOWDOWN_FACTOR = 5
-MAX_SIGNAL_WAIT_S = 60
 # A row's past counts as at most this many traversals, so that it follows lasting changes.
 MAX_RETAINED_TRAVERSAL_COUNT = 100
 TOTAL_COUNT_PER_STATEMENT = 20_000
@@ -104,15 +99,3 @@ def convert_to_totals(traversals: Iterable[Traversal], time_zone: tzinfo) -> Ite
             observed_s=min(traversal.duration_s, max_duration_s),
             engine_s=driving_s + traversal.transition_s,
         )
-
-
-def learn_expired_traversals(session: Session, now: datetime) -> None:
-    """Move the traversals that have left the live window into the totals, without their hashes."""
-    time_zone = session.scalar(select(RegionRow.time_zone))
-    if time_zone is None or not try_lock_history(session):
-        return
-    traversals_by_region = defaultdict(list)
-    for region_id, traversal in delete_traversals(session, now - LIVE_WINDOW):
-        traversals_by_region[region_id].append(traversal)
-    for region_id, traversals in traversals_by_region.items():
-        add_totals(session, now, region_id, convert_to_totals(traversals, ZoneInfo(time_zone)))
