@@ -45,9 +45,12 @@ CLOSED = EdgeCondition(0, "closed", "closure", is_measured=False)
 
 
 def fuse_condition(
-    edge_id: int, probe: ProbeSpeed | None, incidents: Collection[Incident]
+    edge_id: int, probe: ProbeSpeed | None, incidents: Collection[Incident], *, is_jam: bool
 ) -> EdgeCondition | None:
-    """Return the slowest estimate. Drivers measured after a report override that report."""
+    """Return the slowest estimate. Drivers measured after a report override that report.
+
+    Without `is_jam` or an incident, a measured delay may be a red light, and is at most `slow`.
+    """
     if any(incident.type == "closure" for incident in incidents):
         return CLOSED
     estimates = [
@@ -56,8 +59,15 @@ def fuse_condition(
         if probe is None or probe.quorum_timestamp < incident.observed_timestamp
     ]
     if probe is not None:
-        estimates.append(_estimate_from_probe(probe, incidents))
+        estimates.append(_estimate_from_probe(probe, incidents, is_jam))
     return min(estimates, key=lambda estimate: estimate.speed_kph, default=None)
+
+
+def get_queue_delay_s(probe: ProbeSpeed | None) -> float:
+    """Return the delay of an edge on which drivers crawl or stand, and 0 for any other."""
+    if probe and probe.speed_kph / probe.engine_speed_kph < MIN_SPEED_RATIO_BY_LEVEL["slow"]:
+        return probe.delay_s
+    return 0
 
 
 def _classify_ratio(speed_ratio: float) -> TrafficLevel:
@@ -76,8 +86,12 @@ def _estimate_from_incident(edge_id: int, incident: Incident) -> EdgeCondition:
     return EdgeCondition(speed_kph, _classify_ratio(speed_ratio), incident.type, is_measured=False)
 
 
-def _estimate_from_probe(probe: ProbeSpeed, incidents: Collection[Incident]) -> EdgeCondition:
+def _estimate_from_probe(
+    probe: ProbeSpeed, incidents: Collection[Incident], is_jam: bool
+) -> EdgeCondition:
     level = _classify_ratio(probe.speed_kph / probe.engine_speed_kph)
+    if level != "free" and not is_jam and not incidents:
+        level = "slow"
     cause = min(incidents, key=_get_speed_ratio).type if incidents and level != "free" else None
     speed_kph = min(max(probe.speed_kph, MIN_SPEED_KPH), probe.engine_speed_kph * MAX_SPEED_RATIO)
     return EdgeCondition(speed_kph, level, cause, is_measured=True)

@@ -56,6 +56,15 @@ def build_segments(edge_paths: list[Path], level: TrafficLevel) -> Segments:
     )
 
 
+def is_straight_continuation(path: Path, next_path: Path) -> bool:
+    if path[-1] != next_path[0]:
+        return False
+    turn_deg = measure_turn_deg(
+        measure_bearing_deg(*path[-2:]), measure_bearing_deg(*next_path[:2])
+    )
+    return abs(turn_deg) <= MAX_JOINED_TURN_DEG
+
+
 def _join_paths(paths: list[Path]) -> Iterator[Path]:
     """Join paths that continue straight on. `shapely.line_merge` stops at every junction."""
     next_indices = _link_paths(paths)
@@ -82,10 +91,7 @@ def _link_paths(paths: list[Path]) -> dict[int, int]:
     for index, path in enumerate(paths):
         candidates = indices_by_start[path[-1]]
         for candidate in candidates:
-            turn_deg = measure_turn_deg(
-                measure_bearing_deg(*path[-2:]), measure_bearing_deg(*paths[candidate][:2])
-            )
-            if abs(turn_deg) <= MAX_JOINED_TURN_DEG:
+            if is_straight_continuation(path, paths[candidate]):
                 next_indices[index] = candidate
                 candidates.remove(candidate)
                 break

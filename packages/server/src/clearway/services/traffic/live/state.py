@@ -10,9 +10,15 @@ from sqlalchemy.orm import Session
 from clearway.services.engine.edge_shapes import get_shape_reader
 from clearway.services.engine.traffic_file import TrafficFile
 from clearway.services.regions.manager import ActiveRegion
-from clearway.services.traffic.live.fusion import CLOSED, EdgeCondition, fuse_condition
+from clearway.services.traffic.live.fusion import (
+    CLOSED,
+    EdgeCondition,
+    fuse_condition,
+    get_queue_delay_s,
+)
 from clearway.services.traffic.live.incidents import Incident, load_incidents, locate_incidents
 from clearway.services.traffic.live.layer import LayerRenderer
+from clearway.services.traffic.live.queues import QueueIndex
 from clearway.services.traffic.probes.speeds import ProbeSpeed, load_probe_speeds
 from clearway.services.traffic.probes.traversals import list_traversed_edge_ids
 
@@ -32,12 +38,11 @@ class LiveState:
         self._bottleneck_speeds_kph: dict[int, float] = {}
         self._incidents: dict[UUID, Incident] = {}
         self._incidents_by_edge: defaultdict[int, list[Incident]] = defaultdict(list)
-        traversed_edge_ids = list_traversed_edge_ids(session, region.id)
-        self._probe_speeds: dict[int, ProbeSpeed] = load_probe_speeds(
-            session, now, region.id, traversed_edge_ids
-        )
+        self._probe_speeds: dict[int, ProbeSpeed] = {}
+        self._queues = QueueIndex(get_shape_reader(region.engine))
         # The file outlives the process, so it may hold speeds that have expired since.
-        self._stale_edge_ids = {*self._probe_speeds, *self._traffic_file.list_edge_ids()}
+        self._stale_edge_ids = set(self._traffic_file.list_edge_ids())
+        self._reload_probe_speeds(session, now, list_traversed_edge_ids(session, region.id))
         located, unlocated = load_incidents(session, now, region)
         self._add_incidents(located)
         self._unlocated_report_ids = [incident.report_id for incident in unlocated]
@@ -73,6 +78,9 @@ class LiveState:
             self._probe_speeds.pop(edge_id, None)
         self._probe_speeds |= load_probe_speeds(session, now, self.region.id, edge_ids)
         self._stale_edge_ids.update(edge_ids)
+        for edge_id in edge_ids:
+            delay_s = get_queue_delay_s(self._probe_speeds.get(edge_id))
+            self._stale_edge_ids |= self._queues.set_delay(edge_id, delay_s)
 
     def _reload_incidents(
         self, session: Session, now: datetime, report_ids: Collection[UUID]
@@ -96,7 +104,8 @@ class LiveState:
 
     def _update_edge(self, edge_id: int) -> None:
         incidents = self._incidents_by_edge.get(edge_id, [])
-        condition = fuse_condition(edge_id, self._probe_speeds.get(edge_id), incidents)
+        probe = self._probe_speeds.get(edge_id)
+        condition = fuse_condition(edge_id, probe, incidents, is_jam=self._queues.is_jam(edge_id))
         if condition is CLOSED:
             self.closures_by_edge[edge_id] = [item for item in incidents if item.type == "closure"]
         else:
