@@ -4,7 +4,6 @@ import os
 import signal
 import subprocess
 import sys
-from pathlib import Path
 from threading import Event
 
 import pytest
@@ -30,7 +29,7 @@ def start_import(settings, tmp_path):
             "PATH": os.defpath,
         }
         return subprocess.Popen(
-            [Path(sys.executable).with_name("clearway"), "import-region", path],
+            [sys.executable, "-m", "clearway", "import-region", path],
             env=os.environ | variables,
             stdout=subprocess.PIPE,
             stderr=subprocess.STDOUT,

@@ -1,0 +1,5 @@
+"""`python -m clearway`, which equals the `clearway` command."""
+
+from clearway.cli import main
+
+main()
