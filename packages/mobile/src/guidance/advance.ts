@@ -1,16 +1,17 @@
 // The guidance state machine: (state, fix, course) -> (state, events). Time
 // enters only as an argument.
 
-import { SECOND_MS } from '../helpers/units';
+import { MINUTE_MS, SECOND_MS } from '../helpers/units';
 import type { Fix } from '../platform/types';
 import {
   ALERT_DISTANCE_M,
   announceAlerts,
+  dropDistantAlerts,
   includesAlert,
   listAlertsBetween,
 } from './alerts';
 import type { Course } from './course';
-import { measureDistanceM } from './geometry';
+import { getPointAt, measureDistanceM } from './geometry';
 import { findInterval, findNextInterval } from './intervals';
 import { getRoadKind } from './maneuvers';
 import { findDuePrompt } from './prompts';
@@ -20,8 +21,12 @@ import {
   SPEED_WARNING_PAUSE_MS,
 } from './speed';
 import type { GuidanceEvent, GuidanceState, Transition } from './state';
-import { GPS_TIMEOUT_MS, STOPPED_SPEED_MPS, trackFix } from './tracking';
+import { STOPPED_SPEED_MPS, trackFix } from './tracking';
 
+/** A phone that stands still can report its position only every few seconds. */
+const GPS_TIMEOUT_MS = { moving: 5 * SECOND_MS, standing: 30 * SECOND_MS };
+/** A loss that follows another sooner than this is shown but not announced. */
+const GPS_NOTICE_PAUSE_MS = MINUTE_MS;
 const ARRIVAL_DISTANCE_M = 20;
 const PIN_RADIUS_M = 50;
 const PARKING_SPEED_MPS = 5;
@@ -61,10 +66,11 @@ function trackPosition(
   if (isParking && tracking.status === 'offPath') {
     tracking = { ...tracking, status: state.tracking.status };
   }
+  const isMatched = tracking.matchedAtMs === fix.timestampMs;
   const next = {
     ...state,
     tracking,
-    offsetM: tracking.offsetM,
+    offsetM: isMatched ? tracking.offsetM : state.offsetM,
     isGpsLost: false,
   };
   return tracking.status === 'offPath' && state.tracking.status !== 'offPath'
@@ -158,7 +164,7 @@ function checkAlerts(
     course.alerts,
     offsetM,
     ALERT_DISTANCE_M[getRoadKind(course, offsetM)],
-    state.announcedAlerts
+    dropDistantAlerts(state.announcedAlerts, getPointAt(course.path, offsetM))
   );
   const events = due.map((alert): GuidanceEvent => ({ type: 'alert', alert }));
   const fromM = Math.max(previousOffsetM, offsetM - PASSED_REPORT_DISTANCE_M);
@@ -195,11 +201,35 @@ function estimateOffsetM(
   silenceMs: number,
   course: Course
 ): number {
-  const { isSnapped, offsetM, speedMps } = tracking;
-  const tunnel = isSnapped && findNextInterval(course.tunnels, offsetM);
-  return tunnel && tunnel.startM - offsetM <= TUNNEL_APPROACH_M
-    ? Math.min(tunnel.endM, offsetM + (speedMps * silenceMs) / SECOND_MS)
-    : offsetM;
+  const { isSnapped, matchedAtMs, offsetM, previousFix, speedMps } = tracking;
+  if (!isSnapped || !previousFix || matchedAtMs === null) return offsetM;
+  const tunnel = findNextInterval(course.tunnels, offsetM);
+  if (!tunnel || tunnel.startM - offsetM > TUNNEL_APPROACH_M) return offsetM;
+  // The last fix is later than the last match if it was an outlier.
+  const elapsedMs = previousFix.timestampMs - matchedAtMs + silenceMs;
+  return Math.min(tunnel.endM, offsetM + (speedMps * elapsedMs) / SECOND_MS);
+}
+
+function markGpsLost(
+  state: GuidanceState,
+  silenceMs: number,
+  course: Course
+): Transition {
+  const gpsLostAtMs = state.tracking.previousFix?.timestampMs ?? 0;
+  const isRepeat =
+    state.gpsLostAtMs !== null &&
+    gpsLostAtMs - state.gpsLostAtMs < GPS_NOTICE_PAUSE_MS;
+  return {
+    state: {
+      ...state,
+      offsetM: estimateOffsetM(state, silenceMs, course),
+      isGpsLost: true,
+      gpsLostAtMs,
+      speedingSinceMs: null,
+      isSpeeding: false,
+    },
+    events: isRepeat ? [] : [{ type: 'gpsLost' }],
+  };
 }
 
 /** `silenceMs` is the time since the last fix. */
@@ -208,20 +238,14 @@ export function advanceWithoutFix(
   silenceMs: number,
   course: Course
 ): Transition {
-  if (silenceMs < GPS_TIMEOUT_MS || hasArrived(initial, course)) {
+  const { previousFix, speedMps } = initial.tracking;
+  const isStanding = previousFix !== null && speedMps < STOPPED_SPEED_MPS;
+  const timeoutMs = GPS_TIMEOUT_MS[isStanding ? 'standing' : 'moving'];
+  if (silenceMs < timeoutMs || hasArrived(initial, course)) {
     return { state: initial, events: [] };
   }
   return applyRules(initial, [
-    state => ({
-      state: {
-        ...state,
-        offsetM: estimateOffsetM(state, silenceMs, course),
-        isGpsLost: true,
-        speedingSinceMs: null,
-        isSpeeding: false,
-      },
-      events: state.isGpsLost ? [] : [{ type: 'gpsLost' }],
-    }),
+    state => markGpsLost(state, silenceMs, course),
     state => checkPrompts(state, course),
     state => checkAlerts(state, course, initial.offsetM),
   ]);

@@ -25,6 +25,7 @@ const MAPPED_HAZARD_SPACING_M = 500;
 const REPORT_RADIUS_M = { snapped: 10, unsnapped: 25 };
 const HEADING_TOLERANCE_DEG = 45;
 const MAX_REMEMBERED_ALERT_COUNT = 50;
+const MAX_REMEMBERED_DISTANCE_M = 2000;
 
 export interface PathAlert {
   id: string;
@@ -35,14 +36,23 @@ export interface PathAlert {
   report: Report | null;
 }
 
+function appliesToBearing(report: Report, bearingDeg: number): boolean {
+  const angleDeg = measureAngleDeg(bearingDeg, report.headingDeg);
+  if (!report.isBidirectional) return angleDeg <= HEADING_TOLERANCE_DEG;
+  // On a named road, `headingDeg` is that road's bearing in one of its directions.
+  return (
+    !report.roadName ||
+    Math.min(angleDeg, 180 - angleDeg) <= HEADING_TOLERANCE_DEG
+  );
+}
+
 /** One offset for each time that `path` passes `report` in its direction. */
 export function findReportOffsets(path: Path, report: Report): number[] {
   const radiusM = REPORT_RADIUS_M[report.roadName ? 'snapped' : 'unsnapped'];
   const passages: Projection[] = [];
   for (const projection of listProjections(path, report)) {
     if (projection.distanceM > radiusM) continue;
-    const angleDeg = measureAngleDeg(projection.bearingDeg, report.headingDeg);
-    if (!report.isBidirectional && angleDeg > HEADING_TOLERANCE_DEG) continue;
+    if (!appliesToBearing(report, projection.bearingDeg)) continue;
     const previous = passages.at(-1);
     if (!previous || projection.offsetM - previous.offsetM > 2 * radiusM) {
       passages.push(projection);
@@ -101,6 +111,16 @@ export function listAlertsBetween(
 
 export const includesAlert = (alerts: PathAlert[], alert: PathAlert): boolean =>
   alerts.some(({ id }) => id === alert.id);
+
+/** A dropped alert is announced again on a later pass, such as the next day's. */
+export const dropDistantAlerts = (
+  announced: PathAlert[],
+  carPosition: LatLng
+): PathAlert[] =>
+  announced.filter(
+    ({ position }) =>
+      measureDistanceM(position, carPosition) <= MAX_REMEMBERED_DISTANCE_M
+  );
 
 function isCoveredBy(alert: PathAlert, announced: PathAlert): boolean {
   if (alert.id === announced.id) return true;

@@ -1,5 +1,6 @@
 // Decides whether a route from a refresh replaces the active one.
 
+import { isRouteAllowed } from '../helpers/routeComparison';
 import type { LatLng, Route, RouteRefresh } from '../services/api.generated';
 import { decodePath, getPointAt, projectOnPath, type Path } from './geometry';
 
@@ -12,9 +13,6 @@ export interface DeclinedRoute {
   geometry: string;
   savingS: number;
 }
-
-export const isRouteAllowed = (route: Route): boolean =>
-  route.missingPassTypes.length === 0;
 
 export function listDeclinedRoutes(
   chosen: Route,

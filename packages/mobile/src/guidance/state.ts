@@ -10,6 +10,8 @@ export interface GuidanceState {
   /** `tracking.offsetM`, or the dead-reckoned offset inside a tunnel. */
   offsetM: number;
   isGpsLost: boolean;
+  /** The time of the last fix before the latest loss of GPS. */
+  gpsLostAtMs: number | null;
   reachedWaypointCount: number;
   stoppedSinceMs: number | null;
   speedingSinceMs: number | null;
@@ -49,6 +51,7 @@ export function createGuidanceState({
     tracking: createTracking(startedAtMs),
     offsetM: 0,
     isGpsLost: false,
+    gpsLostAtMs: null,
     reachedWaypointCount,
     stoppedSinceMs: null,
     speedingSinceMs: null,
@@ -67,6 +70,7 @@ export function switchCourse(
   return {
     ...createGuidanceState(start),
     isGpsLost: state.isGpsLost,
+    gpsLostAtMs: state.gpsLostAtMs,
     speedingSinceMs: state.speedingSinceMs,
     isSpeeding: state.isSpeeding,
     warnedAtMs: state.warnedAtMs,

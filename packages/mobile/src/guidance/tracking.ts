@@ -11,19 +11,24 @@ import {
   type Projection,
 } from './geometry';
 
-export const GPS_TIMEOUT_MS = 5 * SECOND_MS;
 export const OFF_ROUTE_DISTANCE_M = 50;
 const OFF_ROUTE_DURATION_MS = 5 * SECOND_MS;
+/** Two outliers around a gap in the fixes are not a continuous deviation. */
+const MIN_OFF_ROUTE_FIX_COUNT = 3;
 /** `accuracyM` is a 68% radius; twice that holds nearly every true position. */
 const ACCURACY_FACTOR = 2;
+/** A fix with a larger `accuracyM` cannot place the car on a road. */
+export const MAX_ACCURACY_M = OFF_ROUTE_DISTANCE_M * ACCURACY_FACTOR;
 const JOIN_DISTANCE_M = 25;
+/** Biased fixes join the path once they have followed it this far. */
+const JOIN_OFFSET_M = 100;
 const MOVING_AWAY_DISTANCE_M = 30;
 const WRONG_WAY_ANGLE_DEG = 120;
 const WRONG_WAY_DISTANCE_M = 75;
 export const STOPPED_SPEED_MPS = 1;
 /** Below this speed a receiver's heading is mostly noise. */
 const MIN_HEADING_SPEED_MPS = 2.5;
-const MAX_SPEED_MPS = 60;
+export const MAX_SPEED_MPS = 60;
 /** How far position error can move a fix from where the speed predicts it. */
 const POSITION_TOLERANCE_M = 50;
 const COST_PER_HEADING_DEG = 0.3;
@@ -41,8 +46,9 @@ export interface Tracking {
   previousFix: Fix | null;
   /** The last known speed. */
   speedMps: number;
+  /** The least distance so far to the point at `offsetM`. */
   closestDistanceM: number | null;
-  deviatingSinceMs: number | null;
+  deviation: { startedAtMs: number; fixCount: number } | null;
   wrongWayM: number;
 }
 
@@ -55,7 +61,7 @@ export function createTracking(startedAtMs: number | null): Tracking {
     previousFix: null,
     speedMps: 0,
     closestDistanceM: null,
-    deviatingSinceMs: null,
+    deviation: null,
     wrongWayM: 0,
   };
 }
@@ -144,15 +150,17 @@ function followMatch(
     fix.speedMps !== null &&
     fix.speedMps < STOPPED_SPEED_MPS &&
     advanceM < JOIN_DISTANCE_M;
-  const status =
-    match.distanceM <= JOIN_DISTANCE_M ? 'onPath' : tracking.status;
+  const hasJoined =
+    match.distanceM <= JOIN_DISTANCE_M ||
+    (tracking.status === 'approaching' && match.offsetM >= JOIN_OFFSET_M);
+  const status = hasJoined ? 'onPath' : tracking.status;
   return {
     ...tracking,
     status,
     offsetM: advanceM > 0 && !isDrift ? match.offsetM : tracking.offsetM,
     matchedAtMs: fix.timestampMs,
     isSnapped: status === 'onPath',
-    deviatingSinceMs: null,
+    deviation: null,
     wrongWayM: 0,
   };
 }
@@ -167,30 +175,36 @@ function countWrongWay(tracking: Tracking, fix: Fix): Tracking {
     : { ...tracking, wrongWayM };
 }
 
-function timeDeviation(
+/** False once the car moves away from where it is expected to join the path. */
+function isApproaching(
+  { status, matchedAtMs, closestDistanceM }: Tracking,
+  joinDistanceM: number
+): boolean {
+  return (
+    status === 'approaching' &&
+    matchedAtMs !== null &&
+    joinDistanceM < (closestDistanceM ?? Infinity) + MOVING_AWAY_DISTANCE_M
+  );
+}
+
+function countDeviation(
   tracking: Tracking,
   fix: Fix,
-  distanceM: number
+  candidates: Projection[]
 ): Tracking {
-  const isApproaching =
-    tracking.status === 'approaching' &&
-    distanceM <
-      (tracking.closestDistanceM ?? distanceM) + MOVING_AWAY_DISTANCE_M;
-  if (isApproaching) return { ...tracking, deviatingSinceMs: null };
-  if (distanceM <= ACCURACY_FACTOR * fix.accuracyM) return tracking;
-  // Two outliers around a gap in the fixes are not a continuous deviation.
-  const gapMs = fix.timestampMs - (tracking.previousFix?.timestampMs ?? 0);
-  const deviatingSinceMs =
-    gapMs < GPS_TIMEOUT_MS
-      ? (tracking.deviatingSinceMs ?? fix.timestampMs)
-      : fix.timestampMs;
-  const durationMs = fix.timestampMs - deviatingSinceMs;
+  const errorM = ACCURACY_FACTOR * fix.accuracyM;
+  if (candidates.some(({ distanceM }) => distanceM <= errorM)) return tracking;
+  const startedAtMs = tracking.deviation?.startedAtMs ?? fix.timestampMs;
+  const fixCount = (tracking.deviation?.fixCount ?? 0) + 1;
+  const hasLeftPath =
+    fix.timestampMs - startedAtMs >= OFF_ROUTE_DURATION_MS &&
+    fixCount >= MIN_OFF_ROUTE_FIX_COUNT;
   return {
     ...tracking,
-    deviatingSinceMs,
-    status: durationMs >= OFF_ROUTE_DURATION_MS ? 'offPath' : tracking.status,
+    deviation: { startedAtMs, fixCount },
+    status: hasLeftPath ? 'offPath' : tracking.status,
     // One distant fix may be an outlier, so the car stays drawn on the path.
-    isSnapped: tracking.isSnapped && durationMs === 0,
+    isSnapped: tracking.isSnapped && fixCount === 1,
   };
 }
 
@@ -202,17 +216,18 @@ export function trackFix(
 ): Tracking {
   let tracking = { ...previous, speedMps: fix.speedMps ?? previous.speedMps };
   const candidates = listCandidates(tracking, fix, path, nextStopM);
-  const distanceM = candidates.reduce(
-    (nearestM, candidate) => Math.min(nearestM, candidate.distanceM),
-    Infinity
+  const joinDistanceM = measureDistanceM(
+    getPointAt(path, tracking.offsetM),
+    fix
   );
   const match = chooseMatch(tracking, fix, candidates);
   const isTrusted =
-    fix.accuracyM <= OFF_ROUTE_DISTANCE_M * ACCURACY_FACTOR &&
-    !isOutlier(tracking, fix, path);
+    fix.accuracyM <= MAX_ACCURACY_M && !isOutlier(tracking, fix, path);
 
   if (!match) {
-    tracking = timeDeviation(tracking, fix, distanceM);
+    tracking = isApproaching(tracking, joinDistanceM)
+      ? { ...tracking, deviation: null }
+      : countDeviation(tracking, fix, candidates);
   } else if (isTrusted) {
     tracking =
       measureHeadingErrorDeg(fix, match) > WRONG_WAY_ANGLE_DEG
@@ -223,7 +238,7 @@ export function trackFix(
     ...tracking,
     previousFix: fix,
     closestDistanceM: isTrusted
-      ? Math.min(distanceM, tracking.closestDistanceM ?? distanceM)
+      ? Math.min(joinDistanceM, tracking.closestDistanceM ?? Infinity)
       : tracking.closestDistanceM,
   };
 }

@@ -61,7 +61,10 @@ test('a camera at heading 355 is announced to a driver at heading 5', () => {
 });
 
 test('a report without a direction is announced in either one', () => {
-  const report = placeReport('0,1000', 180, { isBidirectional: true });
+  const report = placeReport('0,1000', 180, {
+    isBidirectional: true,
+    roadName: 'Rambla',
+  });
   expect(driveLine(NORTHBOUND, [report]).listEvents('alert')).toHaveLength(1);
 });
 
@@ -77,6 +80,14 @@ test('a report on a bridge across the route is silent', () => {
   expect(
     driveLine(NORTHBOUND, [placeReport('0,1000', 90)]).listEvents('alert')
   ).toEqual([]);
+});
+
+test('a report for both directions of a bridge across the route is silent', () => {
+  const report = placeReport('0,1000', 90, {
+    isBidirectional: true,
+    roadName: 'Bridge Street',
+  });
+  expect(driveLine(NORTHBOUND, [report]).listEvents('alert')).toEqual([]);
 });
 
 test('a report on the service road 18 m away is silent', () => {
@@ -95,6 +106,13 @@ test('an updated report on a refreshed route is not announced again', () => {
     })
     .feedFixes(listFixesAlong('0,610 0,1100'));
   expect(replay.listEvents('alert')).toHaveLength(1);
+});
+
+test('a report is announced again on a later pass along its road', () => {
+  const replay = driveLine('0,0 0,5000', [placeReport('0,1000', 0)])
+    .switchRoute(buildRoute(NORTHBOUND))
+    .feedFixes(listFixesAlong('0,0 0,600'));
+  expect(replay.listEvents('alert')).toHaveLength(2);
 });
 
 test('at most one mapped hazard of a kind is announced per 500 m', () => {

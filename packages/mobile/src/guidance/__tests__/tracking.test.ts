@@ -103,6 +103,12 @@ describe('leaving the route', () => {
     expect(replay.listEvents('offRoute')).toHaveLength(1);
   });
 
+  test('reroutes when the car sets off on a parallel street', () => {
+    const replay = new GuidanceReplay(buildRoute('0,0 0,3000'));
+    replay.feedFixes(listFixesAlong('80,0 80,150'));
+    expect(replay.listEvents('offRoute')).toHaveLength(1);
+  });
+
   test('resumes further on when the car returns to the route', () => {
     const replay = startNorthbound().feedFixes(
       listFixesAlong('0,500 200,500 200,1500 0,1500 0,1600')

@@ -29,7 +29,11 @@ export interface ActiveDrive {
   /** The planned Trip that this drive carries out. */
   plannedTripId: string | null;
   origin: LatLng;
+  /** Where the phone was at Go. `origin` can be a place that the driver chose. */
+  startPosition: LatLng;
   startedAtMs: number;
+  /** When the route was last replaced or refreshed. */
+  updatedAtMs: number;
   plan: DrivePlan;
   /** The distance driven on the routes that `plan` replaced. */
   previousDistanceM: number;
@@ -79,6 +83,7 @@ export const driveSlice = createSlice({
     planChanged({ active }, { payload }: PayloadAction<PlanChange>) {
       if (!active) return;
       active.plan = payload.plan;
+      active.updatedAtMs = payload.timeMs;
       active.previousDistanceM = payload.previousDistanceM;
       if (payload.change.reason === 'undo') {
         active.declinedRoutes.push(payload.change.declinedRoute);
@@ -86,9 +91,15 @@ export const driveSlice = createSlice({
         active.declinedRoutes = [];
       }
     },
-    conditionsRefreshed({ active }, action: PayloadAction<RemainingRoute>) {
-      const { remainingDurationS, isClosed, ...conditions } = action.payload;
-      if (active) Object.assign(active.plan.route, conditions);
+    conditionsRefreshed(
+      { active },
+      action: PayloadAction<RemainingRoute & { timeMs: number }>
+    ) {
+      if (!active) return;
+      const { remainingDurationS, isClosed, timeMs, ...conditions } =
+        action.payload;
+      Object.assign(active.plan.route, conditions);
+      active.updatedAtMs = timeMs;
     },
     stopReached({ active }) {
       if (active) active.plan.reachedStopCount += 1;

@@ -1,9 +1,10 @@
-// Starts, changes and ends a drive.
+// Starts, resumes, changes and ends a drive.
 
 import { nanoid } from '@reduxjs/toolkit';
 import { listDeclinedRoutes } from '../../guidance/routeChoice';
 import { describeError } from '../../helpers/describeError';
-import { SECOND_MS } from '../../helpers/units';
+import { pickPosition } from '../../helpers/positions';
+import { HOUR_MS, SECOND_MS } from '../../helpers/units';
 import { i18n } from '../../locales/i18n';
 import type { Route } from '../../services/api.generated';
 import { toastShown } from '../toastSlice';
@@ -16,8 +17,11 @@ import {
   stopReached,
   type DriveItinerary,
 } from './driveSlice';
+import { driveResumed } from './guidanceSlice';
 import { selectFix } from './locationSlice';
 import { replaceRoute } from './rerouting/reroutingThunks';
+
+const MAX_OVERDUE_MS = 3 * HOUR_MS;
 
 export interface DriveStart extends DriveItinerary {
   route: Route;
@@ -40,19 +44,37 @@ export const startDrive =
     alternatives = [],
     plannedTripId = null,
   }: DriveStart): AppThunk =>
-  (dispatch, _, { adapters }) => {
+  (dispatch, getState, { adapters }) => {
+    const timeMs = adapters.clock.getTimeMs();
     dispatch(endDrive());
     dispatch(
       driveStarted({
         id: nanoid(),
         plannedTripId,
         origin,
-        startedAtMs: adapters.clock.getTimeMs(),
+        startPosition: pickPosition(selectFix(getState()) ?? origin),
+        startedAtMs: timeMs,
+        updatedAtMs: timeMs,
         plan: { route, destination, stops, reachedStopCount: 0 },
         previousDistanceM: 0,
         declinedRoutes: listDeclinedRoutes(route, alternatives),
       })
     );
+  };
+
+/** Continues the stored drive, or cancels it if its arrival is long overdue. */
+export const resumeDrive =
+  (): AppThunk =>
+  (dispatch, getState, { adapters }) => {
+    const drive = selectActiveDrive(getState());
+    if (!drive) return;
+    const { route, reachedStopCount } = drive.plan;
+    const dueAtMs = drive.updatedAtMs + route.durationS * SECOND_MS;
+    if (adapters.clock.getTimeMs() - dueAtMs > MAX_OVERDUE_MS) {
+      dispatch(endDrive());
+    } else {
+      dispatch(driveResumed({ reachedStopCount }));
+    }
   };
 
 export const completeStop = (): AppThunk => (dispatch, getState) => {

@@ -15,12 +15,18 @@ import {
   startTestApp,
   type TestApp,
 } from '../../../../dev/testing/startTestApp';
+import { HOUR_MS } from '../../../helpers/units';
 import { signedOut } from '../../appEvents';
 import { selectDriveItinerary, selectIsDriving } from '../driveSlice';
 import { endDrive } from '../driveThunks';
 import { selectTripSummary } from '../guidanceSlice';
 import { selectFix } from '../locationSlice';
-import { selectEtaMs, selectIsGpsLost, selectRouteOffsetM } from '../selectors';
+import {
+  selectEtaMs,
+  selectIsGpsLost,
+  selectIsOffRoute,
+  selectRouteOffsetM,
+} from '../selectors';
 
 describe('the location watch', () => {
   test('stops in the background outside a drive, and starts again on return', async () => {
@@ -124,11 +130,16 @@ describe('in a tunnel without GPS', () => {
   beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
 
-  test('the ETA freezes while dead reckoning advances', async () => {
+  async function approachTunnel() {
     const app = await startTestDrive({
       route: buildTurnRoute({ tunnels: [{ startM: 160, endM: 900 }] }),
     });
     await driveAlong(app, '0,0 0,100', 20);
+    return app;
+  }
+
+  test('the ETA freezes while dead reckoning advances', async () => {
+    const app = await approachTunnel();
     const etaMs = selectEtaMs(app.store.getState());
     app.device.timeMs += 30_000;
     jest.advanceTimersByTime(1000);
@@ -136,6 +147,15 @@ describe('in a tunnel without GPS', () => {
     expect(selectIsGpsLost(state)).toBe(true);
     expect(selectRouteOffsetM(state)).toBeCloseTo(700, 0);
     expect(selectEtaMs(state)).toBe(etaMs);
+  });
+
+  test('cell tower positions do not interrupt dead reckoning', async () => {
+    const { device, store } = await approachTunnel();
+    for (let second = 0; second < 30; second += 1) {
+      device.emitFix({ ...toPosition('400,0'), accuracyM: 1400 });
+      jest.advanceTimersByTime(1000);
+    }
+    expect(selectRouteOffsetM(store.getState())).toBeCloseTo(700, 0);
   });
 });
 
@@ -153,6 +173,25 @@ describe('after the app is killed and opened offline', () => {
     expect(app.device.spokenTexts).toEqual(['In 250 meters, Turn right.']);
   });
 
+  test('a car that has left the route meanwhile is off route', async () => {
+    const app = await restartOffline(await startTestDrive());
+    await driveAlong(app, '2000,500 1900,500');
+    expect(selectIsOffRoute(app.store.getState())).toBe(true);
+  });
+
+  test.each([
+    { hours: 3, expected: true },
+    { hours: 4, expected: false },
+  ])(
+    '$hours h into a drive of 10 min, isDriving is $expected',
+    async ({ hours, expected }) => {
+      const killedApp = await startTestDrive();
+      killedApp.device.timeMs += hours * HOUR_MS;
+      const { store } = await restartOffline(killedApp);
+      expect(selectIsDriving(store.getState())).toBe(expected);
+    }
+  );
+
   test('a reached stop stays reached', async () => {
     const route = buildTurnRoute({ steps: [buildStep('arrive_stop', 100)] });
     const killedApp = await startTestDrive({
@@ -164,6 +203,19 @@ describe('after the app is killed and opened offline', () => {
     await driveAlong(app, '0,700 0,710');
     expect(selectDriveItinerary(app.store.getState())?.stops).toEqual([]);
     expect(selectRouteOffsetM(app.store.getState())).toBeCloseTo(710, 0);
+  });
+});
+
+describe('while timers are paused', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('an arrival is stored', async () => {
+    const app = await startTestDrive({ route: buildRoute('0,0 0,100') });
+    await app.store.flushStorage();
+    await driveAlong(app, '0,0 0,100');
+    const { store } = await startTestApp({ device: app.device });
+    expect(selectIsDriving(store.getState())).toBe(false);
   });
 });
 

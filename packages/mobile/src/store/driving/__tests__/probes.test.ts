@@ -1,8 +1,16 @@
-import { buildRoute, toPosition } from '../../../../dev/fixtures/drawnRoutes';
+import {
+  buildPlace,
+  buildRoute,
+  buildStep,
+  toPosition,
+} from '../../../../dev/fixtures/drawnRoutes';
 import {
   driveAlong,
+  emitFixes,
+  respondWithRoutes,
   startTestDrive,
 } from '../../../../dev/testing/driveActions';
+import { listFixesAlong } from '../../../../dev/testing/simulateDrive';
 import {
   startTestApp,
   type TestApp,
@@ -11,16 +19,20 @@ import { TEST_USER } from '../../../../dev/testing/testAccount';
 import { measureDistanceM } from '../../../guidance/geometry';
 import type { ProbeBatch } from '../../../services/api.generated';
 import { signedIn } from '../../account/sessionSlice';
+import { changeDriveItinerary, type DriveStart } from '../driveThunks';
 
 const setSharing = ({ store }: TestApp, shareLocation: boolean) =>
   store.dispatch(
     signedIn({ token: 'token', user: { ...TEST_USER, shareLocation } })
   );
 
-async function startDriveWithSharing(shareLocation: boolean) {
+async function startDriveWithSharing(
+  shareLocation: boolean,
+  overrides: Partial<DriveStart> = {}
+) {
   const app = await startTestApp();
   setSharing(app, shareLocation);
-  return startTestDrive({ app, route: buildRoute('0,0 0,2000') });
+  return startTestDrive({ app, route: buildRoute('0,0 0,2000'), ...overrides });
 }
 
 const listUploadedOffsetsM = ({ server }: TestApp) =>
@@ -52,4 +64,41 @@ test('withdrawing consent discards the fixes not yet uploaded', async () => {
   setSharing(app, true);
   await driveAlong(app, '0,510 0,900');
   expect(listUploadedOffsetsM(app)[0]).toBe(510);
+});
+
+test('the 300 m around a reached stop stay private after a reroute', async () => {
+  const app = await startDriveWithSharing(true, {
+    route: buildRoute('0,0 0,2000', { steps: [buildStep('arrive_stop', 500)] }),
+    stops: [buildPlace('Clinic', '0,500')],
+  });
+  await driveAlong(app, '0,10 0,510', 20);
+  respondWithRoutes(app, buildRoute('0,510 0,2000'));
+  await app.store.dispatch(changeDriveItinerary({}));
+  await driveAlong(app, '0,530 0,1330', 20);
+  expect(listUploadedOffsetsM(app)[0]).toBe(810);
+});
+
+test('the 300 m around the phone’s position at Go stay private with another origin', async () => {
+  const app = await startDriveWithSharing(true, {
+    origin: toPosition('0,-1000'),
+  });
+  await driveAlong(app, '0,10 0,710', 20);
+  expect(listUploadedOffsetsM(app)[0]).toBe(310);
+});
+
+test('fixes with an accuracy worse than 30 m are not uploaded', async () => {
+  const app = await startDriveWithSharing(true);
+  await emitFixes(
+    app,
+    listFixesAlong('0,0 0,800', 20).map(fix => ({ ...fix, accuracyM: 31 }))
+  );
+  expect(listUploadedOffsetsM(app)).toEqual([]);
+});
+
+test('a batch starts with the last fix of the previous one', async () => {
+  const app = await startDriveWithSharing(true);
+  await driveAlong(app, '0,0 0,1200', 20);
+  expect(
+    listUploadedOffsetsM(app).filter(offsetM => offsetM === 600)
+  ).toHaveLength(2);
 });

@@ -5,10 +5,9 @@ import { advanceGuidance, advanceWithoutFix } from '../../../guidance/advance';
 import type { Transition } from '../../../guidance/state';
 import { appStarted } from '../../appEvents';
 import type { AppThunk, StartListening } from '../../types';
-import { driveStarted, planChanged, selectDrivePlan } from '../driveSlice';
-import { completeDrive, completeStop } from '../driveThunks';
+import { driveStarted, planChanged } from '../driveSlice';
+import { completeDrive, completeStop, resumeDrive } from '../driveThunks';
 import {
-  driveResumed,
   guidanceAdvanced,
   guidanceEventEmitted,
   roadLoaded,
@@ -44,11 +43,7 @@ export const checkGpsSignal =
 export function addGuidanceListeners(startListening: StartListening): void {
   startListening({
     actionCreator: appStarted,
-    effect(_, { dispatch, getState }) {
-      const plan = selectDrivePlan(getState());
-      if (plan)
-        dispatch(driveResumed({ reachedStopCount: plan.reachedStopCount }));
-    },
+    effect: (_, { dispatch }) => dispatch(resumeDrive()),
   });
 
   startListening({

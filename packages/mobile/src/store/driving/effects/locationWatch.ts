@@ -1,6 +1,7 @@
 // Watches the position while the app is visible or a drive is active.
 
 import { isAnyOf } from '@reduxjs/toolkit';
+import { MAX_ACCURACY_M } from '../../../guidance/tracking';
 import { SECOND_MS } from '../../../helpers/units';
 import type { Unsubscribe } from '../../../platform/types';
 import { appStarted, appStopped } from '../../appEvents';
@@ -23,9 +24,11 @@ const selectNeedsLocation = (state: RootState): boolean =>
 
 const watchLocation =
   (): AppThunk<Unsubscribe> =>
-  (dispatch, _, { adapters: { clock, location } }) => {
+  (dispatch, getState, { adapters: { clock, location } }) => {
     let receivedAtMs = clock.getTimeMs();
     const stopWatching = location.watchPosition(fix => {
+      // Without GPS a phone reports cell tower positions, which guidance cannot follow.
+      if (fix.accuracyM > MAX_ACCURACY_M && selectIsDriving(getState())) return;
       receivedAtMs = clock.getTimeMs();
       dispatch(fixReceived(fix));
     });

@@ -1,11 +1,8 @@
 // Requests routes from the car's position and adopts the one that applies.
 
 import { nanoid } from '@reduxjs/toolkit';
-import {
-  findFasterRoute,
-  isRouteAllowed,
-  staysOnPath,
-} from '../../../guidance/routeChoice';
+import { findFasterRoute, staysOnPath } from '../../../guidance/routeChoice';
+import { isRouteAllowed } from '../../../helpers/routeComparison';
 import type { Fix } from '../../../platform/types';
 import {
   api,
@@ -122,7 +119,9 @@ export const replaceRoute =
 const applyRefresh =
   (refresh: RouteRefresh, fix: Fix, itinerary: DriveItinerary): AppThunk =>
   (dispatch, getState) => {
-    dispatch(conditionsRefreshed(refresh.current));
+    dispatch(
+      conditionsRefreshed({ ...refresh.current, timeMs: fix.timestampMs })
+    );
     if (refresh.current.isClosed) {
       const detour = refresh.routes.find(isRouteAllowed);
       if (detour)

@@ -1,0 +1,62 @@
+import { buildRoute } from '../../../dev/fixtures/drawnRoutes';
+import { GuidanceReplay } from '../../../dev/testing/GuidanceReplay';
+import {
+  listFixesAlong,
+  listParkedFixes,
+} from '../../../dev/testing/simulateDrive';
+
+const startNorthbound = () =>
+  new GuidanceReplay(
+    buildRoute('0,0 0,5000', { tunnels: [{ startM: 550, endM: 1500 }] })
+  ).feedFixes(listFixesAlong('0,0 0,500'));
+
+describe('with one fix every 6 s', () => {
+  const listSparseFixes = (line: string) =>
+    listFixesAlong(line).map((fix, index) => (index % 6 === 0 ? fix : null));
+
+  test('a departure is caught', () => {
+    const replay = startNorthbound().feedFixes(
+      listSparseFixes('0,500 200,500')
+    );
+    expect(replay.listEvents('offRoute')).toHaveLength(1);
+  });
+
+  test('the loss of GPS is announced once', () => {
+    const replay = startNorthbound().feedFixes(listSparseFixes('0,500 0,3000'));
+    expect(replay.listEvents('gpsLost')).toHaveLength(1);
+  });
+});
+
+test('a loss of GPS after a minute of good signal is announced again', () => {
+  const replay = startNorthbound()
+    .skipFixes(10)
+    .feedFixes(listFixesAlong('0,610 0,1300'))
+    .skipFixes(10);
+  expect(replay.listEvents('gpsLost')).toHaveLength(2);
+});
+
+test.each([
+  { silenceS: 29, expected: false },
+  { silenceS: 30, expected: true },
+])(
+  'for a standing car, isGpsLost is $expected after $silenceS s without a fix',
+  ({ silenceS, expected }) => {
+    const replay = startNorthbound()
+      .feedFixes(listParkedFixes('0,500', 1))
+      .skipFixes(silenceS);
+    expect(replay.state.isGpsLost).toBe(expected);
+  }
+);
+
+test('an outlier in a tunnel keeps the dead-reckoned offset', () => {
+  const replay = startNorthbound()
+    .skipFixes(60)
+    .feedFixes(listFixesAlong('200,1100 200,1101'));
+  expect(replay.state.offsetM).toBeCloseTo(1100, 0);
+});
+
+test('fixes with a constant 35 m bias join the route', () => {
+  const replay = new GuidanceReplay(buildRoute('0,0 0,3000'));
+  replay.feedFixes(listFixesAlong('35,0 35,150'));
+  expect(replay.state.tracking.status).toBe('onPath');
+});
