@@ -53,6 +53,11 @@ export function setDisplayVisible(
 
 export function setCarConnected(value: boolean): void {
   isConnected = value;
+  if (!isConnected) {
+    // Android Auto drops these listeners when it destroys the root screen.
+    emitter.removeAllListeners('AutoPlayRoot');
+    renderStates.delete('AutoPlayRoot');
+  }
   emitter.emit(isConnected ? 'didConnect' : 'didDisconnect');
 }
 

@@ -84,14 +84,17 @@ export function setPlatform(platform: 'android' | 'ios'): void {
   jest.replaceProperty(Platform, 'OS', platform);
 }
 
+/** Delivers the position at `timeMs`, which is also its default `timestamp`. */
 export function emitPosition(
-  timestamp: number,
-  coords: Record<string, number | null | undefined>
+  timeMs: number,
+  { timestamp = timeMs, ...coords }: Record<string, number | null | undefined>
 ): void {
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(timeMs);
   DeviceEventEmitter.emit('geolocationDidChange', {
     timestamp,
     coords: { latitude: 0, longitude: 0, accuracy: 5, ...coords },
   });
+  clock.mockRestore();
 }
 
 beforeEach(() => {

@@ -67,6 +67,30 @@ describe('positions', () => {
     expect(fixes[1]).toMatchObject({ speedMps: 0, headingDeg: null });
   });
 
+  test('without a speed get speed 0 once they have stayed in place', () => {
+    const wifiPosition = { speed: -1, heading: -1, accuracy: 35 };
+    const fixes = collectFixes({ speed: 14 }, ...Array(14).fill(wifiPosition));
+    expect(fixes.slice(-2).map(fix => fix.speedMps)).toEqual([null, 0]);
+  });
+
+  test('that jump get no speed that a car cannot reach', () => {
+    const fixes = collectFixes(
+      {},
+      { longitude: 200 * METER_DEG, speed: 0, heading: 0 }
+    );
+    expect(fixes[1]).toMatchObject({ speedMps: 0 });
+  });
+
+  test('from the cache of iOS are dropped', () => {
+    expect(collectFixes({ timestamp: -60_000 })).toEqual([]);
+  });
+
+  test('take the device’s time when it differs from GPS time on Android', () => {
+    setPlatform('android');
+    const fixes = collectFixes({ timestamp: 300_000 }, { timestamp: 301_000 });
+    expect(fixes.map(fix => fix.timestampMs)).toEqual([0, 1000]);
+  });
+
   test('with a negative accuracy are dropped', () => {
     expect(collectFixes({ accuracy: -1 })).toEqual([]);
   });

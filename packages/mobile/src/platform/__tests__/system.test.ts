@@ -2,6 +2,10 @@ import { nativeModules } from '../../../dev/testing/native/nativeMocks';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import { getCountry } from 'react-native-localize';
+import {
+  setCarConnected,
+  setDisplayVisible,
+} from '../../../dev/testing/native/autoPlayMock';
 import { secureStorage } from '../secureStorage';
 import { createSystem } from '../system/system';
 
@@ -36,6 +40,15 @@ test.each([
 ])('a metric phone in %s uses miles: %s', (country, expected) => {
   jest.mocked(getCountry).mockReturnValueOnce(country);
   expect(createSystem(API_URL).getLocale().usesMiles).toBe(expected);
+});
+
+test('the car’s display counts as foreground on a second connection', () => {
+  const onChange = jest.fn();
+  setDisplayVisible('phone', false);
+  createSystem(API_URL).watchForeground(onChange);
+  [true, false, true].forEach(isConnected => setCarConnected(isConnected));
+  setDisplayVisible('car', true);
+  expect(onChange).toHaveBeenLastCalledWith(true);
 });
 
 describe('files', () => {

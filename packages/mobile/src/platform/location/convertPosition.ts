@@ -3,29 +3,35 @@
 
 import type { GeolocationResponse } from '@react-native-community/geolocation';
 import { measureBearingDeg, measureDistanceM } from '../../guidance/geometry';
+import { MAX_SPEED_MPS } from '../../guidance/tracking';
 import { SECOND_MS } from '../../helpers/units';
 import type { Fix } from '../types';
 
-/** An older fix says too little about the current motion. */
-const MAX_INTERVAL_S = 5;
+/** The highest speed that position error may hide in a car that counts as standing. */
+const MAX_HIDDEN_SPEED_MPS = 2.5;
 
 type Motion = Pick<Fix, 'speedMps' | 'headingDeg'>;
 
-/** Null unless the car moved farther than position error explains. */
-function deriveMotion(previous: Fix, current: Fix): Motion | null {
-  const intervalS = (current.timestampMs - previous.timestampMs) / SECOND_MS;
-  const distanceM = measureDistanceM(previous, current);
-  if (intervalS <= 0 || intervalS > MAX_INTERVAL_S) return null;
-  if (distanceM <= Math.max(previous.accuracyM, current.accuracyM)) return null;
+/** Null when position error can explain the two fixes either way. */
+function deriveMotion(reference: Fix, current: Fix): Motion | null {
+  const intervalS = (current.timestampMs - reference.timestampMs) / SECOND_MS;
+  const distanceM = measureDistanceM(reference, current);
+  const errorM = Math.max(reference.accuracyM, current.accuracyM);
+  if (distanceM <= errorM) {
+    const isStanding = errorM <= MAX_HIDDEN_SPEED_MPS * intervalS;
+    return isStanding ? { speedMps: 0, headingDeg: null } : null;
+  }
+  if (distanceM > MAX_SPEED_MPS * intervalS) return null;
   return {
     speedMps: distanceM / intervalS,
-    headingDeg: measureBearingDeg(previous, current),
+    headingDeg: measureBearingDeg(reference, current),
   };
 }
 
+/** A missing speed or heading is derived from the movement since `reference`. */
 export function convertPosition(
   { coords, timestamp }: GeolocationResponse,
-  previous: Fix | null
+  reference: Fix | null
 ): Fix {
   const speed = coords.speed ?? -1;
   const heading = coords.heading ?? -1;
@@ -39,7 +45,7 @@ export function convertPosition(
   };
   if (fix.headingDeg !== null) return fix;
 
-  const motion = previous && deriveMotion(previous, fix);
+  const motion = reference && deriveMotion(reference, fix);
   if (!motion) return fix;
   return {
     ...fix,

@@ -1,7 +1,9 @@
 // The GPS position and its permission. Guidance cannot follow an approximate
 // position, so permission for one counts as denied.
 
-import Geolocation from '@react-native-community/geolocation';
+import Geolocation, {
+  type GeolocationResponse,
+} from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
 import {
   check,
@@ -23,6 +25,16 @@ const WATCH_OPTIONS = {
   fastestInterval: SECOND_MS,
   maximumAge: 0,
 };
+
+const MAX_POSITION_AGE_MS = 10 * SECOND_MS;
+
+/** Android can stamp GPS time, and the app compares fixes with the device's clock. */
+const applyDeviceTime = (position: GeolocationResponse): GeolocationResponse =>
+  Platform.OS === 'android' ? { ...position, timestamp: Date.now() } : position;
+
+/** iOS starts with a cached position, and marks an invalid one by a negative accuracy. */
+const isUsable = ({ coords, timestamp }: GeolocationResponse): boolean =>
+  coords.accuracy >= 0 && Date.now() - timestamp <= MAX_POSITION_AGE_MS;
 
 /** Android 12 ignores a request for fine location that omits coarse location. */
 const listPermissions = (): [required: Permission, ...Permission[]] =>
@@ -65,13 +77,15 @@ export function createLocation(): LocationAdapter {
     },
 
     watchPosition(onFix) {
-      let latestFix: Fix | null = null;
+      // The latest fix with a speed, or else the first fix.
+      let referenceFix: Fix | null = null;
       const watchId = Geolocation.watchPosition(
-        position => {
-          // iOS marks invalid coordinates with a negative accuracy.
-          if (position.coords.accuracy < 0) return;
-          latestFix = convertPosition(position, latestFix);
-          onFix(latestFix);
+        nativePosition => {
+          const position = applyDeviceTime(nativePosition);
+          if (!isUsable(position)) return;
+          const fix = convertPosition(position, referenceFix);
+          if (!referenceFix || fix.speedMps !== null) referenceFix = fix;
+          onFix(fix);
         },
         // The watch continues after an error, and guidance detects the lack of fixes.
         () => {},

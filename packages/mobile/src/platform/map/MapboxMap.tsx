@@ -1,20 +1,14 @@
 // The phone's map: the overlays on the Mapbox Standard basemap.
 
-import {
-  Annotation,
-  Images,
-  MapView,
-  StyleImport,
-  SymbolLayer,
-  type MapState,
-} from '@rnmapbox/maps';
+import { Images, MapView, StyleImport, type MapState } from '@rnmapbox/maps';
 import type { Position } from 'geojson';
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LatLng } from '../../services/api.generated';
 import { MapboxCamera } from './MapboxCamera';
 import { MapboxOverlay } from './MapboxOverlay';
-import type { GlidingMarker, MapViewProps } from './types';
+import { MapboxPuck } from './MapboxPuck';
+import type { MapViewProps } from './types';
 
 const STYLE_URL = 'mapbox://styles/mapbox/standard';
 /** The attribution button lies to the right of the Mapbox logo. */
@@ -82,35 +76,5 @@ export function MapboxMap({
       ))}
       {puck && <MapboxPuck {...puck} />}
     </MapView>
-  );
-}
-
-function MapboxPuck({
-  position,
-  imageName,
-  scale,
-  headingDeg,
-  durationMs,
-}: GlidingMarker) {
-  return (
-    <Annotation
-      id="puck"
-      animated={durationMs > 0}
-      animationDuration={durationMs}
-      coordinates={[position.lng, position.lat]}
-    >
-      <SymbolLayer
-        id="puck"
-        style={{
-          iconImage: imageName,
-          iconSize: scale,
-          iconRotate: headingDeg ?? 0,
-          iconRotationAlignment: headingDeg === null ? 'viewport' : 'map',
-          iconPitchAlignment: 'map',
-          iconAllowOverlap: true,
-          iconIgnorePlacement: true,
-        }}
-      />
-    </Annotation>
   );
 }

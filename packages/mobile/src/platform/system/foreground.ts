@@ -25,18 +25,27 @@ export function watchForeground(
     if (isWatching) onChange(isForeground);
   }
 
+  const watchDisplay = (display: AutoPlayModules): Unsubscribe =>
+    HybridAutoPlay.addListenerRenderState(display, state =>
+      setVisibility(display, state !== 'didDisappear')
+    );
+
+  const stopWatchingPhone = watchDisplay(phone);
+  let stopWatchingCar = watchDisplay(car);
   const subscriptions = [
-    ...[phone, car].map(display =>
-      HybridAutoPlay.addListenerRenderState(display, state =>
-        setVisibility(display, state !== 'didDisappear')
-      )
-    ),
+    // Android Auto drops the car's listeners at the end of each connection.
+    HybridAutoPlay.addListener('didConnect', () => {
+      stopWatchingCar();
+      stopWatchingCar = watchDisplay(car);
+    }),
     HybridAutoPlay.addListener('didDisconnect', () =>
       setVisibility(car, false)
     ),
   ];
   return () => {
     isWatching = false;
+    stopWatchingPhone();
+    stopWatchingCar();
     subscriptions.forEach(unsubscribe => unsubscribe());
   };
 }

@@ -45,7 +45,10 @@ function estimateAhead(
 
 function selectCarGuidance(state: RootState, route: Route): CarGuidance {
   const step = selectNextManeuver(state);
-  if (selectIsGpsLost(state)) return { status: 'gpsLost' };
+  // The car has one card, and in a tunnel the next maneuver matters more.
+  const { offsetM, tracking } = selectGuidance(state);
+  const isDeadReckoning = offsetM > tracking.offsetM;
+  if (selectIsGpsLost(state) && !isDeadReckoning) return { status: 'gpsLost' };
   if (selectIsOffRoute(state) || !step) return { status: 'offRoute' };
 
   const followUp = selectFollowUp(state);

@@ -7,6 +7,7 @@ import {
   flushPromises,
   startTestApp,
 } from '../../../../dev/testing/startTestApp';
+import { GLIDE_DURATION_MS } from '../../../components/map/camera';
 import { RoadMap, type RoadMapProps } from '../../../components/map/RoadMap';
 import { AppProviders } from '../../../context/AppProviders';
 import { createMapboxMapView } from '../createMapboxMapView';
@@ -22,17 +23,20 @@ async function renderMap(token: string, props: Partial<RoadMapProps> = {}) {
   const { adapters, store } = await startTestApp({
     adapters: { MapView: createMapboxMapView(token) },
   });
-  render(
+  const createElement = (mapProps: Partial<RoadMapProps>) => (
     <AppProviders adapters={adapters} store={store}>
-      <RoadMap camera={{ center: CENTER, zoom: 16 }} {...props} />
+      <RoadMap camera={{ center: CENTER, zoom: 16 }} {...mapProps} />
     </AppProviders>
   );
+  render(createElement(props));
   fireEvent(screen.root, 'layout', LAYOUT_EVENT);
   await act(flushPromises);
   // Mapbox mounts its children after its own layout.
   const map = screen.queryByTestId('map');
   if (map) fireEvent(map, 'layout', LAYOUT_EVENT);
   await act(flushPromises);
+  return (nextProps: Partial<RoadMapProps>) =>
+    screen.rerender(createElement(nextProps));
 }
 
 const findNativeProps = (type: string, id: string) =>
@@ -127,14 +131,45 @@ test('a gesture is reported once, and a camera animation never', async () => {
   expect(onUserMove).toHaveBeenCalledTimes(1);
 });
 
-test('the arrow keeps pointing up under a heading-up camera', async () => {
-  await renderMap('pk.test', {
-    camera: { center: CENTER, zoom: 17, headingDeg: 90, isFollowing: true },
-    puck: { position: CENTER, headingDeg: 90, variant: 'arrow' },
+describe('the puck', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('keeps pointing up under a heading-up camera', async () => {
+    await renderMap('pk.test', {
+      camera: { center: CENTER, zoom: 17, headingDeg: 90, isFollowing: true },
+      puck: { position: CENTER, headingDeg: 90, variant: 'arrow' },
+    });
+
+    expect(
+      findNativeProps('RNMBXSymbolLayer', 'puck').reactStyle
+    ).toMatchObject({
+      iconRotate: { stylevalue: { value: 0 } },
+      iconRotationAlignment: { stylevalue: { value: 'viewport' } },
+    });
   });
 
-  expect(findNativeProps('RNMBXSymbolLayer', 'puck').reactStyle).toMatchObject({
-    iconRotate: { stylevalue: { value: 0 } },
-    iconRotationAlignment: { stylevalue: { value: 'viewport' } },
+  test('does not intercept a press on a pin under it', async () => {
+    await renderMap('pk.test', { puck: { position: CENTER, variant: 'dot' } });
+
+    expect(findNativeProps('RNMBXShapeSource', 'puck').hasPressListener).toBe(
+      false
+    );
+  });
+
+  test('glides to a new position', async () => {
+    const updateMap = await renderMap('pk.test', {
+      puck: { position: CENTER, variant: 'dot' },
+    });
+
+    updateMap({
+      puck: { position: { ...CENTER, lat: -34.8 }, variant: 'dot' },
+    });
+    act(() => jest.advanceTimersByTime(GLIDE_DURATION_MS / 2));
+
+    const { coordinates } = JSON.parse(
+      findNativeProps('RNMBXShapeSource', 'puck').shape
+    );
+    expect(coordinates[1]).toBeCloseTo(-34.85);
   });
 });

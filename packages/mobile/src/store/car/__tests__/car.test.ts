@@ -14,6 +14,7 @@ import {
 import type { SavedPlace } from '../../../services/api.generated';
 import { savedPlacesReceived } from '../../account/savedPlacesSlice';
 import { selectActiveRoute } from '../../driving/driveSlice';
+import { checkGpsSignal } from '../../driving/effects/guidance';
 import { recentPlaceAdded } from '../../planning/recentPlacesSlice';
 import { preferencesChanged } from '../../preferencesSlice';
 
@@ -137,3 +138,21 @@ test('a disconnected car is no longer updated', async () => {
   await startTestDrive({ app });
   expect(car.content?.drive).toBeNull();
 });
+
+test.each([
+  {
+    place: 'in a tunnel',
+    tunnels: [{ startM: 100, endM: 1100 }],
+    expected: 'onRoute',
+  },
+  { place: 'on an open road', tunnels: [], expected: 'gpsLost' },
+])(
+  'without GPS $place, the maneuver card is $expected',
+  async ({ tunnels, expected }) => {
+    const { app, car } = await startConnectedApp();
+    await startTestDrive({ app, route: buildTurnRoute({ tunnels }) });
+    await driveAlong(app, '0,0 0,100', 20);
+    app.store.dispatch(checkGpsSignal(10_000));
+    expect(car.content?.drive?.guidance.status).toBe(expected);
+  }
+);
