@@ -29,14 +29,21 @@ class PoiScenario:
         self.moderator = moderator
 
     def create_route(self, account=None, **options):
+        """Return the fastest route from A to D for which no pass is missing."""
         body = {"origin": self.map["A"], "destination": self.map["D"]} | options
         response = self.client.post("/routes", json=body, headers=account and account.headers)
-        return response.raise_for_status().json()["routes"][0]["id"]
+        routes = response.raise_for_status().json()["routes"]
+        return next(route for route in routes if not route["missingPassTypes"])
 
-    def list_pois(self, kind="fuel", offset_m=0, **options):
-        params = {"route": self.create_route(**options), "kind": kind, "offsetM": offset_m}
-        pois = self.client.get("/poi", params=params).raise_for_status().json()["pois"]
-        return {poi["name"]: poi for poi in pois}
+    def measure_added_time_s(self, node):
+        route_with_stop = self.create_route(stops=[self.map[node]])
+        return route_with_stop["durationS"] - self.create_route()["durationS"]
+
+    def list_pois(self, kind="fuel", offset_m=0, account=None, **options):
+        route = self.create_route(account, **options)
+        params = {"route": route["id"], "kind": kind, "offsetM": offset_m}
+        response = self.client.get("/poi", params=params, headers=account and account.headers)
+        return {poi["name"]: poi for poi in response.raise_for_status().json()["pois"]}
 
     def get_fuel_prices(self, node):
         return {item["fuelType"]: item["price"] for item in self.list_pois()[node]["fuelPrices"]}
@@ -63,11 +70,13 @@ class PoiScenario:
 
 @pytest.fixture
 def draw_pois(client, clock, import_map, sign_in):
-    def create_scenario(amenity="fuel", pois="123", grid=TOWN_GRID, ways=TOWN_ROADS, tags=None):
+    def create_scenario(
+        amenity="fuel", pois="123", grid=TOWN_GRID, ways=TOWN_ROADS, tags=None, **options
+    ):
         nodes = {
             node: {"amenity": amenity, "name": node} | (tags or {}).get(node, {}) for node in pois
         }
-        road_map = import_map(grid, ways, nodes=nodes, anchor=ITALY)
+        road_map = import_map(grid, ways, nodes=nodes, anchor=ITALY, **options)
         return PoiScenario(client, clock, road_map, sign_in(role="moderator"))
 
     return create_scenario

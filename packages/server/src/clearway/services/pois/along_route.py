@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from decimal import Decimal
-from itertools import chain, zip_longest
+from itertools import accumulate, chain, zip_longest
 from typing import NamedTuple
 from uuid import UUID
 
@@ -50,11 +50,15 @@ def list_route_pois(
         for poi in load_poi_details(context.session, rows, context.region.currency)
         if (projection := _project_if_ahead((poi.lng, poi.lat), line, line_ahead))
     ]
-    timer = DetourTimer(context.region.engine, route, line_ahead)
+    candidates = _select_candidates(candidates, line_ahead.length_m)
+    leg_ends_m = accumulate(Line.from_polyline(leg).length_m for leg in route.leg_polylines[:-1])
+    timer = DetourTimer(context, route, line_ahead, [end_m - offset_m for end_m in leg_ends_m])
+    points = [((poi.lng, poi.lat), projection) for poi, projection in candidates]
+    detours_s = timer.measure_detours_s(points)
     pois = [
         RoutePoi(**dict(poi), detour_duration_s=detour_s, distance_ahead_m=round(ahead_m))
-        for poi, (ahead_m, _, _) in _select_candidates(candidates, line_ahead.length_m)
-        if (detour_s := timer.measure_detour_s((poi.lng, poi.lat), ahead_m)) is not None
+        for (poi, (ahead_m, _, _)), detour_s in zip(candidates, detours_s, strict=True)
+        if detour_s is not None
     ]
     return sorted(pois, key=lambda poi: (poi.detour_duration_s, poi.distance_ahead_m))
 
@@ -89,23 +93,25 @@ def _project_if_ahead(coordinate: Coordinate, line: Line, line_ahead: Line) -> P
 
 
 def _select_candidates(candidates: list[Candidate], length_m: float) -> list[Candidate]:
-    """Take the cheapest, and then from each section in turn the one nearest to the route."""
+    """Take the best offers, and then from each section in turn the one nearest to the route."""
     nearest_first = sorted(candidates, key=lambda candidate: candidate.projection.distance_m)
     sections: list[list[Candidate]] = [[] for _ in range(SECTION_COUNT)]
     for candidate in nearest_first:
         section_index = int(SECTION_COUNT * candidate.projection.offset_m / (length_m + 1))
         sections[section_index].append(candidate)
-    ranked = chain(_find_cheapest(nearest_first), *zip_longest(*sections))
+    ranked = chain(_find_best_offers(nearest_first), *zip_longest(*sections))
     candidates_by_id = {candidate.poi.id: candidate for candidate in ranked if candidate}
     return list(candidates_by_id.values())[:MAX_POI_COUNT]
 
 
-def _find_cheapest(candidates: list[Candidate]) -> list[Candidate]:
-    """Return the first candidate with the lowest price of each fuel type, or of parking."""
-    offers_by_product: dict[str, list[tuple[Decimal, int]]] = defaultdict(list)
+def _find_best_offers(candidates: list[Candidate]) -> list[Candidate]:
+    """Return the cheapest of each fuel type or of parking, and the fastest of each connector."""
+    offers_by_product: dict[str, list[tuple[Decimal | int, int]]] = defaultdict(list)
     for index, (poi, _) in enumerate(candidates):
         for fuel_price in poi.fuel_prices or []:
             offers_by_product[fuel_price.fuel_type].append((fuel_price.price, index))
+        for connector in poi.connectors or []:
+            offers_by_product[connector.type].append((-(connector.kw or 0), index))
         if poi.price_per_hour is not None and not poi.is_customers_only:
             offers_by_product["parking"].append((poi.price_per_hour, index))
     return [candidates[min(offers)[1]] for offers in offers_by_product.values()]

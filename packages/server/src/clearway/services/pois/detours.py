@@ -1,94 +1,197 @@
 """Times the detour from a route to a point and back onto the route."""
 
 import math
+from collections import defaultdict
+from collections.abc import Sequence
+from concurrent.futures import ThreadPoolExecutor
+from functools import reduce
+from operator import or_
 from typing import NamedTuple
 
-from clearway.models.routing import RouteRow
-from clearway.services.engine.routing_engine import EngineError, JsonObject, RoutingEngine
-from clearway.services.geometry import Coordinate, Line
-from clearway.services.routing.search.engine_search import NO_PATH_CODES, NOT_COVERED_CODES
+import shapely
+import structlog
 
-# A detour may leave the route at least this far before the point and rejoin it as far after.
-SECTION_MARGIN_M = 750
+from clearway.models.routing import RouteRow
+from clearway.schemas.common import LatLng
+from clearway.schemas.route_requests import RouteRequest
+from clearway.services.engine.routing_engine import MAX_ACTOR_COUNT, EngineError, JsonObject
+from clearway.services.geometry import (
+    METERS_PER_DEGREE,
+    Coordinate,
+    Line,
+    Projection,
+    encode_polyline,
+)
+from clearway.services.passes.vignettes import list_vignette_schemes
+from clearway.services.reports.queries import list_own_closures
+from clearway.services.routing.context import RoutingContext
+from clearway.services.routing.path import trace_path
+from clearway.services.routing.search.candidates import Constraint, PathAssessor
+from clearway.services.routing.search.engine_search import (
+    NO_PATH_CODES,
+    NOT_COVERED_CODES,
+    EnginePath,
+    EngineSearch,
+    Exclusions,
+)
+
+# A detour may leave the route this far before the point and rejoin it as far after.
+MIN_SECTION_MARGIN_M = 750
+SECTION_MARGIN_PER_DISTANCE = 2
 # Sections start and end at multiples of this, so that neighboring points share one baseline.
 SECTION_GRID_M = 1000
 BEARING_CHORD_M = 5
 SNAP_CUTOFF_M = 300
-# Both depart now. The first selects a forward search, which is faster on short paths. The second
-# selects a bidirectional one, which fails fast when an exclusion disconnects the point.
-FORWARD_SEARCH_TIME = {"type": 0}
-BIDIRECTIONAL_SEARCH_TIME = {"type": 3, "value": "current"}
+ON_ROUTE_TOLERANCE_M = 1
+MAX_SEARCH_COUNT = 4
+THREAD_COUNT = MAX_ACTOR_COUNT - 1
+# Selects a forward search, which is faster on short paths. Searches with exclusions stay
+# bidirectional, because those fail fast when an exclusion disconnects the point.
+FORWARD_SEARCH_PARAMETERS = {"date_time": {"type": 0}}
+
+logger = structlog.get_logger()
 
 
-class Baseline(NamedTuple):
-    """The fastest way through a section of the route without a stop."""
+class Section(NamedTuple):
+    """The part of the route that a detour replaces."""
 
-    start: JsonObject
-    end: JsonObject
-    costing_options: JsonObject
-    duration_s: float
+    start_m: float
+    end_m: float
 
 
 class DetourTimer:
-    """Uses live traffic and the options of `route`. `line` is the part of it still ahead."""
+    """Uses live speeds, and obeys the closures, passes and options that apply to `route`.
 
-    def __init__(self, engine: RoutingEngine, route: RouteRow, line: Line) -> None:
-        self._engine = engine
-        self._route = route
+    `line` is the part of the route still ahead, and `stop_offsets_m` are its stops along `line`.
+    """
+
+    def __init__(
+        self, context: RoutingContext, route: RouteRow, line: Line, stop_offsets_m: Sequence[float]
+    ) -> None:
+        origin, destination = (LatLng(lat=lat, lng=lng) for lng, lat in line.coordinates[[0, -1]])
+        request = RouteRequest(
+            origin=origin,
+            destination=destination,
+            avoid_tolls=route.avoid_tolls,
+            avoid_highways=route.avoid_highways,
+            use_hov=route.uses_hov,
+        )
+        self._engine = context.region.engine
+        self._zones = context.map_features.zones
+        self._has_road_constraints = _has_road_constraints(context, route)
         self._line = line
-        self._baselines: dict[tuple[float, float], Baseline | None] = {}
+        self._waypoint_offsets_m = [*stop_offsets_m, line.length_m]
+        self._assessor = PathAssessor(context, request)
+        self._search = EngineSearch(context.region, request, penalizes_tolls=False)
 
-    def measure_detour_s(self, coordinate: Coordinate, offset_m: float) -> int | None:
-        """Return the added time for a point beside `offset_m`, or None if it is unreachable."""
-        section = self._choose_section(offset_m)
-        if section not in self._baselines:
-            self._baselines[section] = self._find_baseline(*section)
-        baseline = self._baselines[section]
-        if baseline is None:
-            return None
-        locations = [baseline.start, _create_location(coordinate), baseline.end]
-        duration_s = self._measure_duration_s(locations, baseline.costing_options)
-        return None if duration_s is None else max(round(duration_s - baseline.duration_s), 0)
+    def measure_detours_s(self, points: list[tuple[Coordinate, Projection]]) -> list[int | None]:
+        """Return the time that each point adds, or None where no permitted road reaches it."""
+        sections = [self._choose_section(projection) for _, projection in points]
+        # Engine calls release the GIL, so the searches run in parallel.
+        with ThreadPoolExecutor(THREAD_COUNT) as executor:
+            baselines = {
+                section: executor.submit(self._measure_duration_s, section, [])
+                for section in set(sections)
+            }
+            stops = ([coordinate] for coordinate, _ in points)
+            durations_s = executor.map(self._measure_duration_s, sections, stops)
+        baselines_s = (baselines[section].result() for section in sections)
+        return [
+            None if duration_s is None or baseline_s is None else max(duration_s - baseline_s, 0)
+            for duration_s, baseline_s in zip(durations_s, baselines_s, strict=True)
+        ]
 
-    def _choose_section(self, offset_m: float) -> tuple[float, float]:
-        start_m = math.floor((offset_m - SECTION_MARGIN_M) / SECTION_GRID_M) * SECTION_GRID_M
-        end_m = math.ceil((offset_m + SECTION_MARGIN_M) / SECTION_GRID_M) * SECTION_GRID_M
-        return max(start_m, 0), min(end_m, self._line.length_m)
+    def _choose_section(self, projection: Projection) -> Section:
+        """A section lies within one leg, so that no path through it can skip a stop."""
+        offset_m, distance_m, _ = projection
+        margin_m = max(MIN_SECTION_MARGIN_M, SECTION_MARGIN_PER_DISTANCE * distance_m)
+        start_m = math.floor((offset_m - margin_m) / SECTION_GRID_M) * SECTION_GRID_M
+        end_m = math.ceil((offset_m + margin_m) / SECTION_GRID_M) * SECTION_GRID_M
+        earlier_m = [value_m for value_m in self._waypoint_offsets_m if value_m < offset_m]
+        later_m = [value_m for value_m in self._waypoint_offsets_m if value_m >= offset_m]
+        return Section(max(start_m, 0, *earlier_m), min(end_m, self._line.length_m, *later_m))
 
-    def _find_baseline(self, start_m: float, end_m: float) -> Baseline | None:
-        route = self._route
-        start, end = self._create_route_location(start_m), self._create_route_location(end_m)
-        access = {"include_hov3": route.uses_hov, "include_hot": route.uses_hov}
-        exclusions = {"exclude_tolls": route.avoid_tolls, "exclude_highways": route.avoid_highways}
-        # Where the route itself could not avoid such roads, its detours may use them too.
-        for options in (access | exclusions, access):
-            if (duration_s := self._measure_duration_s([start, end], options)) is not None:
-                return Baseline(start, end, options, duration_s)
+    def _measure_duration_s(self, section: Section, stops: list[Coordinate]) -> int | None:
+        """Search again without the roads that violate a constraint, until a path has none."""
+        start, end = map(self._create_route_location, section)
+        locations = [start, *map(_create_location, stops), end]
+        exclusions = Exclusions()
+        for _ in range(MAX_SEARCH_COUNT):
+            trip = self._find_trip(locations, exclusions)
+            if trip is None:
+                return None
+            try:
+                additions = self._list_needed_exclusions(trip, self._line.slice(*section))
+            except EngineError as error:
+                logger.warning("detour_trace_failed", engine_code=error.code)
+                return None
+            if not additions:
+                return round(float(trip["summary"]["time"]))
+            exclusions = reduce(or_, additions, exclusions)
         return None
 
     def _create_route_location(self, offset_m: float) -> JsonObject:
         location = _create_location(self._line.interpolate(offset_m))
-        # The destination may be approached from any direction.
-        if offset_m < self._line.length_m:
+        # A car may reach and leave a stop or the destination in any direction.
+        if offset_m not in self._waypoint_offsets_m:
             chord = (offset_m - BEARING_CHORD_M, offset_m + BEARING_CHORD_M)
             location["heading"] = round(self._line.measure_bearing_deg(*chord))
         return location
 
-    def _measure_duration_s(self, locations: list[JsonObject], options: JsonObject) -> float | None:
-        has_exclusion = options.get("exclude_tolls") or options.get("exclude_highways")
-        request = {
-            "locations": locations,
-            "costing": "auto",
-            "costing_options": {"auto": options},
-            "date_time": BIDIRECTIONAL_SEARCH_TIME if has_exclusion else FORWARD_SEARCH_TIME,
-            "directions_type": "none",
-        }
+    def _find_trip(self, locations: list[JsonObject], exclusions: Exclusions) -> JsonObject | None:
+        [request] = self._search.build_engine_requests(exclusions)
+        request |= {"locations": locations, "alternates": 0, "directions_type": "none"}
+        if exclusions == Exclusions():
+            request |= FORWARD_SEARCH_PARAMETERS
         try:
-            return float(self._engine.route(request)["trip"]["summary"]["time"])
+            trip: JsonObject = self._engine.route(request)["trip"]
         except EngineError as error:
             if error.code in NO_PATH_CODES | NOT_COVERED_CODES:
                 return None
             raise
+        return trip
+
+    def _list_needed_exclusions(self, trip: JsonObject, section_line: Line) -> list[Exclusions]:
+        """Where the route's section violates a constraint, its detours may violate it too."""
+        polylines = [leg["shape"] for leg in trip["legs"]]
+        violations = self._find_violations(
+            [polyline for polyline in polylines if self._needs_trace(polyline, section_line)]
+        )
+        if not violations:
+            return []
+        accepted = self._find_violations([encode_polyline(section_line.coordinates)])
+        return [violations[constraint] for constraint in violations.keys() - accepted.keys()]
+
+    def _needs_trace(self, polyline: str, section_line: Line) -> bool:
+        """Traces cost more than the search, so only legs that can add a violation get one."""
+        leg = Line.from_polyline(polyline)
+        enters_zone = any(zone.area.intersects(leg.shape) for zone in self._zones)
+        return (enters_zone or self._has_road_constraints) and not _follows_line(leg, section_line)
+
+    def _find_violations(self, polylines: list[str]) -> dict[Constraint, Exclusions]:
+        violations: dict[Constraint, Exclusions] = defaultdict(Exclusions)
+        for polyline in polylines:
+            path = EnginePath(trace_path(self._engine, polyline), legs=[])
+            for constraint, exclusions in self._assessor.assess_path(path).violations.items():
+                violations[constraint] |= exclusions
+        return violations
+
+
+def _has_road_constraints(context: RoutingContext, route: RouteRow) -> bool:
+    """Return whether a road outside every zone can violate a constraint."""
+    return bool(
+        route.avoid_tolls
+        or route.avoid_highways
+        or route.uses_hov
+        or list_vignette_schemes(context.session, context.region.country)
+        or (context.user and list_own_closures(context.session, context.now, context.user.id))
+    )
+
+
+def _follows_line(leg: Line, line: Line) -> bool:
+    midpoints = shapely.points((leg.coordinates[:-1] + leg.coordinates[1:]) / 2)
+    tolerance_deg = ON_ROUTE_TOLERANCE_M / METERS_PER_DEGREE
+    return bool(shapely.dwithin(line.shape, midpoints, tolerance_deg).all())
 
 
 def _create_location(coordinate: Coordinate) -> JsonObject:
