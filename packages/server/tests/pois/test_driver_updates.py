@@ -46,6 +46,19 @@ def test_a_price_far_from_those_of_nearby_stations_is_refused(town, put_prices, 
     assert get_error(put_prices(petrol=price)) == (422, "price_implausible")
 
 
+def test_an_update_does_not_widen_the_range_of_the_next_one(town, put_prices):
+    town.import_petrol_prices({"2": "1.80"})
+    put_prices(petrol="2.50").raise_for_status()
+
+    assert get_error(put_prices(petrol="2.90")) == (422, "price_implausible")
+
+
+def test_updates_of_an_isolated_station_stay_within_the_currency_range(put_prices):
+    put_prices(petrol="5.50").raise_for_status()
+
+    assert get_error(put_prices(petrol="7")) == (422, "price_implausible")
+
+
 def test_an_old_price_does_not_block_a_large_change(town, put_prices):
     town.import_petrol_prices({"1": "1.20"}, age_hours=24 * 365)
 

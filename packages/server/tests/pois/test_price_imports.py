@@ -126,6 +126,21 @@ def test_a_tariff_for_an_unknown_road_is_skipped(draw_pois):
     assert get_counts(response) == (1, 0, 1)
 
 
+def test_a_repeated_tariff_counts_as_unchanged(draw_pois):
+    scenario = draw_pois(pois="", grid=TOLL_GRID, ways=TOLL_ROADS)
+    content = "facility,basis,amount\nA1,flat,2"
+    scenario.upload_files("tolls", content)
+
+    assert get_counts(scenario.upload_files("tolls", content)) == (0, 1, 0)
+
+
+def test_a_parking_row_may_leave_its_optional_cells_empty(draw_pois):
+    scenario = draw_pois("parking")
+    content = f"lat,lng,price_per_hour,currency,updated_at\n{scenario.format_position('1')},2,,"
+
+    assert get_counts(scenario.upload_files("parking", content)) == (1, 0, 0)
+
+
 def test_a_driver_cannot_import(client, sign_in):
     files = {"files": ("prices.csv", "")}
 
@@ -179,6 +194,12 @@ def format_italian_files(town):
 def test_the_italian_pair_is_read_in_either_order(town, format_italian_files):
     town.upload_files("fuel", *format_italian_files("7|Benzina|1.869|1"))
     town.upload_files("fuel", *reversed(format_italian_files("7|Blue Diesel|1.999|1")))
+
+    assert town.get_fuel_prices("1") == {"petrol": "1.869", "diesel_premium": "1.999"}
+
+
+def test_italian_products_match_in_any_case_and_punctuation(town, format_italian_files):
+    town.upload_files("fuel", *format_italian_files("7|BENZINA|1.869|1", "7|HiQ  diesel|1.999|1"))
 
     assert town.get_fuel_prices("1") == {"petrol": "1.869", "diesel_premium": "1.999"}
 

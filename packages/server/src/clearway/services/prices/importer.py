@@ -15,7 +15,7 @@ from clearway.services.prices.matching import match_poi_ids
 from clearway.services.prices.store import store_prices
 from clearway.services.regions.manager import ActiveRegion
 from clearway.services.tolls.facilities import load_toll_facilities
-from clearway.services.tolls.tariffs import normalize_facility, upsert_toll_tariffs
+from clearway.services.tolls.tariffs import load_tariffs, upsert_toll_tariffs
 
 MAX_IMPORT_SIZE_BYTES = 20_000_000
 
@@ -90,10 +90,12 @@ def _import_toll_tariffs(
 ) -> PriceImportSummary:
     tariffs = [tariff for file in files for tariff in read_toll_file(file, region)]
     facility_keys = load_toll_facilities(session, region.currency).keys
-    matches = [tariff for tariff in tariffs if normalize_facility(tariff.facility) in facility_keys]
-    upsert_toll_tariffs(session, now, region.country, matches)
-    stored_count = len({normalize_facility(tariff.facility) for tariff in matches})
-    return _build_summary(len(tariffs), len(matches), stored_count)
+    matches = [tariff for tariff in tariffs if tariff.facility in facility_keys]
+    last_by_facility = {tariff.facility: tariff for tariff in matches}
+    stored = load_tariffs(session, region.country, set(last_by_facility))
+    changes = [tariff for key, tariff in last_by_facility.items() if stored.get(key) != tariff]
+    upsert_toll_tariffs(session, now, region.country, changes)
+    return _build_summary(len(tariffs), len(matches), len(changes))
 
 
 def _build_summary(row_count: int, matched_count: int, stored_count: int) -> PriceImportSummary:

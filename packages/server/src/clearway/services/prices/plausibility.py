@@ -1,9 +1,10 @@
 """The range within which a fuel price is plausible."""
 
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from decimal import Decimal
 from statistics import median
-from typing import NamedTuple
+from typing import NamedTuple, Self
 
 from shapely import Point
 from sqlalchemy import select
@@ -23,9 +24,11 @@ ANY_FUEL_FACTOR = Decimal(3)
 # Loose upper bounds for the unit that a pump shows. They catch a misplaced decimal separator.
 # fmt: off
 MAX_FUEL_PRICE_BY_CURRENCY = {
-    "AUD": 7, "BRL": 25, "CAD": 6, "CHF": 6, "CZK": 130, "DKK": 50, "EUR": 6, "GBP": 5,
-    "ILS": 25, "INR": 350, "JPY": 600, "MXN": 90, "NOK": 70, "NZD": 9, "PLN": 25, "RON": 30,
-    "SEK": 70, "USD": 15, "UYU": 280, "ZAR": 80,
+    "AED": 12, "AUD": 7, "BRL": 25, "CAD": 6, "CHF": 6, "CLP": 4500, "CNY": 30, "CZK": 130,
+    "DKK": 50, "EUR": 6, "GBP": 5, "HUF": 2000, "ILS": 25, "INR": 350, "ISK": 1000, "JPY": 600,
+    "KRW": 6000, "MAD": 45, "MDL": 80, "MXN": 90, "NOK": 70, "NZD": 9, "PHP": 250, "PLN": 25,
+    "RON": 30, "RSD": 650, "SEK": 70, "SGD": 10, "THB": 150, "TWD": 110, "USD": 15, "UYU": 280,
+    "ZAR": 80,
 }
 # fmt: on
 CURRENCY_RANGE_RATIO = 20
@@ -37,6 +40,9 @@ class PriceRange(NamedTuple):
 
     def contains_price(self, price: Decimal) -> bool:
         return self.minimum <= price <= self.maximum
+
+    def intersect_range(self, other: Self) -> "PriceRange":
+        return PriceRange(max(self.minimum, other.minimum), min(self.maximum, other.maximum))
 
 
 def get_currency_range(currency: str) -> PriceRange:
@@ -59,17 +65,21 @@ def load_plausible_ranges(
         )
     ).all()
     recent_references = [row for row in references if row.updated_at > now - REFERENCE_MAX_AGE]
+    currency_range = get_currency_range(currency)
 
     def compute_range(fuel_type: FuelType) -> PriceRange:
-        if prices := [row.price for row in recent_references if row.fuel_type == fuel_type]:
-            return _widen_median(prices, SAME_FUEL_FACTOR)
-        if references:
-            return _widen_median([row.price for row in references], ANY_FUEL_FACTOR)
-        return get_currency_range(currency)
+        if rows := [row for row in recent_references if row.fuel_type == fuel_type]:
+            # If the station's own price counted, each update would shift the range of the next.
+            neighbor_rows = [row for row in rows if row.poi_id != station.id]
+            return _widen_median(neighbor_rows or rows, SAME_FUEL_FACTOR)
+        return _widen_median(references, ANY_FUEL_FACTOR) if references else currency_range
 
-    return {fuel_type: compute_range(fuel_type) for fuel_type in FUEL_TYPES}
+    return {
+        fuel_type: compute_range(fuel_type).intersect_range(currency_range)
+        for fuel_type in FUEL_TYPES
+    }
 
 
-def _widen_median(prices: list[Decimal], factor: Decimal) -> PriceRange:
-    median_price = median(prices)
+def _widen_median(rows: Sequence[FuelPriceRow], factor: Decimal) -> PriceRange:
+    median_price = median(row.price for row in rows)
     return PriceRange(median_price / factor, median_price * factor)

@@ -45,7 +45,7 @@ def read_fuel_file(file: PriceFile, now: datetime, region: ActiveRegion) -> list
 def read_parking_file(file: PriceFile, now: datetime, region: ActiveRegion) -> list[ParkingRecord]:
     def parse_row(row: dict[str, str]) -> ParkingRecord:
         _check_local_currency(row, region)
-        time_text = row.get("updated_at", now.isoformat())
+        time_text = row.get("updated_at") or now.isoformat()
         return ParkingRecord(
             _parse_coordinate(row),
             parse_amount("price_per_hour", row["price_per_hour"], region.currency),
@@ -57,7 +57,8 @@ def read_parking_file(file: PriceFile, now: datetime, region: ActiveRegion) -> l
 
 def read_toll_file(file: PriceFile, region: ActiveRegion) -> list[Tariff]:
     def parse_row(row: dict[str, str]) -> Tariff:
-        if not normalize_facility(row["facility"]):
+        facility = normalize_facility(row["facility"])
+        if not facility:
             raise ValueError("facility has no letter or digit")
         currency = row.get("currency", "").upper() or region.currency
         if not is_currency(currency):
@@ -66,7 +67,7 @@ def read_toll_file(file: PriceFile, region: ActiveRegion) -> list[Tariff]:
         if amount == 0:
             raise ValueError("amount must be greater than 0")
         basis = parse_choice("basis", row["basis"], TARIFF_BASES)
-        return Tariff(row["facility"], basis, amount, currency)
+        return Tariff(facility, basis, amount, currency)
 
     return file.read_records(TOLL_COLUMNS, parse_row, ["currency"])
 
