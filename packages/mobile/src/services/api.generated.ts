@@ -963,11 +963,11 @@ export type RouteOptions = {
   warnings: RouteWarning[];
 };
 export type RouteRequest = {
+  departAt?: string | null;
+  arriveBy?: string | null;
   origin: LatLng;
   destination: LatLng;
   stops?: LatLng[];
-  departAt?: string | null;
-  arriveBy?: string | null;
   avoidTolls?: boolean;
   avoidHighways?: boolean;
   useHov?: boolean;
@@ -1003,11 +1003,11 @@ export type RouteRefresh = {
   current: RemainingRoute;
 };
 export type RouteRefreshRequest = {
+  departAt?: string | null;
+  arriveBy?: string | null;
   origin: LatLng;
   destination: LatLng;
   stops?: LatLng[];
-  departAt?: string | null;
-  arriveBy?: string | null;
   avoidTolls?: boolean;
   avoidHighways?: boolean;
   useHov?: boolean;
@@ -1060,11 +1060,11 @@ export type TripList = {
   trips: Trip[];
 };
 export type TripCreate = {
+  departAt?: string | null;
+  arriveBy?: string | null;
   origin: LatLng;
   destination: LatLng;
   stops?: LatLng[];
-  departAt?: string | null;
-  arriveBy?: string | null;
   avoidTolls?: boolean;
   avoidHighways?: boolean;
   useHov?: boolean;
@@ -1075,10 +1075,16 @@ export type TripCreate = {
   routeId?: string | null;
 };
 export type TripUpdate = {
+  departAt?: string | null;
+  arriveBy?: string | null;
   status?: TripStatus | null;
+  origin?: LatLng | null;
   destination?: LatLng | null;
   destinationName?: string | null;
   stops?: LatLng[] | null;
+  avoidTolls?: boolean | null;
+  avoidHighways?: boolean | null;
+  useHov?: boolean | null;
   etaAt?: string | null;
   distanceM?: number | null;
   routeId?: string | null;

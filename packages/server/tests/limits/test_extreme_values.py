@@ -134,7 +134,7 @@ def test_no_trip_causes_a_server_error(check_request, itinerary, tomorrow):
     plan = {"status": "planned", "departAt": tomorrow}
 
     trip = check_request("POST", "/trips", itinerary | progress | plan)
-    check_request("PATCH", f"/trips/{trip['id']}", progress)
+    check_request("PATCH", f"/trips/{trip['id']}", progress | {"arriveBy": tomorrow})
 
 
 @pytest.mark.usefixtures("road_map")

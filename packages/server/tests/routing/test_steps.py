@@ -75,7 +75,13 @@ def test_road_whose_name_includes_its_number_is_spoken_by_name(draw_map):
 
 
 @pytest.mark.parametrize(
-    ("language", "expected"), [("es-UY", "Gire a la derecha"), ("xx", "Turn right")]
+    ("language", "expected"),
+    [
+        ("es", "Gire a la derecha"),
+        ("es-UY", "Gire a la derecha"),
+        ("de-DE", "Rechts"),
+        ("xx", "Turn right"),
+    ],
 )
 def test_language_falls_back_to_its_primary_subtag_then_english(crossroads, language, expected):
     step = crossroads.find_route("AS", language=language)["steps"][1]

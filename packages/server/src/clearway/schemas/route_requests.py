@@ -12,15 +12,9 @@ MAX_STOP_COUNT = 8
 Stops = Annotated[list[LatLng], Field(max_length=MAX_STOP_COUNT)]
 
 
-class Itinerary(ApiModel):
-    origin: LatLng
-    destination: LatLng
-    stops: Stops = Field(default_factory=list)
+class PlannedTime(ApiModel):
     depart_at: AwareDatetime | None = None
     arrive_by: AwareDatetime | None = None
-    avoid_tolls: bool = False
-    avoid_highways: bool = False
-    use_hov: bool = True
 
     @model_validator(mode="after")
     def check_single_planned_time(self) -> Self:
@@ -32,6 +26,15 @@ class Itinerary(ApiModel):
     def planned_at(self) -> datetime | None:
         """None for a trip that starts now."""
         return self.depart_at or self.arrive_by
+
+
+class Itinerary(PlannedTime):
+    origin: LatLng
+    destination: LatLng
+    stops: Stops = Field(default_factory=list)
+    avoid_tolls: bool = False
+    avoid_highways: bool = False
+    use_hov: bool = True
 
     @property
     def waypoints(self) -> list[LatLng]:

@@ -7,7 +7,7 @@ from uuid import UUID
 from pydantic import AwareDatetime, Field
 
 from clearway.schemas.common import ApiModel, LatLng, TextLine
-from clearway.schemas.route_requests import Itinerary, Stops
+from clearway.schemas.route_requests import Itinerary, PlannedTime, Stops
 
 type TripStatus = Literal["planned", "active", "rerouted", "arrived", "cancelled"]
 DistanceM = Annotated[int, Field(ge=0, le=20_000_000)]
@@ -21,13 +21,17 @@ class TripCreate(Itinerary):
     route_id: UUID | None = None
 
 
-class TripUpdate(ApiModel):
-    """Omitted and null fields keep their value."""
+class TripUpdate(PlannedTime):
+    """Omitted and null fields keep their value. A new `departAt` or `arriveBy` clears the other."""
 
     status: TripStatus | None = None
+    origin: LatLng | None = None
     destination: LatLng | None = None
     destination_name: TextLine | None = None
     stops: Stops | None = None
+    avoid_tolls: bool | None = None
+    avoid_highways: bool | None = None
+    use_hov: bool | None = None
     eta_at: AwareDatetime | None = None
     distance_m: DistanceM | None = None
     route_id: UUID | None = None

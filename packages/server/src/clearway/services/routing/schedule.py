@@ -5,7 +5,7 @@ from datetime import UTC, datetime, timedelta
 from typing import NamedTuple
 
 from clearway.errors import ErrorCode, InvalidInputError
-from clearway.schemas.route_requests import Itinerary
+from clearway.schemas.route_requests import Itinerary, PlannedTime
 from clearway.services.engine.path_edges import PathEdge
 from clearway.services.traffic.snapshot import PathTiming, TrafficSnapshot
 
@@ -23,15 +23,15 @@ class Schedule(NamedTuple):
         return self.depart_at + timedelta(seconds=self.duration_s)
 
 
-def validate_planned_time(itinerary: Itinerary, now: datetime) -> None:
-    if itinerary.planned_at is None:
+def validate_planned_time(plan: PlannedTime, now: datetime) -> None:
+    if plan.planned_at is None:
         return
-    field_name = "departAt" if itinerary.depart_at else "arriveBy"
-    if itinerary.planned_at <= now:
+    field_name = "departAt" if plan.depart_at else "arriveBy"
+    if plan.planned_at <= now:
         raise InvalidInputError(
             ErrorCode.PLANNED_TIME_IN_PAST, f"{field_name} must be in the future."
         )
-    if itinerary.planned_at > now + PLANNING_HORIZON:
+    if plan.planned_at > now + PLANNING_HORIZON:
         raise InvalidInputError(
             ErrorCode.PLANNED_TIME_TOO_FAR,
             f"{field_name} must be at most {PLANNING_HORIZON.days} days ahead.",

@@ -26,10 +26,6 @@ MAX_TIME_OFFSET = timedelta(days=14)
 
 def create_trip(session: Session, now: datetime, user: UserRow | None, fields: TripCreate) -> Trip:
     if fields.status == "planned":
-        if fields.planned_at is None:
-            raise InvalidInputError(
-                ErrorCode.INVALID_REQUEST, "A planned trip needs departAt or arriveBy."
-            )
         validate_planned_time(fields, now)
     _require_plausible_times(now, fields.eta_at, fields.planned_at)
     trip = TripRow(
@@ -65,6 +61,8 @@ def update_trip(
             f"A trip with status {trip.status!r} accepts no update with status {changes.status!r}.",
         )
 
+    if changes.planned_at:
+        _reschedule_trip(trip, changes, now)
     columns = changes.model_dump(by_alias=False, exclude_none=True, exclude={"route_id"})
     for name, value in columns.items():
         setattr(trip, name, value)
@@ -74,6 +72,13 @@ def update_trip(
     if changes.route_id:
         attach_route_to_trip(session, now, changes.route_id, user, trip.id)
     return Trip.model_validate(trip)
+
+
+def _reschedule_trip(trip: TripRow, changes: TripUpdate, now: datetime) -> None:
+    # A client may send the whole trip back after its planned time has passed.
+    if (changes.depart_at, changes.arrive_by) != (trip.depart_at, trip.arrive_by):
+        validate_planned_time(changes, now)
+        trip.depart_at, trip.arrive_by = changes.depart_at, changes.arrive_by
 
 
 def _require_plausible_times(now: datetime, *times: datetime | None) -> None:
