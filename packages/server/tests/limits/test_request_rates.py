@@ -22,6 +22,7 @@ def allow_one_request(settings):
         ("POST", "/trips", request_rates.TRIP_LIMIT),
         ("GET", "/poi", request_rates.POI_LIMIT),
         ("GET", "/reports", request_rates.MAP_LIMIT),
+        ("GET", "/pass-types", request_rates.DEFAULT_LIMIT),
     ],
 )
 def test_a_request_past_the_limit_is_refused(client, allow_one_request, method, path, limit):

@@ -32,25 +32,26 @@ api_router = APIRouter(
     responses={"4XX": {"model": ErrorBody}, 503: {"model": ErrorBody}},
     max_body_size=MAX_BODY_BYTES,
 )
+api_router.include_router(health.router)
 for module, rate_limit in (
-    (health, None),
-    (region, None),
+    (region, request_rates.DEFAULT_LIMIT),
     (search, request_rates.SEARCH_LIMIT),
     (routes, request_rates.ROUTE_LIMIT),
     (roads, request_rates.MAP_LIMIT),
     (trips, request_rates.TRIP_LIMIT),
-    (passes, None),
-    (auth, None),
-    (me, None),
-    (places, None),
+    (passes, request_rates.DEFAULT_LIMIT),
+    (auth, request_rates.DEFAULT_LIMIT),
+    (me, request_rates.DEFAULT_LIMIT),
+    (places, request_rates.DEFAULT_LIMIT),
     (features, request_rates.MAP_LIMIT),
     (reports, request_rates.MAP_LIMIT),
-    (moderation, None),
+    (moderation, request_rates.DEFAULT_LIMIT),
     (realtime, request_rates.SOCKET_LIMIT),
     (traffic, request_rates.MAP_LIMIT),
     (pois, request_rates.POI_LIMIT),
-    (price_imports, None),
-    (voice_packs, None),
+    (price_imports, request_rates.DEFAULT_LIMIT),
+    (voice_packs, request_rates.DEFAULT_LIMIT),
 ):
-    dependencies = [request_rates.limit_client_rate(rate_limit)] if rate_limit else []
-    api_router.include_router(module.router, dependencies=dependencies)
+    api_router.include_router(
+        module.router, dependencies=[request_rates.limit_client_rate(rate_limit)]
+    )

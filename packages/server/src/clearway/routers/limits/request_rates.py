@@ -1,4 +1,4 @@
-"""Per-client request rates of the endpoints that guests can call."""
+"""The request rate that each group of endpoints allows one client."""
 
 from datetime import timedelta
 
@@ -17,6 +17,7 @@ TRIP_LIMIT = RateLimit("trips_per_client", 600, WINDOW)
 POI_LIMIT = RateLimit("pois_per_client", 300, WINDOW)
 MAP_LIMIT = RateLimit("map_requests_per_client", 6000, WINDOW)
 SOCKET_LIMIT = RateLimit("sockets_per_client", 6000, WINDOW)
+DEFAULT_LIMIT = RateLimit("other_requests_per_client", 3000, WINDOW)
 
 
 def limit_client_rate(limit: RateLimit) -> params.Depends:
