@@ -17,6 +17,7 @@ from dev.loopback import create_dev_router
 
 SMTP_HOST = "127.0.0.1"
 MAX_STORED_MESSAGES = 500
+STARTUP_TIMEOUT_S = 60
 
 
 class MailMessage(ApiModel):
@@ -62,7 +63,9 @@ def run_mail_sink(port: int = 0) -> Iterator[MailSink]:
     # The controller connects to its own port on start, so it cannot be given port 0.
     with socket.create_server((SMTP_HOST, port)) as probe:
         sink = MailSink(probe.getsockname()[1])
-    controller = Controller(sink, SMTP_HOST, sink.port, server_hostname="localhost")
+    controller = Controller(
+        sink, SMTP_HOST, sink.port, server_hostname="localhost", ready_timeout=STARTUP_TIMEOUT_S
+    )
     controller.start()
     try:
         yield sink

@@ -53,7 +53,9 @@ def clock():
 
 
 @pytest.fixture
-def client(settings, clock):
+def client(settings, clock, monkeypatch):
+    # The scheduler follows real time, so in a slow test it would run jobs between two steps.
+    monkeypatch.setattr("clearway.jobs.scheduler.ALL_JOBS", ())
     with TestClient(create_app(settings, clock)) as test_client:
         yield test_client
 

@@ -8,7 +8,8 @@ import schemathesis
 from hypothesis import HealthCheck, Phase, given, settings
 from schemathesis import GenerationMode
 
-from tests.support.production_server import TIMEOUT_S, run_production_server
+from tests.support.production_server import run_production_server
+from tests.support.waiting import TIMEOUT_S
 
 EXAMPLE_COUNT = 15
 

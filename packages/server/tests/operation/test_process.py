@@ -4,15 +4,14 @@ import resource
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import ExitStack
 
+import psutil
 import pytest
-from sqlalchemy import text
 from websockets import ConnectionClosed
 
+from clearway.models.reports import ObservationRow
 from clearway.routers.limits.request_rates import SEARCH_LIMIT
-from tests.support.production_server import TIMEOUT_S, run_production_server
-from tests.support.waiting import wait_until
-
-INHERITED_FILE_LIMIT = 128
+from tests.support.production_server import run_production_server
+from tests.support.waiting import TIMEOUT_S
 
 
 @pytest.fixture
@@ -24,18 +23,19 @@ def start_server(tmp_path):
 
 
 def test_sockets_can_outnumber_the_inherited_open_file_limit(start_server):
+    inherited_limit = psutil.Process().num_fds() + 100
     limits = resource.getrlimit(resource.RLIMIT_NOFILE)
-    resource.setrlimit(resource.RLIMIT_NOFILE, (INHERITED_FILE_LIMIT, limits[1]))
+    resource.setrlimit(resource.RLIMIT_NOFILE, (inherited_limit, limits[1]))
     try:
         server = start_server()
     finally:
         resource.setrlimit(resource.RLIMIT_NOFILE, limits)
 
     with ExitStack() as stack:
-        for _ in range(INHERITED_FILE_LIMIT):
+        for _ in range(inherited_limit):
             stack.enter_context(server.open_socket())
 
-        assert server.read_metric("clearway_open_sockets") == INHERITED_FILE_LIMIT
+        assert server.read_metric("clearway_open_sockets") == inherited_limit
 
 
 @pytest.mark.parametrize(("trusted_proxies", "expected_status"), [("127.0.0.1", 200), ("", 429)])
@@ -51,14 +51,10 @@ def test_only_a_trusted_proxy_names_the_client(start_server, trusted_proxies, ex
 
 def test_sigterm_closes_sockets_and_finishes_the_requests_in_progress(start_server):
     server = start_server()
-    blocked_request_query = text(
-        "SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-    )
     with ThreadPoolExecutor() as executor, server.open_socket() as socket:
-        with server.runtime.database.begin() as connection:
-            connection.execute(text("LOCK TABLE report_observations IN SHARE MODE"))
+        with server.block_writes(ObservationRow):
             request = executor.submit(server.report_api.post_report)
-            wait_until(lambda: connection.scalar(blocked_request_query), TIMEOUT_S)
+            server.wait_for_blocked_transactions(1)
 
             server.process.terminate()
 

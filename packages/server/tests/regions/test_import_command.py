@@ -11,10 +11,10 @@ from sqlalchemy import text
 
 from clearway.events import Channel
 from tests.support.regions import AUSTRIA, write_map
+from tests.support.waiting import TIMEOUT_S
 
 GRID = "A---B"
 WAYS = {"AB": {"highway": "primary"}}
-TIMEOUT_S = 120
 
 
 @pytest.fixture

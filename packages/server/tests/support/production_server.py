@@ -3,10 +3,12 @@
 import json
 import socket
 from contextlib import ExitStack, contextmanager, nullcontext, suppress
+from functools import partial
 
 import httpx2
 import psutil
 from prometheus_client.parser import text_string_to_metric_families
+from sqlalchemy import text
 from websockets.sync.client import connect
 
 from benchmarks.harness import LOOPBACK_HOST, create_deployment, find_free_port, run_server
@@ -15,10 +17,10 @@ from dev.mail import run_mail_sink
 from tests.support.accounts import create_account
 from tests.support.regions import write_map
 from tests.support.reports import WORLD, ReportApi
-from tests.support.waiting import wait_until
+from tests.support.waiting import TIMEOUT_S, wait_until
 from tests.traffic.support import GRID, WAYS
 
-TIMEOUT_S = 180
+LOCK_APPLICATION_NAME = "table_lock"
 
 
 class ProductionServer:
@@ -75,7 +77,16 @@ class ProductionServer:
         return workers
 
     def wait_for_workers(self):
-        wait_until(lambda: len(self.list_workers()) == self._worker_count, TIMEOUT_S)
+        wait_until(lambda: len(self.list_workers()) == self._worker_count)
+
+    def wait_on_each_worker(self, condition):
+        """`condition` receives an HTTP client that is connected to the worker."""
+        for worker in self.list_workers():
+            with self.open_client(worker) as client:
+                wait_until(partial(condition, client))
+
+    def wait_for_socket_count(self, expected):
+        wait_until(lambda: self.read_metric("clearway_open_sockets") == expected)
 
     def kill_worker(self, worker):
         """Return once its replacement serves."""
@@ -110,6 +121,23 @@ class ProductionServer:
             websocket.send(json.dumps({"type": "subscribe", "bbox": WORLD}))
             receive_message(websocket, "subscribed")
             yield websocket
+
+    @contextmanager
+    def block_writes(self, table):
+        with self.runtime.database.begin() as connection:
+            connection.execute(text(f"SET LOCAL application_name = {LOCK_APPLICATION_NAME}"))
+            connection.execute(text(f"LOCK TABLE {table.__tablename__} IN SHARE MODE"))
+            yield
+
+    def wait_for_blocked_transactions(self, expected_count):
+        query = text(
+            "SELECT count(*) FROM pg_stat_activity "
+            "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+        )
+        # PostgreSQL caches pg_stat_activity until a transaction ends.
+        with self.runtime.database.connect() as connection:
+            connection.execution_options(isolation_level="AUTOCOMMIT")
+            wait_until(lambda: connection.scalar(query) >= expected_count)
 
     @contextmanager
     def stop_smtp(self):

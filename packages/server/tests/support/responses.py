@@ -1,4 +1,4 @@
-"""Helpers that send requests and inspect responses."""
+"""Sends concurrent requests and reads error responses."""
 
 from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier

@@ -17,10 +17,12 @@ UVICORN_OPTIONS: dict[str, Any] = {
     "ws_max_size": 4096,
     # Compression would cost memory per socket and compress each event once per client.
     "ws_per_message_deflate": False,
+    # Above the idle timeout of proxies (60 s), so that none reuses a connection while it closes.
+    "timeout_keep_alive": 75,
     "timeout_graceful_shutdown": 15,
 }
 OPEN_FILE_LIMIT = 65_536
-# Also the longest delay until a worker that dies during a health check is replaced.
+# Also the longest delay until a worker that exits during a health check is replaced.
 WORKER_HEALTH_TIMEOUT_S = 10
 
 commands = typer.Typer()
