@@ -24,8 +24,8 @@ def create_database_engine(database_url: str) -> Engine:
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=POOL_SIZE,
         max_overflow=OVERFLOW_SIZE,
-        # The first failure on a lost connection replaces the whole pool, so no request pays for
-        # a ping. Recycling precedes the idle timeout of firewalls.
+        # The first failure on a lost connection replaces the whole pool, so `pool_pre_ping` is
+        # unnecessary. Recycling precedes the idle timeout of firewalls.
         pool_recycle=CONNECTION_MAX_AGE_S,
         # The connection used last has its statements prepared.
         pool_use_lifo=True,

@@ -83,7 +83,7 @@ class EventListener:
             self._connection_url.render_as_string(hide_password=False),
             autocommit=True,
             connect_timeout=CONNECT_TIMEOUT_S,
-            # The connection only receives, so only keepalives reveal a peer that has vanished.
+            # The connection only receives, so only keepalives detect an unreachable server.
             keepalives_idle=10,
             keepalives_interval=5,
             keepalives_count=3,

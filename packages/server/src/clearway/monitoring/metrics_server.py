@@ -39,7 +39,7 @@ def serve_metrics(port: int) -> Iterator[None]:
 
 
 def register_worker() -> None:
-    """Record this process as a worker, and drop the gauges of workers that have died."""
+    """Record this process as a worker, and drop the gauges of workers that have exited."""
     from prometheus_client import multiprocess
 
     directory = Path(os.environ[DIRECTORY_VARIABLE])

@@ -35,8 +35,6 @@ def write_engine_config(directory: Path, *, is_logging_enabled: bool = False) ->
         include_pedestrian=False,
     )
     config["service_limits"].update(
-        # At the default of 0, `matrix` ignores live speeds.
-        max_timedep_distance_matrix=400_000,
         allow_hard_exclusions=True,
         # The defaults are smaller than one city's restricted zone.
         max_exclude_polygons_length=1_000_000,

@@ -44,10 +44,6 @@ class RoutingEngine:
         response: list[JsonObject] = orjson.loads(self._run_action(Actor.locate, request))
         return response
 
-    def matrix(self, request: JsonObject) -> JsonObject:
-        response: JsonObject = orjson.loads(self._run_action(Actor.matrix, request))
-        return response
-
     def trace_attributes(self, request: JsonObject) -> JsonObject:
         response: JsonObject = orjson.loads(self._run_action(Actor.trace_attributes, request))
         return response
@@ -62,7 +58,7 @@ class RoutingEngine:
 
     @contextmanager
     def _acquire_actor(self) -> Iterator[Actor]:
-        """Lend an actor to one thread. Concurrent use of an actor crashes the process."""
+        """Reserve an actor for one thread. Concurrent use of an actor crashes the process."""
         with self._semaphore:
             try:
                 actor = self._idle_actors.pop()

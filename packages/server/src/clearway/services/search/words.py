@@ -1,4 +1,4 @@
-"""Normalizes text into the words that search compares, and knows their abbreviations."""
+"""Normalizes text into the words that search compares, and defines their abbreviations."""
 
 import re
 from collections import defaultdict

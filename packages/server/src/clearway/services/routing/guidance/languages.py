@@ -1,6 +1,6 @@
 """Maps a requested language to the engine's narrative."""
 
-# The engine knows its other locales by their primary subtag too, and defaults to English.
+# The engine selects its other locales by their primary subtag too, and defaults to English.
 REGIONAL_LOCALES = frozenset({"en-AU", "en-GB", "en-US-x-pirate", "pt-BR"})
 # Without a name, the engine announces a stop as the destination.
 STOP_NAMES = {

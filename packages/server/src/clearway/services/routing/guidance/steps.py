@@ -86,7 +86,7 @@ def _build_step(
         exit_edge = get_edge_at(path.edges, roundabout.exit_m + EDGE_MARGIN_M)
         road_name = choose_road_name(exit_edge.names) or road_name
     return Step(
-        instruction=_capitalize(engine_maneuver["instruction"]),
+        instruction=_capitalize_sentence(engine_maneuver["instruction"]),
         maneuver=maneuver,
         road_name=road_name,
         start_m=round(start_m, 1),
@@ -102,7 +102,9 @@ def _get_spoken_text(engine_maneuver: JsonObject) -> str:
     """The engine's other spoken variants include a distance or the following maneuver."""
     # A departure has only the written text, where a voice would read the slash between names.
     written_text = engine_maneuver["instruction"].replace("/", ", ")
-    return _capitalize(engine_maneuver.get("verbal_transition_alert_instruction", written_text))
+    return _capitalize_sentence(
+        engine_maneuver.get("verbal_transition_alert_instruction", written_text)
+    )
 
 
 def _is_minor_fork(
@@ -192,6 +194,6 @@ def _get_road_name(engine_maneuver: JsonObject) -> str:
     return " · ".join(signposted_names) or choose_road_name(names)
 
 
-def _capitalize(sentence: str) -> str:
+def _capitalize_sentence(sentence: str) -> str:
     """A sentence can start with a stop's name, which is in lower case."""
     return sentence[:1].upper() + sentence[1:]

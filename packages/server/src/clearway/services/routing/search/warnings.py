@@ -34,11 +34,11 @@ def list_warnings(
     for zone in context.map_features.zones:
         if zone.pass_type not in best.missing_pass_types:
             continue
-        if _contains(zone, request.origin, best.path.line.interpolate(0)):
+        if _contains_waypoint(zone, request.origin, best.path.line.interpolate(0)):
             warnings.append(
                 RouteWarning(code="origin_in_zone", pass_type=zone.pass_type, zone_edge=None)
             )
-        if _contains(zone, request.destination, best.path.line.interpolate(np.inf)):
+        if _contains_waypoint(zone, request.destination, best.path.line.interpolate(np.inf)):
             zone_edge = _find_zone_edge(context, request, zone)
             warnings.append(
                 RouteWarning(
@@ -50,7 +50,7 @@ def list_warnings(
     return warnings
 
 
-def _contains(zone: Zone, waypoint: LatLng, road_point: Coordinate) -> bool:
+def _contains_waypoint(zone: Zone, waypoint: LatLng, road_point: Coordinate) -> bool:
     return bool(shapely.contains_xy(zone.area, [(waypoint.lng, waypoint.lat), road_point]).any())
 
 

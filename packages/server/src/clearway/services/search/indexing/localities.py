@@ -42,7 +42,7 @@ class LocalityIndex:
         localities = [feature for feature in features if {"place", "name"} <= feature.tags.keys()]
         for place_type in NEIGHBORHOOD_RADII_M | CITY_RADII_M:
             if matches := [item for item in localities if item.tags["place"] == place_type]:
-                tree = STRtree([self._project(match.get_center()) for match in matches])
+                tree = STRtree([self._project_coordinate(match.get_center()) for match in matches])
                 self._trees[place_type] = tree, [match.tags["name"] for match in matches]
 
     def get_city(self, coordinate: Coordinate) -> str:
@@ -57,7 +57,7 @@ class LocalityIndex:
     def _get_names(self, coordinate: Coordinate) -> tuple[str, str]:
         cell = get_cell(coordinate, CACHE_CELL_SIZE_DEG)
         if cell not in self._names_by_cell:
-            point = self._project(coordinate)
+            point = self._project_coordinate(coordinate)
             self._names_by_cell[cell] = (
                 self._find_name(point, NEIGHBORHOOD_RADII_M, MAX_NEIGHBORHOOD_DISTANCE_RATIO),
                 self._find_city_of_addresses(coordinate)
@@ -83,6 +83,6 @@ class LocalityIndex:
             candidates.append((distance_m / radii_m[place_type], names[index]))
         return min(candidates)[1]
 
-    def _project(self, coordinate: Coordinate) -> Point:
+    def _project_coordinate(self, coordinate: Coordinate) -> Point:
         lng, lat = coordinate
         return Point(lng * self._lng_scale * METERS_PER_DEGREE, lat * METERS_PER_DEGREE)
