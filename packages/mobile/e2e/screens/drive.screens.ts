@@ -61,7 +61,9 @@ test('faster route, speeding and audio @readme', async ({ openPhone }) => {
   const phone = await openPhone({ preferences: { isAudioAppLinked: true } });
   const { page } = phone;
   await startAirportDrive(phone);
-  await createJam(page, await getActiveRoute(phone));
+  const route = await getActiveRoute(phone);
+  // Twice, to outnumber the simulated drivers on the same road.
+  await Promise.all([createJam(page, route), createJam(page, route)]);
   await phone.setSpeed(41);
   await driveToRefresh(phone);
   await expect(page.getByText(/^Faster route/)).toBeVisible();

@@ -67,26 +67,34 @@ export function placeRouteLabels(
     createMarkerBox(projectPosition(pin, zoom), mapSizes.pin)
   );
 
-  return samplesByRoute.map(samples => {
+  const candidates = samplesByRoute.flatMap((samples, routeIndex) => {
     const otherSamples = samplesByRoute.filter(list => list !== samples).flat();
     // Distance from both ends puts the label of a single route at its middle.
     const avoidedSamples = [...otherSamples, samples[0]!, samples.at(-1)!];
-    const [best] = samples
-      .flatMap(sample => {
-        const separation = Math.min(
-          ...avoidedSamples.map(other => measureGap(sample, other))
-        );
-        return [false, true].map(isBelow => {
-          const box = createMarkerBox(sample, mapSizes.routeLabel, isBelow);
-          const score =
-            separation / Math.sqrt(1 + countOverlaps(box, allSamples));
-          return { position: sample.position, isBelow, box, score };
-        });
-      })
-      .filter(({ box }) => countOverlaps(box, occupiedBoxes) === 0)
-      .sort((first, second) => second.score - first.score);
-    if (!best) return null;
-    occupiedBoxes.push(best.box);
-    return { position: best.position, isBelow: best.isBelow };
+    return samples.flatMap(sample => {
+      const separation = Math.min(
+        ...avoidedSamples.map(other => measureGap(sample, other))
+      );
+      return [false, true].map(isBelow => {
+        const box = createMarkerBox(sample, mapSizes.routeLabel, isBelow);
+        return {
+          routeIndex,
+          box,
+          placement: { position: sample.position, isBelow },
+          score: separation / (1 + countOverlaps(box, allSamples)),
+        };
+      });
+    });
   });
+  candidates.sort((first, second) => second.score - first.score);
+
+  const placements: (LabelPlacement | null)[] = paths.map(() => null);
+  for (const { routeIndex, box, placement } of candidates) {
+    if (placements[routeIndex] || countOverlaps(box, occupiedBoxes) > 0)
+      continue;
+    placements[routeIndex] = placement;
+    occupiedBoxes.push(box);
+  }
+  // Labels on the alternatives alone would draw the eye from the best route.
+  return placements[0] ? placements : paths.map(() => null);
 }
