@@ -63,6 +63,15 @@ def test_wait_longer_than_a_red_light_is_a_jam(scenario):
     assert scenario.get_settled_levels() == {"free", "standstill"}
 
 
+def test_short_delay_at_a_reported_accident_is_a_jam(scenario, clock):
+    scenario.create_report("accident", node="D")
+    clock.advance(minutes=2)
+
+    drive_with_stop(scenario, "AF", stop_s=45)
+
+    assert scenario.get_settled_levels() == {"free", "heavy"}
+
+
 @pytest.mark.parametrize("adjacent_block", ["BC", "DE"])
 def test_delays_of_consecutive_blocks_add_up_to_a_jam(scenario, adjacent_block):
     scenario.drive_along("CD", CRAWL_KPH)
