@@ -7,12 +7,12 @@ from contextlib import contextmanager
 import typer
 from pydantic import ValidationError
 
-from clearway.commands import accounts, prices, regions, server, traffic
+from clearway.commands import accounts, features, prices, regions, server, traffic, voice_packs
 from clearway.errors import ClearwayError
 
 # Typer's own tracebacks print local variables, which include secrets.
 app = typer.Typer(help="The Clearway server.", no_args_is_help=True, pretty_exceptions_enable=False)
-for module in (server, regions, accounts, traffic, prices):
+for module in (server, regions, prices, traffic, voice_packs, accounts, features):
     app.add_typer(module.commands)
 
 

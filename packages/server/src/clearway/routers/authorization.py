@@ -52,4 +52,3 @@ async def require_moderator(user: UserDep) -> UserRow:
 
 
 OptionalUserDep = Annotated[UserRow | None, Depends(find_current_user)]
-ModeratorDep = Annotated[UserRow, Depends(require_moderator)]
