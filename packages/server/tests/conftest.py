@@ -4,13 +4,13 @@ import pytest
 from fastapi.testclient import TestClient
 
 from clearway.app import create_app
-from clearway.config import Settings
 from clearway.database import create_database_engine, migrate_database
 from clearway.jobs.job import run_job
 from clearway.jobs.scheduler import ALL_JOBS
 from clearway.models.base import Base
 from dev.databases import create_temporary_database
 from tests.support.clock import FakeClock
+from tests.support.settings import create_test_settings
 
 pytest_plugins = ["tests.support.accounts", "tests.support.regions", "tests.support.tile_cache"]
 
@@ -33,13 +33,8 @@ def database():
 
 @pytest.fixture
 def settings(database, tmp_path):
-    yield Settings(
-        database_url=database.url.render_as_string(hide_password=False),
-        data_directory=tmp_path / "data",
-        jwt_secret="a-test-secret-of-at-least-32-bytes",
-        smtp_host="127.0.0.1",
-        smtp_security="none",
-        smtp_sender="clearway@example.com",
+    yield create_test_settings(
+        database.url.render_as_string(hide_password=False), tmp_path / "data"
     )
     with database.begin() as connection:
         for table in reversed(Base.metadata.sorted_tables):

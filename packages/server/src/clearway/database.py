@@ -9,6 +9,7 @@ from alembic.migration import MigrationContext
 from alembic.script import ScriptDirectory
 from sqlalchemy import Engine, create_engine, make_url, text
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.orm import Session
 
 from clearway.errors import ErrorCode, UnavailableError
 
@@ -36,6 +37,11 @@ def create_database_engine(database_url: str) -> Engine:
             "options": "-c timezone=UTC -c jit=off",
         },
     )
+
+
+def enable_asynchronous_commit(session: Session) -> None:
+    """Commit without waiting for the disk. A crash of PostgreSQL can then lose the transaction."""
+    session.execute(text("SET LOCAL synchronous_commit = off"))
 
 
 @contextmanager

@@ -1,7 +1,7 @@
 from fastapi.testclient import TestClient
-from sqlalchemy import text
 
 from clearway.app import create_app
+from tests.support.events import terminate_listener_connections
 from tests.support.reports import MONTEVIDEO, WORLD, ZURICH, create_bbox
 
 
@@ -108,13 +108,7 @@ def test_clients_resync_and_events_resume_after_the_listener_reconnects(
 ):
     socket = open_socket()
 
-    with runtime.session_factory() as session:
-        session.execute(
-            text(
-                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
-                "WHERE datname = current_database() AND query LIKE 'LISTEN%'"
-            )
-        )
+    terminate_listener_connections(runtime)
 
     assert socket.receive_json() == {"type": "resync"}
     assert report_api.create_report()["id"] == receive_report_id(socket)

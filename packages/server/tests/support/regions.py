@@ -34,13 +34,13 @@ from fastapi.testclient import TestClient
 from osmium.osm import mutable
 
 from clearway.app import create_app
-from clearway.config import Settings
 from clearway.database import migrate_database
 from clearway.runtime import open_runtime
 from clearway.services.geometry import METERS_PER_DEGREE
 from clearway.services.regions import importer
 from clearway.services.regions.importer import import_region
 from dev.databases import create_temporary_database
+from tests.support.settings import create_test_settings
 
 # (lat, lng) of a map's top left corner.
 URUGUAY = (-34.70, -56.20)
@@ -108,13 +108,7 @@ def write_map(path, grid, ways, nodes=None, relations=(), anchor=URUGUAY, grid_s
 def open_region_client(extract_path, data_directory):
     """Serve an extract from its own database, so that read-only tests can share one import."""
     with create_temporary_database() as database_url:
-        settings = Settings(
-            database_url=database_url,
-            data_directory=data_directory,
-            jwt_secret="a-test-secret-of-at-least-32-bytes",
-            smtp_host="127.0.0.1",
-            smtp_sender="clearway@example.com",
-        )
+        settings = create_test_settings(database_url, data_directory)
         with open_runtime(settings) as runtime:
             migrate_database(runtime.database)
             with runtime.session_factory.begin() as session:

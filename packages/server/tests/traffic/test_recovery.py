@@ -4,11 +4,11 @@ from contextlib import contextmanager
 from copy import copy
 
 from fastapi.testclient import TestClient
-from sqlalchemy import text
 
 from clearway.app import create_app
 from clearway.models.reports import ReportRow
 from clearway.services.engine.traffic_file import TrafficFile
+from tests.support.events import terminate_listener_connections
 from tests.support.regions import AUSTRIA
 from tests.support.waiting import wait_until
 from tests.traffic.support import CRAWL_KPH, GRID, MONDAY, ROAD_TAGS, WAYS
@@ -72,13 +72,7 @@ def test_reconnecting_listener_loads_the_changes_that_it_missed(scenario, runtim
 
     with runtime.session_factory.begin() as session:
         session.add(closure)
-    with runtime.session_factory.begin() as session:
-        session.execute(
-            text(
-                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
-                "WHERE datname = current_database() AND query LIKE 'LISTEN%'"
-            )
-        )
+    terminate_listener_connections(runtime)
 
     scenario.wait_for_levels({"closed"})
     assert scenario.is_rerouted()

@@ -4,9 +4,10 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import numpy as np
-from sqlalchemy import ColumnElement, delete, select, text, update
+from sqlalchemy import ColumnElement, delete, select, update
 from sqlalchemy.orm import Session
 
+from clearway.database import enable_asynchronous_commit
 from clearway.errors import ErrorCode, NotFoundError
 from clearway.models.accounts import UserRow
 from clearway.models.routing import RouteRow, TripRow
@@ -23,8 +24,8 @@ def is_accessible_by(table: type[RouteRow | TripRow], user: UserRow | None) -> C
 
 
 def store_routes(session: Session, routes: list[RouteRow]) -> None:
-    """Make the transaction's commit asynchronous: the app replaces a route that a crash loses."""
-    session.execute(text("SET LOCAL synchronous_commit = off"))
+    # The app replaces a route that a crash loses.
+    enable_asynchronous_commit(session)
     session.add_all(routes)
 
 

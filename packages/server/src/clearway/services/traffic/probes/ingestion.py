@@ -4,9 +4,9 @@ from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 
 from pydantic import SecretStr
-from sqlalchemy import text
 from sqlalchemy.orm import Session
 
+from clearway.database import enable_asynchronous_commit
 from clearway.errors import ErrorCode, ForbiddenError, InvalidInputError
 from clearway.models.accounts import UserRow
 from clearway.models.traffic import ClosurePassageRow
@@ -35,10 +35,6 @@ MAX_CLOCK_SKEW = timedelta(minutes=2)
 MIN_DISTANCE_PAST_CLOSURE_M = 100
 EDGE_END_TOLERANCE_M = 5
 
-# PostgreSQL commits transactions with events one at a time, so waiting for the disk on each batch
-# would delay reports. A crash of PostgreSQL itself can lose the probes of its last second.
-_SKIP_DISK_FLUSH = text("SET LOCAL synchronous_commit = off")
-
 
 def upload_fixes(
     session: Session,
@@ -51,7 +47,9 @@ def upload_fixes(
 ) -> None:
     if not user.share_location:
         raise ForbiddenError(ErrorCode.SHARING_DISABLED, "Probes require shareLocation to be on.")
-    session.execute(_SKIP_DISK_FLUSH)
+    # PostgreSQL commits transactions with events one at a time, so waiting for the disk on each
+    # batch would delay reports.
+    enable_asynchronous_commit(session)
     hasher = DriverHasher(secret, user.id)
     for edge_id in ingest_fixes(session, now, region, hasher, fixes):
         for closure in traffic.closures_by_edge.get(edge_id, ()):
