@@ -44,13 +44,16 @@ def test_use_hov_off_omits_the_hov_road_despite_the_pass(hov_road, sign_in, add_
     assert hov_road.list_values("via", "AD", account, useHov=False) == ["Bypass"]
 
 
-def test_pass_must_be_valid_on_the_day_of_travel(hov_road, sign_in, add_pass, clock):
-    account = sign_in()
-    add_pass(account, "hov", "UY", clock().date() + timedelta(days=1))
+# Midnight in Montevideo is 03:00 UTC.
+@pytest.mark.parametrize(("utc_time", "expected"), [("02:59", []), ("03:00", ["hov:UY"])])
+def test_pass_must_be_valid_on_the_local_day_of_travel(
+    hov_road, sign_in, add_pass, clock, utc_time, expected
+):
+    account, last_day = sign_in(), clock().date()
+    add_pass(account, "hov", "UY", last_day)
+    depart_at = f"{last_day + timedelta(days=1)}T{utc_time}Z"
 
-    route = hov_road.find_route("AD", account, departAt=(clock() + timedelta(days=3)).isoformat())
-
-    assert route["missingPassTypes"] == ["hov:UY"]
+    assert hov_road.find_route("AD", account, departAt=depart_at)["missingPassTypes"] == expected
 
 
 def test_slower_restricted_route_is_not_offered(draw_bypass):
