@@ -3,7 +3,6 @@
 import { captureScreen, scaleText, VIEWPORTS } from '../support/captureScreen';
 import {
   createJam,
-  findLaneTurn,
   skipToOffset,
   driveToRefresh,
   getActiveRoute,
@@ -21,11 +20,13 @@ import {
 } from '../support/reports';
 import { getStopRows } from '../support/stops';
 
-/** Stops 350 m before the first turn with lanes, with police reported ahead. */
+/** Stops 350 m before a turn with several lanes, with police reported ahead. */
 async function approachTurn(phone: Phone): Promise<void> {
   await startAirportDrive(phone);
   const route = await getActiveRoute(phone);
-  const { startM } = (await findLaneTurn(phone)).turn;
+  const { startM } = route.steps.find(
+    step => step.spokenText && step.lanes.length > 2
+  )!;
   await reportAsAnotherDriver(phone.page, {
     type: 'police',
     ...getPoseAt(route, startM - 150),

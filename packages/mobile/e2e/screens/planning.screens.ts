@@ -21,12 +21,14 @@ import {
 } from '../support/planning';
 import { completeSignIn } from '../support/signIn';
 
+const AVENIDA_BRASIL = { lat: -34.9125, lng: -56.1505, headingDeg: 150 };
+
 test('map and search @readme', async ({ openPhone }) => {
-  const phone = await openPhone();
+  const phone = await openPhone({ pose: AVENIDA_BRASIL });
   const { page } = phone;
   await expect(getMap(page)).toBeVisible();
   await captureScreen(page, 'map-guest');
-  await dropPin(page, { lat: -34.9125, lng: -56.1505 });
+  await dropPin(page, { lat: -34.9108, lng: -56.1525 });
   await captureScreen(page, 'map-dropped-pin');
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Show my location' }).click();

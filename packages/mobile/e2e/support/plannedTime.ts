@@ -7,7 +7,7 @@ export const getTimeSheet = (page: Page): Locator =>
   page.getByRole('dialog', { name: 'When are you going?' });
 
 export const openTimeSheet = (page: Page): Promise<void> =>
-  page.getByRole('button', { name: 'Leave now' }).click();
+  page.getByRole('button', { name: 'Leave later' }).click();
 
 /** Picks `time` (HH:mm) on the day that is `dayCount` days from the phone's today. */
 export async function pickTime(

@@ -5,8 +5,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
+import { useDriveLayout } from '../../hooks/drive/useDriveLayout';
+import { spacing } from '../../theme';
 import { Sheet, type SheetProps } from './Sheet';
 
 interface ModalSheetProps extends SheetProps {
@@ -23,7 +24,7 @@ export function ModalSheet({
 }: PropsWithChildren<ModalSheetProps>) {
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
+  const { coveredLeft, margins, sidePanel } = useDriveLayout();
   const closeRoute = () => {
     if (navigation.isFocused()) navigation.goBack();
   };
@@ -50,7 +51,13 @@ export function ModalSheet({
       <Sheet
         enablePanDownToClose
         onClose={closeRoute}
-        style={{ marginLeft: insets.left, marginRight: insets.right }}
+        // In landscape, the next maneuver stays visible beside the sheet.
+        style={
+          sidePanel && {
+            marginLeft: coveredLeft + spacing.sm,
+            marginRight: margins.right,
+          }
+        }
         {...props}
       />
     </View>

@@ -76,7 +76,7 @@ export function PreviewFooter(props: BottomSheetFooterProps) {
         ) : (
           <>
             <Button
-              label={t('preview.timing.now')}
+              label={t('preview.leaveLater')}
               icon={icons.clockOutline}
               variant="secondary"
               onPress={() => navigation.navigate('DepartureTime')}

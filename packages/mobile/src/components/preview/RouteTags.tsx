@@ -9,6 +9,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Route } from '../../services/api.generated';
 import { selectIsAlertEnabled } from '../../store/alerts/selectors';
+import { selectPlannedTime } from '../../store/planning/planSlice';
 import { spacing } from '../../theme';
 import { mapSizes } from '../../theme/map';
 import { AppText } from '../base/AppText';
@@ -54,11 +55,14 @@ export function PassTags({ route }: { route: Route }) {
 export function DelayLine({ route }: { route: Route }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
+  const plannedTime = useAppSelector(selectPlannedTime);
   if (!hasNoticeableDelay(route)) return null;
   const road = route.delayCause?.roadName;
+  const isUsual = plannedTime && getDelayCause(route) === 'traffic_jam';
+  const liveKey = road ? 'preview.delayOnRoad' : 'preview.delay';
   return (
     <AppText variant="detail" color="warning" numberOfLines={1}>
-      {t(road ? 'preview.delayOnRoad' : 'preview.delay', {
+      {t(isUsual ? 'preview.usualDelay' : liveKey, {
         duration: formatDuration(route.trafficDelayS),
         cause: getAlertLabel(getDelayCause(route)),
         road,

@@ -26,6 +26,7 @@ export function useDriveLayout() {
     height,
     margins,
     isCompact: height < driveSizes.compactHeight,
+    hasAudioButton: isLandscape || height >= driveSizes.audioButtonMinHeight,
     /** The style that confines a panel to the left column; null in portrait. */
     sidePanel: isLandscape
       ? { marginLeft: margins.left, width: sidePanelWidth }

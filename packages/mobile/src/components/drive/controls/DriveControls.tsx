@@ -28,7 +28,7 @@ export function DriveControls({
   onToggleAudio,
 }: DriveControlsProps) {
   const { t } = useTranslation();
-  const { isCompact } = useDriveLayout();
+  const { hasAudioButton, isCompact } = useDriveLayout();
   return (
     <>
       <View style={[styles.group, styles.bottomRow, edges]}>
@@ -48,14 +48,16 @@ export function DriveControls({
       <View style={[styles.group, styles.rightColumn, edges]}>
         <View style={styles.roundButtons}>
           <SoundButton />
-          <IconButton
-            icon={icons.music}
-            label={t('drive.audio.title')}
-            variant="floating"
-            color={isAudioShown ? 'primaryText' : 'text'}
-            size={sizes.driveTouchTarget}
-            onPress={onToggleAudio}
-          />
+          {hasAudioButton && (
+            <IconButton
+              icon={icons.music}
+              label={t('drive.audio.title')}
+              variant="floating"
+              color={isAudioShown ? 'primaryText' : 'text'}
+              size={sizes.driveTouchTarget}
+              onPress={onToggleAudio}
+            />
+          )}
         </View>
         <ReportButton />
       </View>

@@ -43,7 +43,8 @@ export function DriveSheet({
 }: DriveSheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { coveredLeft, margins, sidePanel, width } = useDriveLayout();
+  const { coveredLeft, hasAudioButton, margins, sidePanel, width } =
+    useDriveLayout();
   // Between the two buttons, a toast hides no guidance and no control.
   useToastArea({
     bottom:
@@ -107,6 +108,7 @@ export function DriveSheet({
         <TripBar />
         {isAudioShown && <AudioControls />}
       </View>
+      {isExpanded && !hasAudioButton && !isAudioShown && <AudioControls />}
       {isExpanded && (
         <TripDetails
           onShowOverview={() => {

@@ -15,7 +15,7 @@ import { Touchable } from '../../controls/Touchable';
 import { ReportBadge } from '../ReportBadge';
 
 const PORTRAIT_COLUMN_COUNT = 3;
-const LANDSCAPE_COLUMN_COUNT = 6;
+const LANDSCAPE_COLUMN_COUNT = 4;
 
 interface ReportTile {
   type: ReportType;

@@ -26,6 +26,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import type { ReportType } from '../../../services/api.generated';
 import { submitReport } from '../../../store/alerts/reporting/sendReports';
 import { selectIsReportingLocked } from '../../../store/alerts/reporting/speedLock';
+import { selectIsDriving } from '../../../store/driving/driveSlice';
 
 export function ReportScreen({ navigation }: ScreenProps<'Report'>) {
   const { t } = useTranslation();
@@ -34,6 +35,7 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>) {
   const requireSignIn = useRequireSignIn();
   const position = useReportPosition();
   const cooldownS = useReportCooldown();
+  const isDriving = useAppSelector(selectIsDriving);
   const isLocked = useAppSelector(selectIsReportingLocked);
   const [chosenType, setChosenType] = useState<ReportType | null>(null);
 
@@ -91,5 +93,10 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>) {
     );
   }
 
-  return <ModalSheet label={t('reports.button')}>{renderStep()}</ModalSheet>;
+  // A scrim would dim the next maneuver.
+  return (
+    <ModalSheet label={t('reports.button')} hasScrim={!isDriving}>
+      {renderStep()}
+    </ModalSheet>
+  );
 }
