@@ -1,24 +1,26 @@
+import { configureStore, createSlice, Tuple } from '@reduxjs/toolkit';
+import { persistStore } from 'redux-persist';
 import { startTestApp } from '../../../dev/testing/startTestApp';
-import { STORAGE_VERSION } from '../persistence';
+import { createSlicePersister, STORAGE_VERSION } from '../persistence';
 import { preferencesChanged } from '../preferencesSlice';
 
-async function storeImperialUnits() {
+async function storeDarkAppearance() {
   const app = await startTestApp();
-  app.store.dispatch(preferencesChanged({ units: 'imperial' }));
+  app.store.dispatch(preferencesChanged({ appearance: 'dark' }));
   await app.stop();
   return app.device;
 }
 
 test('a preference survives a restart', async () => {
-  const device = await storeImperialUnits();
+  const device = await storeDarkAppearance();
 
   const { store } = await startTestApp({ device });
 
-  expect(store.getState().preferences.units).toBe('imperial');
+  expect(store.getState().preferences.appearance).toBe('dark');
 });
 
 test('a stored slice carries the format version', async () => {
-  const device = await storeImperialUnits();
+  const device = await storeDarkAppearance();
 
   const stored = JSON.parse(device.storedItems.get('persist:preferences')!);
 
@@ -26,7 +28,7 @@ test('a stored slice carries the format version', async () => {
 });
 
 test('the app starts with defaults when every stored slice is truncated', async () => {
-  const device = await storeImperialUnits();
+  const device = await storeDarkAppearance();
   device.storedItems.forEach((value, key) =>
     device.storedItems.set(key, value.slice(0, 12))
   );
@@ -34,5 +36,40 @@ test('the app starts with defaults when every stored slice is truncated', async 
 
   const { store } = await startTestApp({ device });
 
-  expect(store.getState().preferences.units).toBe('metric');
+  expect(store.getState().preferences.appearance).toBe('system');
+});
+
+test.each(['null', '{}', '7'])(
+  'a slice starts with defaults when one of its lists is stored as %s',
+  async value => {
+    const device = await storeDarkAppearance();
+    device.storedItems.set(
+      'persist:preferences',
+      JSON.stringify({ disabledAlertTypes: value })
+    );
+
+    const { store } = await startTestApp({ device });
+
+    expect(store.getState().preferences.disabledAlertTypes).toEqual([]);
+  }
+);
+
+test('a migration upgrades a slice before its types are checked', async () => {
+  const { adapters } = await startTestApp();
+  await adapters.storage.setItem('persist:notes', '{"items":"7"}');
+  const slice = createSlice({
+    name: 'notes',
+    initialState: { items: [] },
+    reducers: {},
+  });
+  const reducer = createSlicePersister(adapters.storage)(slice, {
+    migrations: {
+      [STORAGE_VERSION]: state => state && { ...state, items: [7] },
+    },
+  });
+  const store = configureStore({ reducer, middleware: () => new Tuple() });
+
+  await new Promise<void>(resolve => persistStore(store, null, resolve));
+
+  expect(store.getState().items).toEqual([7]);
 });
