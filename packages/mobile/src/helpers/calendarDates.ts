@@ -1,4 +1,5 @@
-// Calendar dates in the API's form (`2027-06-30`), in the phone's time zone.
+// Calendar dates in the API's form (`2027-06-30`), by default in the phone's
+// time zone.
 
 import { DAY_MS } from './units';
 
@@ -11,6 +12,19 @@ export function toCalendarDate(instant: Date | number): string {
   const date = new Date(instant);
   const utcMs = Date.UTC(date.getFullYear(), date.getMonth(), date.getDate());
   return new Date(utcMs).toISOString().slice(0, 10);
+}
+
+/** Uses the phone's time zone when `timeZone` is undefined or unknown to it. */
+export function toCalendarDateInZone(
+  timeMs: number,
+  timeZone: string | undefined
+): string {
+  try {
+    // Swedish dates have the ISO 8601 form.
+    return new Date(timeMs).toLocaleDateString('sv-SE', { timeZone });
+  } catch {
+    return toCalendarDate(timeMs);
+  }
 }
 
 /** Returns noon of that day, because a clock change can skip midnight. */

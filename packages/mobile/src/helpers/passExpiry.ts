@@ -1,4 +1,4 @@
-// A pass's status and renewal date by the phone's calendar, so that both stay
+// A pass's status and renewal date, computed on the phone so that both stay
 // right offline. The server decides which routes a pass unlocks.
 
 import type { PassStatus } from '../services/api.generated';

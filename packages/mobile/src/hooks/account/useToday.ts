@@ -1,9 +1,12 @@
-// Today's calendar date on the phone, such as `2027-06-30`.
+// Today's calendar date, such as `2027-06-30`, in the region's time zone, in
+// which the server judges passes. The phone's applies until the region loads.
 
-import { toCalendarDate } from '../../helpers/calendarDates';
+import { toCalendarDateInZone } from '../../helpers/calendarDates';
 import { MINUTE_MS } from '../../helpers/units';
+import { useGetRegionQuery } from '../../services/api.generated';
 import { useCurrentTime } from '../useCurrentTime';
 
 export function useToday(): string {
-  return toCalendarDate(useCurrentTime(MINUTE_MS));
+  const { data: region } = useGetRegionQuery();
+  return toCalendarDateInZone(useCurrentTime(MINUTE_MS), region?.timeZone);
 }
