@@ -30,13 +30,18 @@ export async function openAlongRoute(page: Page): Promise<void> {
   await expect(getStopRows(page).first()).toBeVisible();
 }
 
-/** From Map, for a guest at `STATION_POSE`. */
-export async function openPriceEditor(page: Page): Promise<void> {
+/** From Map, for a phone at `STATION_POSE`. */
+export async function requestPriceUpdate(page: Page): Promise<void> {
   await openAlongRoute(page);
   await getStopRows(page).filter({ hasText: 'nearby' }).click();
   await page
     .getByRole('button', { name: /^(Update prices|Add price)$/ })
     .click();
+}
+
+/** Signs a guest in on the way. */
+export async function openPriceEditor(page: Page): Promise<void> {
+  await requestPriceUpdate(page);
   await completeSignIn(page);
 }
 
