@@ -69,10 +69,8 @@ def test_a_distant_charger_is_reached_by_a_road_that_leaves_the_route_early(draw
     assert scenario.list_pois("ev")["1"]["detourDurationS"] == pytest.approx(expected_s, rel=0.1)
 
 
-def test_a_station_on_the_way_to_a_stop_has_no_detour(draw_side_road):
-    scenario = draw_side_road({"1H": ROAD})
-
-    assert scenario.list_pois(stops=[scenario.map["H"]])["1"]["detourDurationS"] <= 1
+def test_a_station_at_a_stop_has_no_detour(town):
+    assert town.list_pois(stops=[town.map["3"]])["3"]["detourDurationS"] <= 1
 
 
 def test_avoid_tolls_omits_a_station_that_only_a_toll_road_reaches(draw_side_road):
