@@ -6,7 +6,7 @@ from uuid import uuid4
 from clearway.errors import ClearwayError, ErrorCode
 from clearway.routers.dependencies import RuntimeDep
 from clearway.runtime import Runtime
-from clearway.schemas.reports import Report, ReportCreate, ReportSubtype, ReportType
+from clearway.schemas.community.reports import Report, ReportCreate, ReportSubtype, ReportType
 from clearway.services.accounts.users import get_or_create_user, set_role
 from clearway.services.reports.feedback import add_flag, cast_vote
 from clearway.services.reports.submission import submit_report

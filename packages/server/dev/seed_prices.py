@@ -9,7 +9,7 @@ from sqlalchemy import select
 from clearway.models.prices import FuelPriceRow, ParkingPriceRow
 from clearway.models.regions import PoiRow
 from clearway.runtime import Runtime
-from clearway.schemas.pois import FuelType
+from clearway.schemas.navigation.pois import FuelType
 from dev.seed_routing import DEMO_COUNTRY
 
 CURRENCY = "UYU"

@@ -11,7 +11,7 @@ from apscheduler.schedulers.background import BackgroundScheduler
 from pydantic import SecretStr
 
 from clearway.runtime import Runtime
-from clearway.schemas.traffic import ProbeFix
+from clearway.schemas.community.traffic import ProbeFix
 from clearway.services.geometry import Coordinate
 from clearway.services.traffic.probes.driver_hashes import DriverHasher
 from clearway.services.traffic.probes.ingestion import ingest_fixes

@@ -7,7 +7,7 @@ from fastapi import FastAPI
 from pydantic import TypeAdapter
 
 from clearway.routers.api import api_router
-from clearway.schemas.realtime import ClientMessage, ServerMessage
+from clearway.schemas.community.realtime import ClientMessage, ServerMessage
 
 
 def build_openapi_document() -> dict[str, Any]:

@@ -1,6 +1,6 @@
 import pytest
 
-from clearway.schemas.features import Feature
+from clearway.schemas.community.features import Feature
 from clearway.services.features import set_feature
 from tests.support.reports import MONTEVIDEO, ZURICH
 from tests.support.responses import get_error

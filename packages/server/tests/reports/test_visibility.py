@@ -1,4 +1,4 @@
-from clearway.schemas.reports import ReportList
+from clearway.schemas.community.reports import ReportList
 from clearway.services.reports import queries
 from tests.support.reports import MONTEVIDEO, create_bbox, move_position
 

@@ -10,13 +10,13 @@ class RoutingScenario:
         self.client = client
         self.map = road_map
 
-    def post(self, waypoints, account=None, path="/routes", **fields):
+    def post_itinerary(self, waypoints, account=None, path="/routes", **fields):
         origin, *stops, destination = (self.map[node] for node in waypoints)
         body = {"origin": origin, "stops": stops, "destination": destination} | fields
         return self.client.post(path, json=body, headers=account and account.headers)
 
     def find_options(self, waypoints, account=None, **fields):
-        return self.post(waypoints, account, **fields).raise_for_status().json()
+        return self.post_itinerary(waypoints, account, **fields).raise_for_status().json()
 
     def find_route(self, waypoints, account=None, **fields):
         return self.find_options(waypoints, account, **fields)["routes"][0]
@@ -30,7 +30,7 @@ class RoutingScenario:
 
     def refresh_route(self, route, waypoints, offset_m=0, account=None, **fields):
         path = f"/routes/{route['id']}/refresh"
-        return self.post(waypoints, account, path, offsetM=offset_m, **fields).json()
+        return self.post_itinerary(waypoints, account, path, offsetM=offset_m, **fields).json()
 
 
 @pytest.fixture

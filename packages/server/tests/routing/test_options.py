@@ -2,7 +2,7 @@ from itertools import pairwise
 
 import pytest
 
-from clearway.routers import routes as routes_router
+from clearway.routers.navigation import dependencies
 from clearway.services.geometry import Line
 
 THREE_ROADS = """
@@ -97,7 +97,9 @@ def test_unavoidable_motorway_gives_a_warning(draw_bypass):
 
 @pytest.mark.parametrize("position", [(-34.8, -56.2), (90, 180)])
 def test_destination_outside_the_region_is_not_covered(draw_bypass, position):
-    response = draw_bypass().post("AD", destination={"lat": position[0], "lng": position[1]})
+    response = draw_bypass().post_itinerary(
+        "AD", destination={"lat": position[0], "lng": position[1]}
+    )
 
     assert (response.status_code, response.json()["code"]) == (422, "not_covered")
 
@@ -105,21 +107,21 @@ def test_destination_outside_the_region_is_not_covered(draw_bypass, position):
 def test_disconnected_roads_have_no_route(draw_map):
     scenario = draw_map("A--B     C--D", {"AB": {}, "CD": {}}, grid_size_m=1000)
 
-    assert scenario.post("AD").json()["code"] == "no_route"
+    assert scenario.post_itinerary("AD").json()["code"] == "no_route"
 
 
 def test_request_is_refused_when_no_search_slot_becomes_free(draw_bypass, client, monkeypatch):
     scenario = draw_bypass()
-    monkeypatch.setattr(routes_router, "SEARCH_SLOT_TIMEOUT_S", 0.001)
-    for _ in range(routes_router.SEARCH_SLOT_COUNT):
+    monkeypatch.setattr(dependencies, "SEARCH_SLOT_TIMEOUT_S", 0.001)
+    for _ in range(dependencies.SEARCH_SLOT_COUNT):
         client.portal.call(client.app.state.search_slots.acquire)
 
-    assert scenario.post("AD").status_code == 503
+    assert scenario.post_itinerary("AD").status_code == 503
 
 
 def test_failed_requests_release_their_search_slot(draw_bypass):
     scenario = draw_bypass()
-    for _ in range(routes_router.SEARCH_SLOT_COUNT):
-        scenario.post("AD", destination={"lat": 0, "lng": 0})
+    for _ in range(dependencies.SEARCH_SLOT_COUNT):
+        scenario.post_itinerary("AD", destination={"lat": 0, "lng": 0})
 
-    assert scenario.post("AD").status_code == 200
+    assert scenario.post_itinerary("AD").status_code == 200

@@ -20,7 +20,7 @@ def rush_hour(client, clock, sign_in, scenario, tmp_path):
 
 
 def get_forecast(scenario, **fields):
-    samples = scenario.post("13", path="/routes/forecast", **fields).json()["samples"]
+    samples = scenario.post_itinerary("13", path="/routes/forecast", **fields).json()["samples"]
     return {datetime.fromisoformat(item["departAt"]): item["durationS"] for item in samples}
 
 
@@ -33,7 +33,7 @@ def get_forecast(scenario, **fields):
     ],
 )
 def test_planned_time_must_lie_within_the_next_7_days(scenario, clock, field, offset, expected):
-    response = scenario.post("AD", **{field: (clock() + offset).isoformat()})
+    response = scenario.post_itinerary("AD", **{field: (clock() + offset).isoformat()})
 
     assert response.json().get("code") == expected
 
@@ -41,7 +41,10 @@ def test_planned_time_must_lie_within_the_next_7_days(scenario, clock, field, of
 def test_departure_and_arrival_time_exclude_each_other(scenario, clock):
     time = (clock() + timedelta(days=1)).isoformat()
 
-    assert scenario.post("AD", departAt=time, arriveBy=time).json()["code"] == "invalid_request"
+    assert (
+        scenario.post_itinerary("AD", departAt=time, arriveBy=time).json()["code"]
+        == "invalid_request"
+    )
 
 
 def test_arrive_by_departs_earlier_in_the_rush_hour(scenario, rush_hour):

@@ -5,7 +5,7 @@ from typing import Literal
 import typer
 
 from clearway.commands.startup import open_migrated_runtime
-from clearway.schemas.features import Feature
+from clearway.schemas.community.features import Feature
 
 commands = typer.Typer()
 

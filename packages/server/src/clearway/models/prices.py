@@ -7,7 +7,7 @@ from sqlalchemy import CheckConstraint, Numeric, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from clearway.models.base import Base
-from clearway.schemas.pois import FuelType
+from clearway.schemas.navigation.pois import FuelType
 
 
 class _PriceColumns:

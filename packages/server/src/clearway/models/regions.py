@@ -12,8 +12,8 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from clearway.models.base import Base, UuidPrimaryKey
-from clearway.schemas.pois import PoiKind
-from clearway.schemas.roads import HazardKind
+from clearway.schemas.navigation.pois import PoiKind
+from clearway.schemas.navigation.roads import HazardKind
 
 
 class RegionRow(Base):

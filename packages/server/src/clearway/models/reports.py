@@ -19,7 +19,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from clearway.models.accounts import OwnerId
 from clearway.models.base import Base, UuidPrimaryKey
-from clearway.schemas.reports import ReportStatus, ReportSubtype, ReportType, VoteValue
+from clearway.schemas.community.reports import ReportStatus, ReportSubtype, ReportType, VoteValue
 
 ParentReportId = Annotated[
     UUID, mapped_column(ForeignKey("reports.id", ondelete="CASCADE"), primary_key=True)

@@ -11,8 +11,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from clearway.models.accounts import OwnerId
 from clearway.models.base import Base, UuidPrimaryKey
-from clearway.schemas.passes import PassKind
-from clearway.schemas.trips import TripStatus
+from clearway.schemas.account.passes import PassKind
+from clearway.schemas.navigation.trips import TripStatus
 
 type TariffBasis = Literal["flat", "per_km"]
 

@@ -3,28 +3,21 @@
 from fastapi import APIRouter
 from pydantic.alias_generators import to_camel
 
-from clearway.routers import (
-    auth,
-    features,
-    health,
-    me,
-    moderation,
-    passes,
-    places,
+from clearway.routers import health
+from clearway.routers.account import auth, me, passes, places
+from clearway.routers.community import features, moderation, realtime, reports, traffic
+from clearway.routers.limits import request_rates
+from clearway.routers.limits.body_size import MAX_BODY_BYTES
+from clearway.routers.navigation import (
     pois,
     price_imports,
-    realtime,
     region,
-    reports,
     roads,
     routes,
     search,
-    traffic,
     trips,
     voice_packs,
 )
-from clearway.routers.limits import request_rates
-from clearway.routers.limits.body_size import MAX_BODY_BYTES
 from clearway.schemas.common import ErrorBody
 
 api_router = APIRouter(

@@ -9,7 +9,7 @@ from babel.numbers import get_territory_currencies
 from tzfpy import get_tz
 
 from clearway.schemas.common import DrivingSide
-from clearway.schemas.roads import SpeedUnit
+from clearway.schemas.navigation.roads import SpeedUnit
 
 # fmt: off
 LEFT_HAND_TRAFFIC_COUNTRIES = frozenset({

@@ -12,8 +12,8 @@ from sqlalchemy.orm import Session
 from clearway.errors import ErrorCode, InvalidInputError
 from clearway.events import Channel, publish_event
 from clearway.models.reports import FeatureAvailabilityRow
-from clearway.schemas.features import Country, Feature, Features
-from clearway.schemas.reports import ReportType
+from clearway.schemas.community.features import Country, Feature, Features
+from clearway.schemas.community.reports import ReportType
 from clearway.services.countries import find_country
 
 FEATURE_BY_REPORT_TYPE: dict[ReportType, Feature] = {

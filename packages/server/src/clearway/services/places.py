@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from clearway.errors import ErrorCode, InvalidInputError, NotFoundError
 from clearway.models.accounts import SavedPlaceRow, UserRow
-from clearway.schemas.places import SavedPlaceCreate
+from clearway.schemas.account.places import SavedPlaceCreate
 from clearway.services.accounts.users import lock_user
 
 MAX_CUSTOM_PLACES = 200

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from clearway.models.accounts import UserRow
 from clearway.models.reports import FlagRow, ReportRow, VoteRow
-from clearway.schemas.accounts import DataExport
+from clearway.schemas.account.users import DataExport
 from clearway.services.passes.user_passes import list_passes
 from clearway.services.places import list_places
 from clearway.services.reports.filters import is_reported_by

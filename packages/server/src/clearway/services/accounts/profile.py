@@ -3,7 +3,7 @@
 from sqlalchemy.orm import Session
 
 from clearway.models.accounts import UserRow
-from clearway.schemas.accounts import UserUpdate
+from clearway.schemas.account.users import UserUpdate
 from clearway.services.accounts.users import lock_user
 from clearway.services.auth.sessions import publish_account_change
 from clearway.services.reports.attribution import get_public_name, set_reporter_name

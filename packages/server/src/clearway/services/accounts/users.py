@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from clearway.errors import ErrorCode, NotFoundError
 from clearway.models.accounts import UserRow
-from clearway.schemas.accounts import Role
+from clearway.schemas.account.users import Role
 from clearway.services.auth.sessions import SessionExpiredError
 
 # Other drivers can see the display name, so it is never derived from the email address.

@@ -5,7 +5,7 @@ from sqlalchemy.orm import Session
 
 from clearway.models.regions import RegionRow, ZoneRow
 from clearway.models.routing import VignetteSchemeRow
-from clearway.schemas.passes import PassKind, PassType
+from clearway.schemas.account.passes import PassKind, PassType
 from clearway.services.features import list_country_names
 from clearway.services.passes.pass_types import format_pass_type
 from clearway.services.passes.vignettes import NATIONAL_SCHEMES

@@ -11,7 +11,7 @@ from clearway.errors import ErrorCode, InvalidInputError, NotFoundError
 from clearway.models.accounts import UserRow
 from clearway.models.regions import RegionRow
 from clearway.models.routing import PassRow
-from clearway.schemas.passes import Pass, PassInput, PassStatus
+from clearway.schemas.account.passes import Pass, PassInput, PassStatus
 from clearway.services.accounts.users import lock_user
 from clearway.services.passes.catalog import list_pass_types
 from clearway.services.passes.pass_types import format_pass_type

@@ -10,7 +10,7 @@ import shapely
 from sqlalchemy import select
 
 from clearway.models.regions import PoiRow
-from clearway.schemas.pois import Poi, PoiKind, RoutePoi
+from clearway.schemas.navigation.pois import Poi, PoiKind, RoutePoi
 from clearway.services.geometry import METERS_PER_DEGREE, Coordinate, Line, Projection
 from clearway.services.passes.user_passes import list_held_pass_types
 from clearway.services.pois.details import load_poi_details

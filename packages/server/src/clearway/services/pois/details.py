@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 
 from clearway.models.prices import FuelPriceRow, ParkingPriceRow
 from clearway.models.regions import PoiRow
-from clearway.schemas.pois import FUEL_TYPES, FuelPrice, Poi
+from clearway.schemas.navigation.pois import FUEL_TYPES, FuelPrice, Poi
 from clearway.services.pois.tags import parse_connectors, parse_price_per_hour
 from clearway.services.regions.osm.road_tags import get_car_access
 

@@ -13,7 +13,7 @@ import structlog
 
 from clearway.models.routing import RouteRow
 from clearway.schemas.common import LatLng
-from clearway.schemas.route_requests import RouteRequest
+from clearway.schemas.navigation.route_requests import RouteRequest
 from clearway.services.engine.routing_engine import MAX_ACTOR_COUNT, EngineError, JsonObject
 from clearway.services.geometry import (
     METERS_PER_DEGREE,

@@ -5,7 +5,7 @@ from sqlalchemy import exists, func, select
 from sqlalchemy.orm import Session
 
 from clearway.models.regions import PoiRow, ZoneRow
-from clearway.schemas.pois import NearbyParking
+from clearway.schemas.navigation.pois import NearbyParking
 from clearway.services.geometry import Coordinate, measure_distance_m
 from clearway.services.pois.details import load_poi_details
 from clearway.services.pois.proximity import is_poi_near

@@ -5,7 +5,7 @@ from decimal import Decimal
 
 from babel.numbers import get_currency_precision
 
-from clearway.schemas.pois import Connector
+from clearway.schemas.navigation.pois import Connector
 from clearway.services.regions.osm.road_tags import Tags
 from clearway.services.tolls.tariffs import parse_charge
 

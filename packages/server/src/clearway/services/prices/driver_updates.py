@@ -8,7 +8,7 @@ from clearway.errors import ErrorCode, InvalidInputError, NotFoundError, Problem
 from clearway.models.accounts import UserRow
 from clearway.models.prices import FuelPriceRow
 from clearway.models.regions import PoiRow
-from clearway.schemas.pois import FuelPriceInput, FuelPriceUpdate, FuelType, Poi
+from clearway.schemas.navigation.pois import FuelPriceInput, FuelPriceUpdate, FuelType, Poi
 from clearway.services.geometry import measure_distance_m
 from clearway.services.pois.details import load_poi_details
 from clearway.services.prices.plausibility import PriceRange, load_plausible_ranges

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from clearway.errors import ErrorCode, PayloadTooLargeError
 from clearway.models.prices import FuelPriceRow, ParkingPriceRow
-from clearway.schemas.pois import PriceImportKind, PriceImportSummary
+from clearway.schemas.navigation.pois import PriceImportKind, PriceImportSummary
 from clearway.services.prices.files.italy import is_italian_file, read_italian_files
 from clearway.services.prices.files.layouts import read_fuel_file, read_parking_file, read_toll_file
 from clearway.services.prices.files.price_file import PriceFile

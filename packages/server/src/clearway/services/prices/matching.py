@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from sqlalchemy import text
 from sqlalchemy.orm import Session
 
-from clearway.schemas.pois import PoiKind
+from clearway.schemas.navigation.pois import PoiKind
 from clearway.services.geometry import Coordinate
 
 MATCH_RADIUS_M = 100

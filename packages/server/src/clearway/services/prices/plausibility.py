@@ -12,7 +12,7 @@ from sqlalchemy.orm import Session
 
 from clearway.models.prices import FuelPriceRow
 from clearway.models.regions import PoiRow
-from clearway.schemas.pois import FUEL_TYPES, FuelType
+from clearway.schemas.navigation.pois import FUEL_TYPES, FuelType
 from clearway.services.pois.proximity import is_poi_near
 
 REFERENCE_RADIUS_M = 30_000

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from enum import IntEnum
 from uuid import UUID
 
-from clearway.schemas.realtime import ServerMessage
+from clearway.schemas.community.realtime import ServerMessage
 
 # Queues share each event's text, so an entry costs one reference.
 MAX_QUEUED_MESSAGES = 1024

@@ -5,7 +5,7 @@ from contextlib import contextmanager
 from typing import get_args
 from uuid import UUID
 
-from clearway.schemas.realtime import ReportMessage, ResyncMessage, SubscriptionArea
+from clearway.schemas.community.realtime import ReportMessage, ResyncMessage, SubscriptionArea
 from clearway.services.countries import find_country
 from clearway.services.features import CountryRules
 from clearway.services.realtime.area_index import AreaIndex

@@ -7,8 +7,8 @@ from sqlalchemy.orm import Session
 
 from clearway.events import Channel, publish_event
 from clearway.models.reports import ReportRow
-from clearway.schemas.realtime import ReportMessage
-from clearway.schemas.reports import Report
+from clearway.schemas.community.realtime import ReportMessage
+from clearway.schemas.community.reports import Report
 
 
 def publish_report(

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 from clearway.errors import ErrorCode, ForbiddenError, InvalidInputError
 from clearway.models.accounts import UserRow
 from clearway.models.reports import FlagRow, ObservationRow, ReportRow, VoteRow
-from clearway.schemas.reports import VoteValue
+from clearway.schemas.community.reports import VoteValue
 from clearway.services.accounts.users import lock_user
 from clearway.services.rate_limits import RateLimit, consume_rate_limit
 from clearway.services.reports.changes import end_report, publish_report

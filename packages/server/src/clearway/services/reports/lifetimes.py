@@ -6,7 +6,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from clearway.models.reports import ReportRow
-from clearway.schemas.reports import ReportType
+from clearway.schemas.community.reports import ReportType
 from clearway.services.reports.changes import end_report
 
 # None is permanent.

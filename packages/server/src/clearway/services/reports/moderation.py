@@ -7,7 +7,7 @@ from sqlalchemy import func, select, update
 from sqlalchemy.orm import Session
 
 from clearway.models.reports import FlagRow, ReportRow
-from clearway.schemas.reports import FlaggedReport, ModerationDecision, Report
+from clearway.schemas.community.reports import FlaggedReport, ModerationDecision, Report
 from clearway.services.reports.changes import end_report, publish_report
 from clearway.services.reports.filters import is_active, is_allowed
 from clearway.services.reports.queries import lock_active_report

@@ -4,7 +4,7 @@ import math
 from dataclasses import dataclass, replace
 
 from clearway.models.reports import ReportRow
-from clearway.schemas.reports import ReportCreate
+from clearway.schemas.community.reports import ReportCreate
 from clearway.services.engine.located_edges import locate_edges
 from clearway.services.engine.routing_engine import RoutingEngine
 from clearway.services.geometry import measure_bearing_deg, measure_distance_m, measure_turn_deg

@@ -30,7 +30,7 @@ from clearway.errors import ErrorCode, InvalidInputError, NotFoundError
 from clearway.models.accounts import UserRow
 from clearway.models.reports import FlagRow, ReportRow, VoteRow
 from clearway.schemas.common import BoundingBox
-from clearway.schemas.reports import Report, ReportDetail, ReportStatus
+from clearway.schemas.community.reports import Report, ReportDetail, ReportStatus
 from clearway.services.reports.filters import (
     convert_to_degrees,
     is_active,

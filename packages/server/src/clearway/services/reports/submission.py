@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 from clearway.errors import ErrorCode, ForbiddenError, InvalidInputError
 from clearway.models.accounts import UserRow
 from clearway.models.reports import ObservationRow, ReportRow
-from clearway.schemas.reports import ReportCreate, ReportType
+from clearway.schemas.community.reports import ReportCreate, ReportType
 from clearway.services.accounts.users import lock_user
 from clearway.services.countries import find_country
 from clearway.services.features import load_country_rules

@@ -2,8 +2,8 @@
 
 from datetime import timedelta
 
-from clearway.schemas.route_requests import RouteRequest
-from clearway.schemas.routes import ForecastSample, RouteForecast
+from clearway.schemas.navigation.route_requests import RouteRequest
+from clearway.schemas.navigation.routes import ForecastSample, RouteForecast
 from clearway.services.routing.context import RoutingContext
 from clearway.services.routing.schedule import PLANNING_HORIZON
 from clearway.services.routing.search.selection import filter_least_violating, find_candidates

@@ -9,7 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from clearway.models.regions import HazardRow, TurnLaneRow
-from clearway.schemas.roads import HazardKind
+from clearway.schemas.navigation.roads import HazardKind
 from clearway.services.engine.located_edges import locate_edges
 from clearway.services.engine.path_edges import ROAD_CLASSES
 from clearway.services.geometry import Coordinate, measure_turn_deg

@@ -6,8 +6,8 @@ from uuid import UUID, uuid4
 
 from clearway.models.reports import ReportRow
 from clearway.models.routing import RouteRow
-from clearway.schemas.route_requests import RouteRequest
-from clearway.schemas.routes import Route, RouteOptions
+from clearway.schemas.navigation.route_requests import RouteRequest
+from clearway.schemas.navigation.routes import Route, RouteOptions
 from clearway.services.routing.context import RoutingContext
 from clearway.services.routing.guidance.conditions import build_conditions
 from clearway.services.routing.guidance.curves import omit_curves_at_maneuvers

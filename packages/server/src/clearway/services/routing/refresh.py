@@ -5,8 +5,8 @@ from uuid import UUID
 
 from clearway.errors import ErrorCode, InvalidInputError, NotFoundError
 from clearway.models.routing import RouteRow
-from clearway.schemas.route_requests import RouteRefreshRequest
-from clearway.schemas.routes import RemainingRoute, RouteOptions, RouteRefresh
+from clearway.schemas.navigation.route_requests import RouteRefreshRequest
+from clearway.schemas.navigation.routes import RemainingRoute, RouteOptions, RouteRefresh
 from clearway.services.engine.path_edges import get_edge_at
 from clearway.services.engine.routing_engine import EngineError
 from clearway.services.routing.context import RoutingContext

@@ -2,7 +2,7 @@
 
 import numpy as np
 
-from clearway.schemas.roads import RoadAhead
+from clearway.schemas.navigation.roads import RoadAhead
 from clearway.services.engine.located_edges import LocatedEdge, locate_edges
 from clearway.services.engine.path_edges import ROAD_CLASSES
 from clearway.services.engine.routing_engine import EngineError, RoutingEngine

@@ -5,7 +5,7 @@ from datetime import UTC, datetime, timedelta
 from typing import NamedTuple
 
 from clearway.errors import ErrorCode, InvalidInputError
-from clearway.schemas.route_requests import Itinerary, PlannedTime
+from clearway.schemas.navigation.route_requests import Itinerary, PlannedTime
 from clearway.services.engine.path_edges import PathEdge
 from clearway.services.traffic.snapshot import PathTiming, TrafficSnapshot
 

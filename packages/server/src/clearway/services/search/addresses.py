@@ -4,7 +4,7 @@ from dataclasses import replace
 
 from sqlalchemy import text
 
-from clearway.schemas.search import SearchResult
+from clearway.schemas.navigation.search import SearchResult
 from clearway.services.countries import format_street_address
 from clearway.services.search.house_numbers import AddressQuery
 from clearway.services.search.place_kinds import POSTCODE_KIND, STREET_KIND

@@ -2,7 +2,7 @@
 
 import re
 
-from clearway.schemas.search import SearchResult
+from clearway.schemas.navigation.search import SearchResult
 from clearway.services.geometry import Coordinate
 
 _DECIMAL = r"[-+]?\d{1,3}\.\d+"

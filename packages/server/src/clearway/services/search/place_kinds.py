@@ -6,7 +6,7 @@ from importlib.resources import files
 
 from pydantic import BaseModel, TypeAdapter
 
-from clearway.schemas.search import PlaceCategory
+from clearway.schemas.navigation.search import PlaceCategory
 from clearway.services.search.words import split_words
 
 STREET_KIND = "street"

@@ -4,7 +4,7 @@ from dataclasses import replace
 
 from sqlalchemy.orm import Session
 
-from clearway.schemas.search import SearchResult
+from clearway.schemas.navigation.search import SearchResult
 from clearway.services.geometry import Coordinate, measure_distance_m
 from clearway.services.regions.manager import ActiveRegion
 from clearway.services.search.addresses import find_address_matches

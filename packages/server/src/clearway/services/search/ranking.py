@@ -6,7 +6,7 @@ from typing import NamedTuple
 
 from sqlalchemy.orm import Session
 
-from clearway.schemas.search import SearchResult
+from clearway.schemas.navigation.search import SearchResult
 from clearway.services.geometry import Coordinate
 from clearway.services.search.candidates import Candidate, find_candidates
 from clearway.services.search.place_kinds import PLACE_KINDS

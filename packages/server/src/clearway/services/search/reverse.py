@@ -3,7 +3,7 @@
 from sqlalchemy import text
 from sqlalchemy.orm import Session
 
-from clearway.schemas.search import SearchResult
+from clearway.schemas.navigation.search import SearchResult
 from clearway.services.countries import format_street_address
 from clearway.services.geometry import Coordinate, measure_distance_m
 from clearway.services.search.coordinates import create_coordinate_result

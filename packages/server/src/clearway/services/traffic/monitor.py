@@ -12,7 +12,7 @@ from sqlalchemy.orm import Session, sessionmaker
 
 from clearway.clock import Clock
 from clearway.events import Channel, EventListener
-from clearway.schemas.realtime import ReportMessage
+from clearway.schemas.community.realtime import ReportMessage
 from clearway.services.regions.manager import ActiveRegion, RegionManager
 from clearway.services.traffic.changes import TrafficChange
 from clearway.services.traffic.history.model_loader import SpeedModelLoader

@@ -8,8 +8,8 @@ from uuid import UUID
 
 import numpy as np
 
-from clearway.schemas.reports import ReportType
-from clearway.schemas.traffic import TrafficLevel
+from clearway.schemas.community.reports import ReportType
+from clearway.schemas.community.traffic import TrafficLevel
 from clearway.services.engine.path_edges import PathEdge
 from clearway.services.geometry import Coordinate
 from clearway.services.traffic.history.model import SpeedModel

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from clearway.models.accounts import UserRow
 from clearway.models.routing import RouteRow, TripRow
-from clearway.schemas.trips import Trip
+from clearway.schemas.navigation.trips import Trip
 from clearway.services.routing.stored_routes import RETENTION_PERIOD
 
 MAX_LISTED_TRIPS = 200

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from clearway.errors import ErrorCode, InvalidInputError, NotFoundError
 from clearway.models.accounts import UserRow
 from clearway.models.routing import TripRow
-from clearway.schemas.trips import Trip, TripCreate, TripStatus, TripUpdate
+from clearway.schemas.navigation.trips import Trip, TripCreate, TripStatus, TripUpdate
 from clearway.services.routing.schedule import validate_planned_time
 from clearway.services.routing.stored_routes import attach_route_to_trip, is_accessible_by
 

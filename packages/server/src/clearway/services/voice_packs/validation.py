@@ -6,9 +6,9 @@ from collections.abc import Sequence
 from typing import NamedTuple, get_args
 
 from clearway.errors import ErrorCode, InvalidInputError, PayloadTooLargeError, Problem
-from clearway.schemas.reports import ReportType
-from clearway.schemas.roads import HazardKind
-from clearway.schemas.routes import Maneuver
+from clearway.schemas.community.reports import ReportType
+from clearway.schemas.navigation.roads import HazardKind
+from clearway.schemas.navigation.routes import Maneuver
 from clearway.services.uploads import Upload
 
 MAX_PACK_BYTES = 20_000_000

@@ -8,7 +8,7 @@ from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
 from clearway.errors import ErrorCode, InvalidInputError
-from clearway.schemas.pois import FuelType
+from clearway.schemas.navigation.pois import FuelType
 from clearway.services.csv_files import normalize_name, parse_choice, parse_degrees
 from clearway.services.geometry import Coordinate
 from clearway.services.prices.files.price_file import FuelRecord, PriceFile

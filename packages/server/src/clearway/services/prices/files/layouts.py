@@ -6,7 +6,7 @@ from typing import get_args
 from babel.numbers import is_currency
 
 from clearway.models.routing import TariffBasis
-from clearway.schemas.pois import FUEL_TYPES
+from clearway.schemas.navigation.pois import FUEL_TYPES
 from clearway.services.csv_files import parse_choice, parse_degrees
 from clearway.services.geometry import Coordinate
 from clearway.services.prices.files.price_file import FuelRecord, ParkingRecord, PriceFile

@@ -7,7 +7,7 @@ from pathlib import Path
 from typing import NamedTuple
 
 from clearway.errors import ErrorCode, InvalidInputError
-from clearway.schemas.pois import FuelType
+from clearway.schemas.navigation.pois import FuelType
 from clearway.services.csv_files import CSV_ENCODING, has_csv_header, read_csv_records
 from clearway.services.geometry import Coordinate
 

@@ -11,7 +11,7 @@ from osmium.index import LocationTable
 from osmium.osm import Relation
 
 from clearway.models.regions import HazardRow
-from clearway.schemas.roads import HazardKind
+from clearway.schemas.navigation.roads import HazardKind
 from clearway.services.geometry import Coordinate, measure_bearing_deg, measure_turn_deg
 from clearway.services.regions.osm.features import WayNode, open_extract, read_features
 

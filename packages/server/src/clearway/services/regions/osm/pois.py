@@ -6,7 +6,7 @@ from pathlib import Path
 from osmium.filter import TagFilter
 
 from clearway.models.regions import PoiRow
-from clearway.schemas.pois import PoiKind
+from clearway.schemas.navigation.pois import PoiKind
 from clearway.services.regions.osm.features import Feature, read_features
 from clearway.services.regions.osm.road_tags import Tags, get_car_access
 

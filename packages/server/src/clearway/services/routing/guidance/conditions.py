@@ -6,9 +6,9 @@ from collections.abc import Sequence
 import shapely
 
 from clearway.models.reports import ReportRow
-from clearway.schemas.reports import ReportType
-from clearway.schemas.routes import DelayCause, RouteConditions, TrafficInterval
-from clearway.schemas.traffic import TrafficLevel
+from clearway.schemas.community.reports import ReportType
+from clearway.schemas.community.traffic import TrafficLevel
+from clearway.schemas.navigation.routes import DelayCause, RouteConditions, TrafficInterval
 from clearway.services.engine.path_edges import PathEdge
 from clearway.services.routing.guidance.path_reports import select_path_reports
 from clearway.services.routing.path import GraphPath, choose_road_name, group_edges

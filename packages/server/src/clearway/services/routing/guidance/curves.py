@@ -6,8 +6,8 @@ from collections.abc import Iterator
 
 import numpy as np
 
-from clearway.schemas.roads import MappedHazard
-from clearway.schemas.routes import Step
+from clearway.schemas.navigation.roads import MappedHazard
+from clearway.schemas.navigation.routes import Step
 from clearway.services.geometry import measure_turn_deg
 from clearway.services.routing.path import GraphPath
 

@@ -1,6 +1,6 @@
 """Lane arrows, from the engine at a maneuver and from map tags between maneuvers."""
 
-from clearway.schemas.routes import Lane, LaneIndication
+from clearway.schemas.navigation.routes import Lane, LaneIndication
 from clearway.services.engine.routing_engine import JsonObject
 
 # Unmarked and merging lanes have other bits, and continue straight.

@@ -6,7 +6,7 @@ from datetime import datetime
 import shapely
 
 from clearway.models.reports import ReportRow
-from clearway.schemas.reports import Report
+from clearway.schemas.community.reports import Report
 from clearway.services.geometry import METERS_PER_DEGREE
 from clearway.services.point_index import ON_ROAD_RADIUS_M, DirectedPoint, find_passing_offsets
 from clearway.services.reports.queries import list_reports_near_line

@@ -1,7 +1,13 @@
 """The fixed facts along a path: speed limits, highways and mapped hazards."""
 
-from clearway.schemas.features import Feature
-from clearway.schemas.roads import Interval, MappedHazard, RoadPath, SpeedLimitInterval, SpeedUnit
+from clearway.schemas.community.features import Feature
+from clearway.schemas.navigation.roads import (
+    Interval,
+    MappedHazard,
+    RoadPath,
+    SpeedLimitInterval,
+    SpeedUnit,
+)
 from clearway.services.countries import find_country, get_speed_unit
 from clearway.services.routing.context import RoutingContext
 from clearway.services.routing.guidance.curves import find_sharp_curves

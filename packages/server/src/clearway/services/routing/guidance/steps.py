@@ -4,7 +4,7 @@ from collections.abc import Iterator, Sequence
 from itertools import pairwise
 
 from clearway.schemas.common import DrivingSide
-from clearway.schemas.routes import Lane, Maneuver, Roundabout, Step
+from clearway.schemas.navigation.routes import Lane, Maneuver, Roundabout, Step
 from clearway.services.engine.path_edges import LINK_USES, ROAD_CLASSES, get_edge_at
 from clearway.services.engine.routing_engine import JsonObject
 from clearway.services.geometry import measure_turn_deg

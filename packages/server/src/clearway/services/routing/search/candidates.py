@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from enum import IntEnum, auto
 from typing import NamedTuple
 
-from clearway.schemas.route_requests import RouteRequest
+from clearway.schemas.navigation.route_requests import RouteRequest
 from clearway.services.engine.path_edges import PathEdge
 from clearway.services.passes.pass_types import format_pass_type
 from clearway.services.passes.user_passes import list_held_pass_types

@@ -10,7 +10,7 @@ import structlog
 
 from clearway.errors import ErrorCode, InvalidInputError
 from clearway.schemas.common import LatLng
-from clearway.schemas.route_requests import RouteRequest
+from clearway.schemas.navigation.route_requests import RouteRequest
 from clearway.services.engine.located_edges import create_exact_location, locate_edges
 from clearway.services.engine.path_edges import TRAFFIC_FREE_SPEED_TYPES
 from clearway.services.engine.routing_engine import EngineError, JsonObject

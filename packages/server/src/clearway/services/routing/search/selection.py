@@ -6,7 +6,7 @@ from operator import or_
 import shapely
 
 from clearway.errors import ErrorCode, InvalidInputError
-from clearway.schemas.route_requests import RouteRequest
+from clearway.schemas.navigation.route_requests import RouteRequest
 from clearway.services.routing.context import RoutingContext
 from clearway.services.routing.path import group_edges
 from clearway.services.routing.schedule import validate_planned_time

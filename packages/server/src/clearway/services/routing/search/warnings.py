@@ -7,8 +7,8 @@ import shapely
 
 from clearway.errors import InvalidInputError
 from clearway.schemas.common import LatLng
-from clearway.schemas.route_requests import RouteRequest
-from clearway.schemas.routes import RouteWarning
+from clearway.schemas.navigation.route_requests import RouteRequest
+from clearway.schemas.navigation.routes import RouteWarning
 from clearway.services.engine.located_edges import locate_edges
 from clearway.services.geometry import METERS_PER_DEGREE, Coordinate, measure_distances_m
 from clearway.services.passes.zones import Zone

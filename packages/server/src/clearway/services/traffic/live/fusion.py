@@ -3,8 +3,8 @@
 from collections.abc import Collection
 from typing import NamedTuple
 
-from clearway.schemas.reports import ReportSubtype, ReportType
-from clearway.schemas.traffic import TrafficLevel
+from clearway.schemas.community.reports import ReportSubtype, ReportType
+from clearway.schemas.community.traffic import TrafficLevel
 from clearway.services.traffic.live.incidents import Incident
 from clearway.services.traffic.probes.speeds import ProbeSpeed
 

@@ -12,7 +12,7 @@ from sqlalchemy.orm import Session
 
 from clearway.models.reports import ReportRow
 from clearway.models.traffic import ClosurePassageRow, ReportStretchRow
-from clearway.schemas.reports import ReportSubtype, ReportType
+from clearway.schemas.community.reports import ReportSubtype, ReportType
 from clearway.services.engine.road_stretches import MAX_ROAD_DISTANCE_M, EdgeSpan, locate_stretch
 from clearway.services.geometry import Coordinate
 from clearway.services.regions.manager import ActiveRegion

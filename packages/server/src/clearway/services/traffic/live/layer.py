@@ -8,7 +8,7 @@ from typing import NamedTuple
 import numpy as np
 
 from clearway.schemas.common import BoundingBox
-from clearway.schemas.traffic import MAX_SEGMENT_COUNT, TrafficLevel
+from clearway.schemas.community.traffic import MAX_SEGMENT_COUNT, TrafficLevel
 from clearway.services.engine.edge_shapes import EdgeShapeReader
 from clearway.services.traffic.live.segments import Segments, build_segments
 

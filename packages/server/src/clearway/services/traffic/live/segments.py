@@ -7,7 +7,7 @@ from typing import NamedTuple
 import numpy as np
 import shapely
 
-from clearway.schemas.traffic import TrafficLevel, TrafficSegment
+from clearway.schemas.community.traffic import TrafficLevel, TrafficSegment
 from clearway.services.geometry import (
     METERS_PER_DEGREE,
     Coordinate,

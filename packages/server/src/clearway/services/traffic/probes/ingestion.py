@@ -10,7 +10,7 @@ from clearway.database import enable_asynchronous_commit
 from clearway.errors import ErrorCode, ForbiddenError, InvalidInputError
 from clearway.models.accounts import UserRow
 from clearway.models.traffic import ClosurePassageRow
-from clearway.schemas.traffic import ProbeFix
+from clearway.schemas.community.traffic import ProbeFix
 from clearway.services.engine.map_matching import Fix
 from clearway.services.rate_limits import RateLimit
 from clearway.services.regions.manager import ActiveRegion

@@ -6,9 +6,9 @@ from typing import Literal
 from uuid import UUID
 
 from clearway.schemas.common import ApiModel, LatLng
-from clearway.schemas.reports import Report, ReportType
-from clearway.schemas.roads import Interval, RoadPath
-from clearway.schemas.traffic import TrafficLevel
+from clearway.schemas.community.reports import Report, ReportType
+from clearway.schemas.community.traffic import TrafficLevel
+from clearway.schemas.navigation.roads import Interval, RoadPath
 
 type Maneuver = Literal[
     "depart",

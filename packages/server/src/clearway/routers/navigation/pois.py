@@ -8,9 +8,15 @@ from fastapi import APIRouter, Depends, Path, Query
 from clearway.errors import ErrorCode, InvalidInputError
 from clearway.routers.authorization import UserDep
 from clearway.routers.dependencies import NowDep, RuntimeDep, SessionDep
-from clearway.routers.routes import RoutingContextDep, hold_search_slot
+from clearway.routers.navigation.dependencies import RoutingContextDep, hold_search_slot
 from clearway.schemas.common import Latitude, Longitude, TextLine
-from clearway.schemas.pois import FuelPriceUpdate, NearbyParkingList, Poi, PoiKind, RoutePoiList
+from clearway.schemas.navigation.pois import (
+    FuelPriceUpdate,
+    NearbyParkingList,
+    Poi,
+    PoiKind,
+    RoutePoiList,
+)
 from clearway.services.pois import along_route, parking
 from clearway.services.prices import driver_updates
 

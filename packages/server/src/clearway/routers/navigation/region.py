@@ -3,7 +3,7 @@
 from fastapi import APIRouter
 
 from clearway.routers.dependencies import RuntimeDep
-from clearway.schemas.regions import RegionInfo
+from clearway.schemas.navigation.regions import RegionInfo
 
 router = APIRouter(tags=["region"])
 

@@ -6,8 +6,8 @@ from fastapi import APIRouter
 
 from clearway.routers.authorization import UserDep
 from clearway.routers.dependencies import NowDep, SessionDep
+from clearway.schemas.account.passes import Pass, PassCatalog, PassInput, PassList
 from clearway.schemas.common import LanguageTag
-from clearway.schemas.passes import Pass, PassCatalog, PassInput, PassList
 from clearway.services.passes import catalog, user_passes
 
 router = APIRouter(tags=["passes"])

@@ -6,7 +6,7 @@ from fastapi.concurrency import run_in_threadpool
 from clearway.errors import ErrorCode, InvalidInputError
 from clearway.routers.authorization import SessionIdDep, require_user
 from clearway.routers.dependencies import NowDep, RuntimeDep, SessionDep, SettingsDep
-from clearway.schemas.accounts import CodeRequest, SessionCreate, SessionCreated, User
+from clearway.schemas.account.users import CodeRequest, SessionCreate, SessionCreated, User
 from clearway.services.accounts.users import get_or_create_user
 from clearway.services.auth.codes import issue_code, redeem_code
 from clearway.services.auth.mail import send_code

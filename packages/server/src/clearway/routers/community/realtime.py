@@ -14,7 +14,7 @@ from clearway.errors import ErrorCode
 from clearway.events import Channel
 from clearway.routers.dependencies import RuntimeDep, SettingsDep
 from clearway.runtime import Runtime
-from clearway.schemas.realtime import (
+from clearway.schemas.community.realtime import (
     AuthenticateMessage,
     ClientMessage,
     ErrorMessage,

@@ -4,9 +4,9 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from clearway.routers.routes import RoutingContextDep
+from clearway.routers.navigation.dependencies import RoutingContextDep
 from clearway.schemas.common import HeadingDeg, Latitude, Longitude
-from clearway.schemas.roads import CurrentRoad
+from clearway.schemas.navigation.roads import CurrentRoad
 from clearway.services.routing.road_ahead import find_road_ahead
 
 router = APIRouter(tags=["roads"])

@@ -6,11 +6,11 @@ from uuid import UUID
 
 from pydantic import AfterValidator, EmailStr, Field
 
+from clearway.schemas.account.passes import Pass
+from clearway.schemas.account.places import SavedPlace
 from clearway.schemas.common import ApiModel, CountryCode, Label, LanguageTag, TextLine, Units
-from clearway.schemas.passes import Pass
-from clearway.schemas.places import SavedPlace
-from clearway.schemas.reports import Report, ReportType, VoteValue
-from clearway.schemas.trips import Trip
+from clearway.schemas.community.reports import Report, ReportType, VoteValue
+from clearway.schemas.navigation.trips import Trip
 
 type Role = Literal["driver", "moderator"]
 SpeedOffsetPct = Annotated[int, Field(ge=0, le=20)]

@@ -11,7 +11,7 @@ from clearway.routers.authorization import require_moderator
 from clearway.routers.dependencies import RuntimeDep
 from clearway.routers.upload_route import MULTIPART_OVERHEAD_BYTES, ModeratorUploadRoute
 from clearway.schemas.common import Label, LanguageTag
-from clearway.schemas.voice_packs import VoiceClip, VoicePack, VoicePackList
+from clearway.schemas.navigation.voice_packs import VoiceClip, VoicePack, VoicePackList
 from clearway.services.uploads import Upload
 from clearway.services.voice_packs.store import VoicePackStore
 from clearway.services.voice_packs.validation import (

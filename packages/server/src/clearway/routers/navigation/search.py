@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 from clearway.routers.dependencies import RuntimeDep
 from clearway.runtime import Runtime
 from clearway.schemas.common import Latitude, Longitude, TextLine
-from clearway.schemas.search import SearchResult, SearchResults
+from clearway.schemas.navigation.search import SearchResult, SearchResults
 from clearway.services.search.place_search import search_region
 from clearway.services.search.reverse import describe_position
 

@@ -1,21 +1,17 @@
-"""Route options, refreshes and forecasts."""
+"""Dependencies of the endpoints that use the routing engine."""
 
 import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Annotated
-from uuid import UUID
 
-from fastapi import APIRouter, Depends, FastAPI, Request
+from fastapi import Depends, FastAPI, Request
 
 from clearway.errors import ErrorCode, UnavailableError
 from clearway.routers.authorization import OptionalUserDep
+from clearway.routers.community.traffic import TrafficDep
 from clearway.routers.dependencies import NowDep, RuntimeDep, SessionDep
-from clearway.routers.traffic import TrafficDep
-from clearway.schemas.route_requests import RouteRefreshRequest, RouteRequest
-from clearway.schemas.routes import RouteForecast, RouteOptions, RouteRefresh
 from clearway.services.engine.routing_engine import MAX_ACTOR_COUNT
-from clearway.services.routing import forecast, options, refresh
 from clearway.services.routing.context import RoutingContext
 from clearway.services.routing.map_features import MapFeatureCache
 
@@ -61,26 +57,3 @@ def create_routing_context(
 
 
 RoutingContextDep = Annotated[RoutingContext, Depends(create_routing_context)]
-
-router = APIRouter(
-    tags=["routes"],
-    lifespan=create_worker_state,
-    dependencies=[Depends(hold_search_slot, scope="function")],
-)
-
-
-@router.post("/routes")
-def find_routes(body: RouteRequest, context: RoutingContextDep) -> RouteOptions:
-    return options.find_route_options(context, body)
-
-
-@router.post("/routes/forecast")
-def forecast_route(body: RouteRequest, context: RoutingContextDep) -> RouteForecast:
-    return forecast.forecast_route(context, body)
-
-
-@router.post("/routes/{route_id}/refresh")
-def refresh_route(
-    route_id: UUID, body: RouteRefreshRequest, context: RoutingContextDep
-) -> RouteRefresh:
-    return refresh.refresh_route(context, route_id, body)

@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from clearway.routers.authorization import OptionalUserDep
 from clearway.routers.dependencies import SessionDep
 from clearway.schemas.common import CountryCode, LanguageTag, Latitude, Longitude
-from clearway.schemas.features import CountryList, Features
+from clearway.schemas.community.features import CountryList, Features
 from clearway.services.features import list_country_names, resolve_features
 
 router = APIRouter(tags=["features"])

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Response
 
 from clearway.routers.authorization import OptionalUserDep, UserDep
 from clearway.routers.dependencies import BoundingBoxDep, NowDep, RuntimeDep, SessionDep
-from clearway.schemas.reports import ReportCreate, ReportDetail, ReportList, VoteCreate
+from clearway.schemas.community.reports import ReportCreate, ReportDetail, ReportList, VoteCreate
 from clearway.services.reports import queries
 from clearway.services.reports.feedback import add_flag, cast_vote
 from clearway.services.reports.submission import submit_report

@@ -6,7 +6,7 @@ from pydantic import Field
 
 from clearway.errors import ErrorCode
 from clearway.schemas.common import ApiModel, ValidBoundingBox
-from clearway.schemas.reports import Report
+from clearway.schemas.community.reports import Report
 
 type SubscriptionArea = Literal["viewport", "route"]
 

@@ -6,7 +6,12 @@ from fastapi import APIRouter
 
 from clearway.routers.authorization import UserDep
 from clearway.routers.dependencies import SessionDep
-from clearway.schemas.places import SavedPlace, SavedPlaceCreate, SavedPlaceList, SavedPlaceRename
+from clearway.schemas.account.places import (
+    SavedPlace,
+    SavedPlaceCreate,
+    SavedPlaceList,
+    SavedPlaceRename,
+)
 from clearway.services.places import get_place, list_places, save_place
 
 router = APIRouter(tags=["places"])

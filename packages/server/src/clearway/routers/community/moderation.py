@@ -6,7 +6,7 @@ from fastapi import APIRouter, Depends
 
 from clearway.routers.authorization import require_moderator
 from clearway.routers.dependencies import NowDep, SessionDep
-from clearway.schemas.reports import ModerationDecision, ModerationQueue, Report
+from clearway.schemas.community.reports import ModerationDecision, ModerationQueue, Report
 from clearway.services.reports.moderation import apply_decision, list_queue
 
 router = APIRouter(tags=["moderation"], dependencies=[Depends(require_moderator)])

@@ -7,7 +7,7 @@ from uuid import UUID
 from pydantic import AwareDatetime, Field
 
 from clearway.schemas.common import ApiModel, LatLng, TextLine
-from clearway.schemas.route_requests import Itinerary, PlannedTime, Stops
+from clearway.schemas.navigation.route_requests import Itinerary, PlannedTime, Stops
 
 type TripStatus = Literal["planned", "active", "rerouted", "arrived", "cancelled"]
 DistanceM = Annotated[int, Field(ge=0, le=20_000_000)]

@@ -6,7 +6,7 @@ from fastapi import APIRouter
 
 from clearway.routers.authorization import OptionalUserDep, UserDep
 from clearway.routers.dependencies import NowDep, SessionDep
-from clearway.schemas.trips import Trip, TripCreate, TripList, TripUpdate
+from clearway.schemas.navigation.trips import Trip, TripCreate, TripList, TripUpdate
 from clearway.services.trips import history, lifecycle
 
 router = APIRouter(tags=["trips"])

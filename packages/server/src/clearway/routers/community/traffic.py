@@ -17,7 +17,7 @@ from clearway.routers.dependencies import (
     SettingsDep,
 )
 from clearway.runtime import Runtime
-from clearway.schemas.traffic import ProbeBatch, TrafficLayer
+from clearway.schemas.community.traffic import ProbeBatch, TrafficLayer
 from clearway.services.traffic.monitor import TrafficMonitor
 from clearway.services.traffic.probes.ingestion import UPLOAD_LIMIT, upload_fixes
 from clearway.services.traffic.snapshot import TrafficSnapshot

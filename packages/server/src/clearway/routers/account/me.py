@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from clearway.routers.authorization import UserDep
 from clearway.routers.dependencies import NowDep, SessionDep
-from clearway.schemas.accounts import DataExport, DeletionRequest, User, UserUpdate
+from clearway.schemas.account.users import DataExport, DeletionRequest, User, UserUpdate
 from clearway.services.accounts.deletion import request_deletion
 from clearway.services.accounts.export import build_export
 from clearway.services.accounts.profile import update_profile

@@ -11,7 +11,7 @@ from clearway.errors import InvalidInputError, Problem
 from clearway.routers.authorization import require_moderator
 from clearway.routers.dependencies import NowDep, RuntimeDep, SessionDep
 from clearway.routers.upload_route import MULTIPART_OVERHEAD_BYTES, ModeratorUploadRoute
-from clearway.schemas.pois import PriceImportKind, PriceImportSummary
+from clearway.schemas.navigation.pois import PriceImportKind, PriceImportSummary
 from clearway.services.prices.files.price_file import PriceFile
 from clearway.services.prices.importer import (
     MAX_IMPORT_SIZE_BYTES,

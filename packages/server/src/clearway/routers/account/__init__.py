@@ -1,0 +1,1 @@
+"""Endpoints for sign-in and a user's own data."""

@@ -1,0 +1,1 @@
+"""Endpoints for the reports and traffic that drivers share."""

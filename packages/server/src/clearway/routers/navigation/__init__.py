@@ -1,0 +1,1 @@
+"""Endpoints for search, routes, trips, stops and voices."""

@@ -1,0 +1,1 @@
+"""JSON bodies for sign-in and a user's own data."""

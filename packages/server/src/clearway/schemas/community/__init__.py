@@ -1,0 +1,1 @@
+"""JSON bodies for the reports and traffic that drivers share."""

@@ -1,0 +1,1 @@
+"""JSON bodies for search, routes, trips, stops and voices."""
