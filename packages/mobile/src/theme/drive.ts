@@ -32,8 +32,6 @@ export const driveSizes = {
   tripBarMarker: 14,
   artwork: 48,
   /** Width of the column of panels in landscape. */
-  /** In portrait below this height, a third button would reach the banners. */
-  audioButtonMinHeight: 620,
   sidePanelWidth: 360,
   /** Below this screen height, the maneuver banner shrinks. */
   compactHeight: 640,

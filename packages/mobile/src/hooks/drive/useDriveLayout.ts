@@ -26,7 +26,8 @@ export function useDriveLayout() {
     height,
     margins,
     isCompact: height < driveSizes.compactHeight,
-    hasAudioButton: isLandscape || height >= driveSizes.audioButtonMinHeight,
+    /** On a short upright phone, a third button would reach the banners. */
+    hasAudioButton: isLandscape || height >= driveSizes.compactHeight,
     /** The style that confines a panel to the left column; null in portrait. */
     sidePanel: isLandscape
       ? { marginLeft: margins.left, width: sidePanelWidth }
