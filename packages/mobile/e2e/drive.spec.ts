@@ -10,6 +10,7 @@ import {
   startAirportDrive,
 } from './support/drive';
 import { expect, test } from './support/fixtures';
+import { AIRPORT_QUERY, openPreview, tapGo } from './support/planning';
 import { tapButton } from './support/reports';
 
 test('a driver is guided from Pocitos to the airport', async ({
@@ -17,7 +18,10 @@ test('a driver is guided from Pocitos to the airport', async ({
 }) => {
   const phone = await openPhone();
   const { page } = phone;
-  await startAirportDrive(phone);
+  await openPreview(page, AIRPORT_QUERY);
+  await phone.driveFor(1);
+  await tapGo(page);
+  await expect(getManeuverBanner(page)).toBeVisible();
 
   const { turn } = await findLaneTurn(phone);
   await driveToOffset(phone, turn.startM - 50);
@@ -30,6 +34,7 @@ test('a driver is guided from Pocitos to the airport', async ({
       response.url().includes('/trips/'),
     { timeout: 0 }
   );
+  await skipToOffset(phone, (await getActiveRoute(phone)).distanceM - 300);
   await driveToOffset(phone, Infinity);
   await expect(
     page.getByRole('heading', { name: 'You’ve arrived' })
@@ -76,7 +81,7 @@ test('without GPS, Drive says so and freezes the ETA', async ({
   const estimate = await getTripEstimate(page).textContent();
 
   await phone.setGps(false);
-  await phone.driveFor(180);
+  await phone.evaluate(({ device }) => (device.timeMs += 180_000));
   await expect(page.getByText('Searching for GPS')).toBeVisible();
   await expect(getTripEstimate(page)).toHaveText(estimate!);
 

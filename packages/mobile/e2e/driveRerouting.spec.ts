@@ -13,7 +13,7 @@ import { expect, test } from './support/fixtures';
 import { listDrawnFeatures } from './support/map';
 import { AIRPORT_QUERY, chooseFirstResult, driveTo } from './support/planning';
 import { reportAsAnotherDriver, tapButton } from './support/reports';
-import { signIn } from './support/signIn';
+import { createEmail } from './support/signIn';
 
 test('6 s at 80 m off route bring a new route and a new ETA', async ({
   openPhone,
@@ -96,9 +96,8 @@ test('a stop is added through Search and removed again', async ({
 test('the server accepts the fixes of a driver who shares them', async ({
   openPhone,
 }) => {
-  const phone = await openPhone();
+  const phone = await openPhone({ signedInAs: createEmail() });
   const { page } = phone;
-  await signIn(page);
   await driveTo(page, AIRPORT_QUERY);
   // The server refuses fixes from the future, so the drive starts in the past.
   await phone.evaluate(({ car, device }) => {

@@ -6,10 +6,15 @@ import {
   getBearingAt,
   getPointAt,
 } from '../../src/guidance/geometry';
-import type { Route, Step } from '../../src/services/api.generated';
+import { pickPosition } from '../../src/helpers/positions';
+import type { LatLng, Route, Step } from '../../src/services/api.generated';
+import {
+  driveStarted,
+  type DrivePlan,
+} from '../../src/store/driving/driveSlice';
 import type { Phone } from './Phone';
-import { AIRPORT_QUERY, openPreview, tapGo } from './planning';
-import { createEmail, readMailedCode } from './signIn';
+import { AIRPORT_QUERY } from './planning';
+import { createEmail, createSession } from './signIn';
 
 const CRAWL = { startM: 6600, speedMps: 2, intervalS: 5, fixCount: 120 };
 
@@ -22,11 +27,45 @@ export const getTripEstimate = (page: Page): Locator =>
 export const getActiveRoute = (phone: Phone): Promise<Route> =>
   phone.evaluate(({ store }) => store.getState().drive.active!.plan.route);
 
-/** From Map. The car then waits at the route's start for the test to drive it. */
+async function fetchAirportPlan(
+  { request }: Page,
+  origin: LatLng
+): Promise<DrivePlan> {
+  const search = await request.get('/api/search', {
+    params: { q: AIRPORT_QUERY, ...origin },
+  });
+  const [destination] = (await search.json()).results;
+  const options = await request.post('/api/routes', {
+    data: { origin, destination: pickPosition(destination) },
+  });
+  const [route] = (await options.json()).routes;
+  return { route, destination, stops: [], reachedStopCount: 0 };
+}
+
+/** Skips Search and Route Preview. The car then waits for the test to drive it. */
 export async function startAirportDrive(phone: Phone): Promise<void> {
-  await openPreview(phone.page, AIRPORT_QUERY);
+  await phone.page.waitForFunction(
+    () => window.clearway?.device.positionWatchers.size
+  );
   await phone.driveFor(1);
-  await tapGo(phone.page);
+  const fix = await phone.evaluate(
+    ({ store }) => store.getState().location.fix!
+  );
+  const origin = pickPosition(fix);
+  await phone.evaluate(
+    ({ store }, action) => void store.dispatch(action),
+    driveStarted({
+      id: 'airport-drive',
+      plannedTripId: null,
+      origin,
+      startPosition: origin,
+      startedAtMs: fix.timestampMs,
+      updatedAtMs: fix.timestampMs,
+      plan: await fetchAirportPlan(phone.page, origin),
+      previousDistanceM: 0,
+      declinedRoutes: [],
+    })
+  );
   await expect(getManeuverBanner(phone.page)).toBeVisible();
 }
 
@@ -92,13 +131,8 @@ export function getPoseAt(route: Route, offsetM: number) {
 
 /** A new driver uploads ten minutes at walking pace along `route`. */
 async function uploadCrawl(page: Page, route: Route): Promise<void> {
-  const email = createEmail();
-  await page.request.post('/api/auth/codes', { data: { email } });
-  const code = await readMailedCode(page, email);
-  const session = await page.request.post('/api/auth/sessions', {
-    data: { email, code },
-  });
-  const headers = { Authorization: `Bearer ${(await session.json()).token}` };
+  const { token } = await createSession(page.request, createEmail());
+  const headers = { Authorization: `Bearer ${token}` };
   await page.request.patch('/api/me', {
     headers,
     data: { shareLocation: true },
