@@ -20,17 +20,21 @@ export function createBackgroundDrive(): BackgroundDriveAdapter {
   let isRunning = false;
   let stopWatchingForeground: Unsubscribe | undefined;
 
+  function handleForegroundChange(isForeground: boolean): void {
+    if (!isForeground) return;
+    isRunning = true;
+    // Repeated on each return, because a recreated activity loses the flag.
+    activateKeepAwake();
+    void service?.show(latestTurn);
+  }
+
   return {
-    // A reminder can launch the app invisibly with a stored drive, and Android
-    // throws if a location service starts then. So this waits for the foreground.
+    // A reminder or a car can launch the app without its activity, and Android can
+    // throw if a location service starts then. The car library has its own service.
     async start(nextTurn) {
       latestTurn = nextTurn;
-      stopWatchingForeground = watchForeground(isForeground => {
-        if (!isForeground) return;
-        isRunning = true;
-        // Repeated on each return, because a recreated activity loses the flag.
-        activateKeepAwake();
-        void service?.show(latestTurn);
+      stopWatchingForeground = watchForeground(handleForegroundChange, {
+        includesCar: false,
       });
     },
 

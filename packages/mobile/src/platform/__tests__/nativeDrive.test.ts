@@ -85,8 +85,9 @@ test('iOS posts no notification for the next turn', async () => {
   expect(notifee.displayNotification).not.toHaveBeenCalled();
 });
 
-test('the service waits until the app is visible', async () => {
+test('the service waits until the app is visible on the phone', async () => {
   setDisplayVisible('phone', false);
+  setDisplayVisible('car', true);
   const backgroundDrive = createBackgroundDrive();
   await backgroundDrive.start(NEXT_TURN);
   await backgroundDrive.update(NEXT_TURN);

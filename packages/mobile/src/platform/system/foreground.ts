@@ -8,7 +8,8 @@ import {
 import type { Unsubscribe } from '../types';
 
 export function watchForeground(
-  onChange: (isForeground: boolean) => void
+  onChange: (isForeground: boolean) => void,
+  { includesCar = true } = {}
 ): Unsubscribe {
   const { App: phone, AutoPlayRoot: car } = AutoPlayModules;
   const visibleDisplays = new Set<AutoPlayModules>();
@@ -19,7 +20,8 @@ export function watchForeground(
   function setVisibility(display: AutoPlayModules, isVisible: boolean): void {
     if (isVisible) visibleDisplays.add(display);
     else visibleDisplays.delete(display);
-    const isForeground = visibleDisplays.size > 0;
+    const isForeground =
+      visibleDisplays.has(phone) || (includesCar && visibleDisplays.has(car));
     if (isForeground === wasForeground) return;
     wasForeground = isForeground;
     if (isWatching) onChange(isForeground);
