@@ -138,6 +138,18 @@ function isOutlier(
   );
 }
 
+/** Progress cannot be undone, so an advance that the speed does not explain needs a second fix. */
+function needsConfirmation(
+  { matchedAtMs, offsetM, previousFix, speedMps }: Tracking,
+  fix: Fix,
+  match: Projection
+): boolean {
+  if (!previousFix || matchedAtMs !== previousFix.timestampMs) return false;
+  const meanSpeedMps = ((previousFix.speedMps ?? speedMps) + speedMps) / 2;
+  const expectedM = offsetM + meanSpeedMps * measureElapsedS(fix, matchedAtMs);
+  return match.offsetM > expectedM + POSITION_TOLERANCE_M;
+}
+
 function followMatch(
   tracking: Tracking,
   fix: Fix,
@@ -228,7 +240,7 @@ export function trackFix(
     tracking = isApproaching(tracking, joinDistanceM)
       ? { ...tracking, deviation: null }
       : countDeviation(tracking, fix, candidates);
-  } else if (isTrusted) {
+  } else if (isTrusted && !needsConfirmation(tracking, fix, match)) {
     tracking =
       measureHeadingErrorDeg(fix, match) > WRONG_WAY_ANGLE_DEG
         ? countWrongWay(tracking, fix)

@@ -23,10 +23,19 @@ describe('snapping', () => {
 
   test('jumps forward after a gap in the fixes, without a reroute', () => {
     const replay = startNorthbound()
+      .feedFixes(listFixesAlong('0,520 0,600', 20))
       .skipFixes(30)
-      .feedFixes(listFixesAlong('0,1100 0,1120', 20));
-    expect(replay.state.offsetM).toBeCloseTo(1120, 0);
+      .feedFixes(listFixesAlong('0,1220 0,1221', 20));
+    expect(replay.state.offsetM).toBeCloseTo(1220, 0);
     expect(replay.listEvents('offRoute')).toEqual([]);
+  });
+
+  test('ignores an outlier on the route ahead right after a gap', () => {
+    const replay = startNorthbound()
+      .skipFixes(20)
+      .feedFixes(listFixesAlong('0,930 0,931'))
+      .feedFixes(listFixesAlong('0,720 0,800'));
+    expect(replay.state.offsetM).toBeCloseTo(800, 0);
   });
 
   test('ignores an outlier that lands on the route ahead', () => {
