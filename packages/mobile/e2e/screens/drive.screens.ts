@@ -21,11 +21,11 @@ import {
 import { getStopRows } from '../support/stops';
 
 /** Stops 350 m before a turn with several lanes, with police reported ahead. */
-async function approachTurn(phone: Phone): Promise<void> {
+async function approachTurn(phone: Phone, minLaneCount = 2): Promise<void> {
   await startAirportDrive(phone);
   const route = await getActiveRoute(phone);
   const { startM } = route.steps.find(
-    step => step.spokenText && step.lanes.length > 2
+    step => step.spokenText && step.lanes.length >= minLaneCount
   )!;
   await reportAsAnotherDriver(phone.page, {
     type: 'police',
@@ -39,7 +39,7 @@ async function approachTurn(phone: Phone): Promise<void> {
 test('guidance @readme', async ({ openPhone }) => {
   const phone = await openPhone();
   const { page } = phone;
-  await approachTurn(phone);
+  await approachTurn(phone, 3);
   await captureScreen(page, 'drive');
 
   await getTripEstimate(page).click();
@@ -63,8 +63,8 @@ test('faster route, speeding and audio @readme', async ({ openPhone }) => {
   const { page } = phone;
   await startAirportDrive(phone);
   const route = await getActiveRoute(phone);
-  // Twice, to outnumber the simulated drivers on the same road.
-  await Promise.all([createJam(page, route), createJam(page, route)]);
+  // The crawling drivers must outweigh the simulated ones on the same road.
+  await Promise.all(Array.from({ length: 7 }, () => createJam(page, route)));
   await phone.setSpeed(41);
   await driveToRefresh(phone);
   await expect(page.getByText(/^Faster route/)).toBeVisible();

@@ -12,6 +12,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Poi } from '../../services/api.generated';
 import { selectPoiFilters } from '../../store/pois/poiFiltersSlice';
+import { selectPriceUpdateBlocker } from '../../store/pois/priceUpdates';
 import { fonts } from '../../theme';
 import { AppText } from '../base/AppText';
 
@@ -19,6 +20,9 @@ export function PoiFigure({ poi, timeMs }: { poi: Poi; timeMs: number }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const filters = useAppSelector(selectPoiFilters);
+  const canAddPrice = useAppSelector(
+    state => poi.kind === 'fuel' && !selectPriceUpdateBlocker(state, poi)
+  );
   const figure = formatPoiFigure(poi, filters, formatter);
   const fuelPrice = findFuelPrice(poi, filters.fuelType);
   const isOutdated = fuelPrice && isPriceOutdated(fuelPrice, timeMs);
@@ -38,7 +42,7 @@ export function PoiFigure({ poi, timeMs }: { poi: Poi; timeMs: number }) {
           {figure}
         </AppText>
       )}
-      {figure === null && poi.kind === 'fuel' && (
+      {figure === null && canAddPrice && (
         <AppText variant="row" color="primaryText">
           {t('pois.addPrice')}
         </AppText>
