@@ -4,11 +4,7 @@ import type { LatLng } from '../src/services/api.generated';
 import { findButton } from './support/account';
 import { expect, test } from './support/fixtures';
 import { projectPosition } from './support/map';
-import {
-  chooseFirstResult,
-  getRouteCards,
-  openPreview,
-} from './support/planning';
+import { chooseFirstResult, openPreview } from './support/planning';
 
 /** The puck lies on the road, a few metres from the fix. */
 const CENTER_TOLERANCE_PX = 25;
