@@ -110,6 +110,7 @@ test('a trip cancelled offline is cancelled on the server after a restart online
   app.store.dispatch(cancelPlannedTrip('trip1'));
   await flushPromises();
   await app.stop();
+  await flushPromises();
   app.device.isOnline.set(true);
 
   const { server } = await startTestApp({ device: app.device });
