@@ -57,6 +57,8 @@ test('settings', async ({ openPhone }) => {
   const { page } = await openPhone();
   await openMenuPage(page, 'Settings');
   await captureScreen(page, 'settings');
+  await page.getByText('not for emergency').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-end');
   for (const title of [
     'Voice',
     'Alerts',
@@ -74,8 +76,6 @@ test('settings', async ({ openPhone }) => {
     );
     await goBack(page);
   }
-  await page.getByText('not for emergency').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'settings-end');
 });
 
 test('places and passes', async ({ openPhone }) => {

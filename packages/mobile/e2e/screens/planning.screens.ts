@@ -96,7 +96,10 @@ test('route preview @readme', async ({ openPhone }) => {
 
 test('routes that need a pass', async ({ openPhone }) => {
   const { page } = await openPhone({ pose: DEMO_POSES.plazaIndependencia });
-  await openPreview(page, 'Fortaleza General Artigas');
+  await captureLoading(page, 'preview-loading', /api\/routes/, () =>
+    chooseDestination(page, 'Fortaleza General Artigas')
+  );
+  await waitForRoutes(page);
   await captureScreen(page, 'preview-hidden-route');
   await returnToMap(page);
   await chooseDestination(page, 'Plaza Cagancha');
@@ -118,9 +121,7 @@ test('outside the covered region', async ({ openPhone }) => {
   const { page } = await openPhone({ pose: DEMO_POSES.zurich });
   await page.getByRole('button', { name: 'Show area' }).click();
   await captureScreen(page, 'map-outside-region');
-  await captureLoading(page, 'preview-loading', /api\/routes/, () =>
-    chooseDestination(page, 'Teatro Solis')
-  );
+  await chooseDestination(page, 'Teatro Solis');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'preview-not-covered');
 });

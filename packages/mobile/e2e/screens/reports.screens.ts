@@ -47,6 +47,7 @@ async function openSamplePothole(page: Page): Promise<void> {
 test('Report Sheet @readme', async ({ openPhone }) => {
   const phone = await openPhone({ signedInAs: createEmail() });
   const { page } = phone;
+  await expect(page.getByRole('img', { name: /Speed limit/ })).toBeVisible();
   await disableCountdowns(page);
   await openReportSheet(page);
   await expect(page.getByRole('status')).toBeHidden();

@@ -70,6 +70,7 @@ export const mapSizes = {
   clusterRadius: 40,
   alertSheetHeight: 330,
   itineraryMarker: 20,
+  shortcutMinWidth: 150,
   routeAlertBadge: 20,
   chartBarHeight: 72,
   collapsedMapSheet: 90,

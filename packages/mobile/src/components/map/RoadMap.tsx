@@ -67,7 +67,7 @@ export function RoadMap(props: RoadMapProps) {
   const { hazards, places, labels } = useMarkerOverlays(props);
   const zoom = viewport?.zoom ?? 0;
   const hasRoomForReports =
-    !props.labels?.length || zoom >= MIN_ZOOM_FOR_PINS_AND_LABELS;
+    !props.labels || zoom >= MIN_ZOOM_FOR_PINS_AND_LABELS;
   const reports = useReportOverlay(
     hasRoomForReports ? props : {},
     zoom,

@@ -21,6 +21,7 @@ import {
 } from '../../../services/api.generated';
 import { REFRESH_INTERVAL_MS } from '../../../store/planning/routeListeners';
 import { fonts, sizes, spacing } from '../../../theme';
+import { mapSizes } from '../../../theme/map';
 import { AppText } from '../../base/AppText';
 import { IconBadge } from '../../base/IconBadge';
 import { Touchable } from '../../controls/Touchable';
@@ -125,9 +126,10 @@ function LiveDuration({ place }: { place: SavedPlace }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   shortcut: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: mapSizes.shortcutMinWidth,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
