@@ -32,12 +32,6 @@ export async function chooseFirstResult(
 const openSearch = (page: Page): Promise<void> =>
   page.getByRole('button', { name: 'Where to?' }).click();
 
-/** From Map to the results for `query`. */
-export async function searchPlace(page: Page, query: string): Promise<void> {
-  await openSearch(page);
-  await typeQuery(page, query);
-}
-
 export async function waitForRoutes(page: Page): Promise<void> {
   await expect(getRouteList(page)).toHaveAttribute('aria-busy', 'false');
 }

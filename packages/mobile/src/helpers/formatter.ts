@@ -64,7 +64,10 @@ export function createFormatter({
       maximumFractionDigits: 3,
     }).format(value);
     // Intl gives the ISO code of a foreign currency, and road signs its symbol.
-    return text.replace(currency, () => getCurrencySymbol(currency) ?? currency);
+    return text.replace(
+      currency,
+      () => getCurrencySymbol(currency) ?? currency
+    );
   }
 
   return {

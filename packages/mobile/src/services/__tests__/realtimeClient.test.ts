@@ -1,7 +1,13 @@
 import { EventEmitter, once } from 'node:events';
 import { ScriptedSocketServer } from '../../../dev/realtime/ScriptedSocketServer';
 import type { BoundingBox } from '../api.generated';
-import { computeRetryDelayMs, FIRST_RETRY_DELAY_MS, PING_INTERVAL_MS, RealtimeClient, SESSION_EXPIRED_CLOSE_CODE } from '../realtimeClient';
+import {
+  computeRetryDelayMs,
+  FIRST_RETRY_DELAY_MS,
+  PING_INTERVAL_MS,
+  RealtimeClient,
+  SESSION_EXPIRED_CLOSE_CODE,
+} from '../realtimeClient';
 import { REQUEST_TIMEOUT_MS } from '../serverConnection';
 
 const BBOX: BoundingBox = [-56.2, -34.95, -56.1, -34.85];
@@ -23,7 +29,11 @@ async function breakConnection() {
 }
 
 async function readMessagesUntilPing(connectionIndex: number) {
-  await server.waitUntil(() => server.messagesByConnection[connectionIndex]?.some(({ type }) => type === 'ping'));
+  await server.waitUntil(() =>
+    server.messagesByConnection[connectionIndex]?.some(
+      ({ type }) => type === 'ping'
+    )
+  );
   return server.messagesByConnection[connectionIndex];
 }
 
@@ -66,7 +76,10 @@ test('renews the latest subscription after a reconnect', async () => {
   client.subscribeToArea('route', BBOX);
   jest.advanceTimersByTime(FIRST_RETRY_DELAY_MS);
 
-  expect(await readMessagesUntilPing(1)).toEqual([{ type: 'subscribe', area: 'route', bbox: BBOX }, { type: 'ping' }]);
+  expect(await readMessagesUntilPing(1)).toEqual([
+    { type: 'subscribe', area: 'route', bbox: BBOX },
+    { type: 'ping' },
+  ]);
 });
 
 test('waits longer after a second consecutive failure', async () => {
@@ -100,11 +113,14 @@ test.each([
   { failureCount: 0, random: 0, expectedMs: 500 },
   { failureCount: 3, random: 0.5, expectedMs: 6000 },
   { failureCount: 5000, random: 1, expectedMs: 30_000 },
-])('retries after $expectedMs ms with $failureCount failures and jitter $random', ({ failureCount, random, expectedMs }) => {
-  jest.spyOn(Math, 'random').mockReturnValueOnce(random);
+])(
+  'retries after $expectedMs ms with $failureCount failures and jitter $random',
+  ({ failureCount, random, expectedMs }) => {
+    jest.spyOn(Math, 'random').mockReturnValueOnce(random);
 
-  expect(computeRetryDelayMs(failureCount)).toBe(expectedMs);
-});
+    expect(computeRetryDelayMs(failureCount)).toBe(expectedMs);
+  }
+);
 
 test('treats an unanswered ping as a dead connection', async () => {
   await connectClient();

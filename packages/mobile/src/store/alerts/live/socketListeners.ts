@@ -18,8 +18,7 @@ import {
 import { reportReceived } from './reportsSlice';
 
 function selectIsSocketNeeded(state: RootState): boolean {
-  const isInUse =
-    selectIsForeground(state) || selectIsDriving(state);
+  const isInUse = selectIsForeground(state) || selectIsDriving(state);
   return isInUse && selectIsOnline(state);
 }
 
