@@ -17,3 +17,6 @@ export const signedOut = createAction<{
 }>('app/signedOut');
 
 export const historyDeleted = createAction('app/historyDeleted');
+
+/** Every stored slice returns to its initial state. */
+export const storedDataCleared = createAction('app/storedDataCleared');

@@ -9,6 +9,7 @@ import {
   type PersistMigrate,
   type Storage,
 } from 'redux-persist';
+import { storedDataCleared } from './appEvents';
 
 export const STORAGE_VERSION = 1;
 
@@ -68,6 +69,10 @@ export function createSlicePersister(storage: Storage): PersistSlice {
         // With a timeout, a slow read would start empty and overwrite the data.
         timeout: 0,
       },
-      slice.reducer
+      (state: State | undefined, action) =>
+        slice.reducer(
+          storedDataCleared.match(action) ? undefined : state,
+          action
+        )
     ) as unknown as Reducer<State>;
 }

@@ -15,6 +15,7 @@ import places from './places.json';
 import pois from './pois.json';
 import preview from './preview.json';
 import privacy from './privacy.json';
+import recovery from './recovery.json';
 import reports from './reports.json';
 import search from './search.json';
 import settings from './settings.json';
@@ -35,6 +36,7 @@ export const es = {
   pois,
   preview,
   privacy,
+  recovery,
   reports,
   search,
   settings,
