@@ -10,8 +10,8 @@ const isWideWindow =
 const root = createRoot(document.getElementById('root')!);
 
 if (isWideWindow) {
-  const { Workbench } = await import('./panel/Workbench');
-  root.render(<Workbench />);
+  const { PreviewPage } = await import('./panel/PreviewPage');
+  root.render(<PreviewPage />);
 } else {
   const { startBrowserApp } = await import('./browser/startBrowserApp');
   root.render(startBrowserApp());

@@ -1,6 +1,6 @@
 // SVG drawings of the logo for icons and launch screens.
 
-import { logo } from '../src/theme/logo';
+import { logo } from '../src/theme/drawings/logo';
 
 /** Returns an SVG document that is `pixelSize` pixels square. */
 export type Drawing = (pixelSize: number) => string;

@@ -1,4 +1,4 @@
-.workbench {
+.preview-page {
   color-scheme: light dark;
   display: flex;
   flex: 1;

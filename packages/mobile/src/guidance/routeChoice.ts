@@ -1,6 +1,6 @@
 // Decides whether a route from a refresh replaces the active one.
 
-import { isRouteAllowed } from '../helpers/routeComparison';
+import { isRouteAllowed } from '../helpers/planning/routeComparison';
 import type { LatLng, Route, RouteRefresh } from '../services/api.generated';
 import { decodePath, getPointAt, projectOnPath, type Path } from './geometry';
 

@@ -3,7 +3,7 @@
 import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
-import { logo } from '../../theme/logo';
+import { logo } from '../../theme/drawings/logo';
 
 export function Logo({ size }: { size: number }) {
   const gradientId = useId();

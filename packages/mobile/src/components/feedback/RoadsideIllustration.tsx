@@ -5,7 +5,10 @@ import { View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
 import { palette } from '../../theme';
-import { illustrationSize, sceneryColors } from '../../theme/illustrations';
+import {
+  illustrationSize,
+  sceneryColors,
+} from '../../theme/drawings/illustrations';
 
 interface RoadsideIllustrationProps {
   icon: string;

@@ -2,7 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { computePassStatus } from '../../helpers/passExpiry';
+import { computePassStatus } from '../../helpers/passes/passExpiry';
 import { useToday } from '../../hooks/account/useToday';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectPasses } from '../../store/account/passes/passesSlice';

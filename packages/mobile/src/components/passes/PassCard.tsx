@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PASS_KIND_BADGES } from '../../config/account';
 import { useTheme } from '../../context/ThemeContext';
-import { computePassStatus } from '../../helpers/passExpiry';
+import { computePassStatus } from '../../helpers/passes/passExpiry';
 import type { Pass } from '../../services/api.generated';
 import { icons, palette, radii, sizes, spacing } from '../../theme';
 import { AppText } from '../base/AppText';

@@ -2,11 +2,14 @@
 
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../context/AdaptersContext';
-import { parseCalendarDate, toCalendarDate } from '../../helpers/calendarDates';
+import {
+  parseCalendarDate,
+  toCalendarDate,
+} from '../../helpers/passes/calendarDates';
 import {
   computeDefaultExpiry,
   EXPIRY_NOTICE_DAYS,
-} from '../../helpers/passExpiry';
+} from '../../helpers/passes/passExpiry';
 import { useToday } from '../../hooks/account/useToday';
 import { SwitchRow } from '../controls/SwitchRow';
 import { ListRow } from '../lists/ListRow';

@@ -3,7 +3,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { computeRenewedExpiry } from '../../helpers/passExpiry';
+import { computeRenewedExpiry } from '../../helpers/passes/passExpiry';
 import { useToday } from '../../hooks/account/useToday';
 import { radii, spacing } from '../../theme';
 import { AppText } from '../base/AppText';

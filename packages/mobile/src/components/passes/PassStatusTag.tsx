@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import {
   countDaysBetween,
   parseCalendarDate,
-} from '../../helpers/calendarDates';
-import { computePassStatus } from '../../helpers/passExpiry';
+} from '../../helpers/passes/calendarDates';
+import { computePassStatus } from '../../helpers/passes/passExpiry';
 import { useFormatter } from '../../hooks/useFormatter';
 import { icons } from '../../theme';
 import { Tag } from '../base/Tag';

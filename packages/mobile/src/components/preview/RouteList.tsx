@@ -2,8 +2,8 @@
 
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getSchedule } from '../../helpers/plannedTime';
-import { findRouteAdvantage } from '../../helpers/routeComparison';
+import { getSchedule } from '../../helpers/planning/plannedTime';
+import { findRouteAdvantage } from '../../helpers/planning/routeComparison';
 import { SECOND_MS } from '../../helpers/units';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatter } from '../../hooks/useFormatter';

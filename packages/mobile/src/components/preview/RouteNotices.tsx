@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import {
   findHiddenRoute,
   type HiddenRoute,
-} from '../../helpers/routeComparison';
+} from '../../helpers/planning/routeComparison';
 import { usePassTypeName } from '../../hooks/account/usePassCatalog';
 import { useRequireSignIn } from '../../hooks/account/useRequireSignIn';
 import { useFormatter } from '../../hooks/useFormatter';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PASS_KIND_BADGES, PASS_KINDS } from '../../config/account';
 import { getAlertLabel } from '../../helpers/reportLabels';
-import { hasNoticeableDelay } from '../../helpers/routeComparison';
+import { hasNoticeableDelay } from '../../helpers/planning/routeComparison';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Route } from '../../services/api.generated';

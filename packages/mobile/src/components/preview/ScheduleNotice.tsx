@@ -6,7 +6,7 @@ import {
   formatDayAndTime,
   formatSchedule,
   getSchedule,
-} from '../../helpers/plannedTime';
+} from '../../helpers/planning/plannedTime';
 import { MINUTE_MS } from '../../helpers/units';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatter } from '../../hooks/useFormatter';

@@ -2,7 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 import { PLACE_KIND_ICONS } from '../../config/account';
-import { toDestination } from '../../helpers/savedPlaces';
+import { toDestination } from '../../helpers/planning/savedPlaces';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { SavedPlace, SearchResult } from '../../services/api.generated';
 import { recentPlaceRemoved } from '../../store/planning/recentPlacesSlice';

@@ -1,7 +1,7 @@
 // The server's pass types, and their names in the current language.
 
 import { useTranslation } from 'react-i18next';
-import { parsePassType } from '../../helpers/passTypes';
+import { parsePassType } from '../../helpers/passes/passTypes';
 import { useListPassTypesQuery } from '../../services/api.generated';
 
 export function usePassCatalog() {

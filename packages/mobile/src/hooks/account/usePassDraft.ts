@@ -3,8 +3,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
-import { computeDefaultExpiry } from '../../helpers/passExpiry';
-import { parsePassType } from '../../helpers/passTypes';
+import { computeDefaultExpiry } from '../../helpers/passes/passExpiry';
+import { parsePassType } from '../../helpers/passes/passTypes';
 import { truncateLabel } from '../../helpers/truncateLabel';
 import type { Pass, PassInput, PassKind } from '../../services/api.generated';
 import { usePassCatalog, usePassTypeName } from './usePassCatalog';

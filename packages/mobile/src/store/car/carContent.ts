@@ -2,7 +2,7 @@
 
 import { computeRemainingDurationS } from '../../guidance/timeline';
 import { isSamePosition } from '../../helpers/positions';
-import { toDestination } from '../../helpers/savedPlaces';
+import { toDestination } from '../../helpers/planning/savedPlaces';
 import { roundDistance } from '../../helpers/units';
 import type {
   CarContent,

@@ -3,7 +3,7 @@
 
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
 import { describeError } from '../../helpers/describeError';
-import { isRouteAllowed } from '../../helpers/routeComparison';
+import { isRouteAllowed } from '../../helpers/planning/routeComparison';
 import { i18n } from '../../locales/i18n';
 import type { SearchResult } from '../../services/api.generated';
 import { appStopped } from '../appEvents';

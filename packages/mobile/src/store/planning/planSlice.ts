@@ -5,8 +5,8 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type { PlannedTime } from '../../helpers/plannedTime';
-import { isRouteAllowed } from '../../helpers/routeComparison';
+import type { PlannedTime } from '../../helpers/planning/plannedTime';
+import { isRouteAllowed } from '../../helpers/planning/routeComparison';
 import type {
   LatLng,
   Route,

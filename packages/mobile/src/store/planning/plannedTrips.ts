@@ -2,7 +2,10 @@
 
 import { shallowEqual } from 'react-redux';
 import { describeError } from '../../helpers/describeError';
-import { getSchedule, type PlannedTime } from '../../helpers/plannedTime';
+import {
+  getSchedule,
+  type PlannedTime,
+} from '../../helpers/planning/plannedTime';
 import { i18n } from '../../locales/i18n';
 import {
   api,

@@ -2,7 +2,7 @@
 // names of the places, and a guest cannot list trips.
 
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { PlannedTime, Schedule } from '../../helpers/plannedTime';
+import type { PlannedTime, Schedule } from '../../helpers/planning/plannedTime';
 import { api, type SearchResult } from '../../services/api.generated';
 import { signedOut } from '../appEvents';
 import type { Itinerary } from './planSlice';

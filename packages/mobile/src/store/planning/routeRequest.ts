@@ -1,6 +1,6 @@
 // Builds route requests from the plan, the driver's position and the settings.
 
-import type { PlannedTime } from '../../helpers/plannedTime';
+import type { PlannedTime } from '../../helpers/planning/plannedTime';
 import { api, type RouteRequest } from '../../services/api.generated';
 import {
   buildItineraryRequest,

@@ -4,7 +4,7 @@
 import { measureDistanceM } from '../../guidance/geometry';
 import { describeError } from '../../helpers/describeError';
 import { pickPosition } from '../../helpers/positions';
-import { isRouteAllowed } from '../../helpers/routeComparison';
+import { isRouteAllowed } from '../../helpers/planning/routeComparison';
 import { i18n } from '../../locales/i18n';
 import { isApiError, isTransientError } from '../../services/apiError';
 import { startDrive } from '../driving/driveThunks';

@@ -3,7 +3,7 @@
 import { decodePath, projectOnPath } from '../../guidance/geometry';
 import { getPoiName } from '../../helpers/pois/poiText';
 import { pickPosition } from '../../helpers/positions';
-import { isRouteAllowed } from '../../helpers/routeComparison';
+import { isRouteAllowed } from '../../helpers/planning/routeComparison';
 import { i18n } from '../../locales/i18n';
 import type {
   LatLng,

@@ -7,8 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PLACE_KIND_ICONS } from '../../../config/account';
 import { measureDistanceM } from '../../../guidance/geometry';
-import { isRouteAllowed, isRouteSlow } from '../../../helpers/routeComparison';
-import { toDestination } from '../../../helpers/savedPlaces';
+import {
+  isRouteAllowed,
+  isRouteSlow,
+} from '../../../helpers/planning/routeComparison';
+import { toDestination } from '../../../helpers/planning/savedPlaces';
 import { useRequireSignIn } from '../../../hooks/account/useRequireSignIn';
 import { useSavedPlaces } from '../../../hooks/account/useSavedPlaces';
 import { useCoarsePosition } from '../../../hooks/planning/useCoarsePosition';

@@ -3,7 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatSchedule } from '../../../helpers/plannedTime';
+import { formatSchedule } from '../../../helpers/planning/plannedTime';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';

@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../../context/ThemeContext';
 import { palette, trafficColors } from '../../../theme';
-import { cityColors, type CityColors } from '../../../theme/cityScene';
+import { cityColors, type CityColors } from '../../../theme/drawings/cityScene';
 import { CityBlock } from './CityBlock';
 import {
   BLOCKS,

@@ -1,7 +1,7 @@
 // What stands on one block of the drawn city: buildings and trees.
 
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
-import type { CityColors } from '../../../theme/cityScene';
+import type { CityColors } from '../../../theme/drawings/cityScene';
 import { tracePath, translateTo, type Block, type GridPoint } from './cityPlan';
 
 const FLOOR_HEIGHT = 9;

@@ -9,7 +9,7 @@ import {
   getSampleTimeMs,
   listSamplesAround,
   type PlannedTime,
-} from '../../../helpers/plannedTime';
+} from '../../../helpers/planning/plannedTime';
 import { useRouteRequest } from '../../../hooks/planning/useRouteRequest';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useForecastRouteQuery } from '../../../services/api.generated';

@@ -11,7 +11,7 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { ListSection } from '../../../components/lists/ListSection';
 import { ListSkeleton } from '../../../components/lists/ListSkeleton';
 import { PLACE_KIND_ICONS } from '../../../config/account';
-import { toDestination } from '../../../helpers/savedPlaces';
+import { toDestination } from '../../../helpers/planning/savedPlaces';
 import { useRequireSignIn } from '../../../hooks/account/useRequireSignIn';
 import { useSavedPlaces } from '../../../hooks/account/useSavedPlaces';
 import { useAppDispatch } from '../../../hooks/useStore';

@@ -13,7 +13,7 @@ import {
   suggestTimeAfter,
   validatePlannedTime,
   type PlannedTime,
-} from '../../../helpers/plannedTime';
+} from '../../../helpers/planning/plannedTime';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import type { ScreenProps } from '../../../navigation/types';

@@ -24,7 +24,7 @@ import {
 import { SearchField } from '../../../components/search/SearchField';
 import { SearchResultList } from '../../../components/search/SearchResultList';
 import { useTheme } from '../../../context/ThemeContext';
-import { matchesQuery } from '../../../helpers/placeMatching';
+import { matchesQuery } from '../../../helpers/planning/placeMatching';
 import { useSavedPlaces } from '../../../hooks/account/useSavedPlaces';
 import { useChoosePlace } from '../../../hooks/planning/useChoosePlace';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';

@@ -1,7 +1,10 @@
 // Schedules notifications before each pass expires and on its last day.
 
-import { addPeriod, parseCalendarDate } from '../../../helpers/calendarDates';
-import { EXPIRY_NOTICE_DAYS } from '../../../helpers/passExpiry';
+import {
+  addPeriod,
+  parseCalendarDate,
+} from '../../../helpers/passes/calendarDates';
+import { EXPIRY_NOTICE_DAYS } from '../../../helpers/passes/passExpiry';
 import { i18n } from '../../../locales/i18n';
 import type { NotificationText } from '../../../platform/types';
 import type { Pass } from '../../../services/api.generated';

@@ -2,7 +2,7 @@
 
 import { nanoid } from '@reduxjs/toolkit';
 import { findFasterRoute, staysOnPath } from '../../../guidance/routeChoice';
-import { isRouteAllowed } from '../../../helpers/routeComparison';
+import { isRouteAllowed } from '../../../helpers/planning/routeComparison';
 import type { Fix } from '../../../platform/types';
 import {
   api,

@@ -9,7 +9,7 @@ import {
   startTestApp,
   type TestApp,
 } from '../../../../dev/testing/startTestApp';
-import { roundToMinute } from '../../../helpers/plannedTime';
+import { roundToMinute } from '../../../helpers/planning/plannedTime';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../helpers/units';
 import { signedOut } from '../../appEvents';
 import { cancelPlannedTrip, savePlannedTrip } from '../plannedTrips';

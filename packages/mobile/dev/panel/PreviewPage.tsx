@@ -12,7 +12,7 @@ import { Mailbox } from './Mailbox';
 import { SecondDriverControls } from './SecondDriverControls';
 import './panel.css';
 
-export function Workbench() {
+export function PreviewPage() {
   const [preview, setPreview] = useState<PreviewHandle | null>(null);
   useEffect(() => {
     const handleMessage = ({ data, source }: MessageEvent) => {
@@ -24,7 +24,7 @@ export function Workbench() {
   }, []);
 
   return (
-    <div className="workbench">
+    <div className="preview-page">
       <iframe className="phone" title="Clearway app" src="/" />
       <aside className="panel">
         <header>

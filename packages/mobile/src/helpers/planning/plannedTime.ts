@@ -1,14 +1,14 @@
 // The rules and the wording of a planned departure or arrival time.
 
-import { clampValue } from '../guidance/geometry';
-import { i18n } from '../locales/i18n';
+import { clampValue } from '../../guidance/geometry';
+import { i18n } from '../../locales/i18n';
 import type {
   ErrorCode,
   ForecastSample,
   Route,
-} from '../services/api.generated';
-import type { Formatter } from './formatter';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from './units';
+} from '../../services/api.generated';
+import type { Formatter } from '../formatter';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../units';
 
 const PLANNING_HORIZON_MS = 7 * DAY_MS;
 const SUGGESTION_STEP_MS = 30 * MINUTE_MS;

@@ -1,6 +1,6 @@
 // Compares route options with each other.
 
-import type { Route } from '../services/api.generated';
+import type { Route } from '../../services/api.generated';
 
 const MIN_NOTICEABLE_DURATION_S = 60;
 const SLOW_DELAY_RATIO = 0.15;

@@ -1,7 +1,7 @@
 // Reads the `kind:region` identifier of a pass type.
 
-import { PASS_KINDS } from '../config/account';
-import type { PassKind } from '../services/api.generated';
+import { PASS_KINDS } from '../../config/account';
+import type { PassKind } from '../../services/api.generated';
 
 /** Null for a kind that this version of the app does not know. */
 export function parsePassType(

@@ -1,5 +1,5 @@
-import { buildRoute } from '../../../dev/fixtures/drawnRoutes';
-import { createFormatter } from '../formatter';
+import { buildRoute } from '../../../../dev/fixtures/drawnRoutes';
+import { createFormatter } from '../../formatter';
 import { matchesQuery } from '../placeMatching';
 import {
   findNearestSample,
@@ -7,7 +7,7 @@ import {
   validatePlannedTime,
 } from '../plannedTime';
 import { findHiddenRoute, findRouteAdvantage } from '../routeComparison';
-import { DAY_MS, HOUR_MS } from '../units';
+import { DAY_MS, HOUR_MS } from '../../units';
 
 const NOW_MS = new Date(2027, 0, 11, 22, 0).getTime();
 

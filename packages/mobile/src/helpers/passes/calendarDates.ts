@@ -1,7 +1,7 @@
 // Calendar dates in the API's form (`2027-06-30`), by default in the phone's
 // time zone.
 
-import { DAY_MS } from './units';
+import { DAY_MS } from '../units';
 
 export interface Period {
   days?: number;

@@ -1,6 +1,6 @@
 // Converts a saved place to the shape that trips use.
 
-import type { SavedPlace, SearchResult } from '../services/api.generated';
+import type { SavedPlace, SearchResult } from '../../services/api.generated';
 
 export function toDestination({
   label,

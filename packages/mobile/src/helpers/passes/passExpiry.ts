@@ -1,7 +1,7 @@
 // A pass's status and renewal date, computed on the phone so that both stay
 // right offline. The server decides which routes a pass unlocks.
 
-import type { PassStatus } from '../services/api.generated';
+import type { PassStatus } from '../../services/api.generated';
 import { addPeriod, countDaysBetween, type Period } from './calendarDates';
 
 export const EXPIRY_NOTICE_DAYS = 7;
