@@ -39,7 +39,7 @@ from clearway.services.reports.filters import (
     split_at_antimeridian,
 )
 
-MAX_LISTED_REPORTS = 500
+MAX_LISTED_REPORTS = 200
 SAMPLE_GRID_SIZE = 8
 VERTICES_PER_LINE_PART = 16
 

@@ -13,7 +13,7 @@ from clearway.schemas.common import LatLng
 from clearway.schemas.navigation.route_requests import RouteRequest
 from clearway.services.engine.located_edges import create_exact_location, locate_edges
 from clearway.services.engine.path_edges import TRAFFIC_FREE_SPEED_TYPES
-from clearway.services.engine.routing_engine import EngineError, JsonObject
+from clearway.services.engine.routing_engine import MAX_ACTOR_COUNT, EngineError, JsonObject
 from clearway.services.passes.zones import Zone
 from clearway.services.point_index import DirectedPoint
 from clearway.services.regions.manager import ActiveRegion
@@ -32,6 +32,8 @@ NO_PATH_CODES = {170, 442}
 NOT_COVERED_CODES = {154, 171}
 
 logger = structlog.get_logger()
+# Engine calls release the GIL, so the options of one request are traced in parallel.
+_trace_executor = ThreadPoolExecutor(MAX_ACTOR_COUNT)
 
 
 @dataclass(frozen=True)
@@ -132,9 +134,7 @@ class EngineSearch:
                 ) from error
             raise
         legs = [option["trip"]["legs"][0] for option in (response, *response.get("alternates", ()))]
-        # Engine calls release the GIL, so the traces run in parallel.
-        with ThreadPoolExecutor(len(legs)) as executor:
-            paths = executor.map(self._trace_leg, [leg["shape"] for leg in legs])
+        paths = _trace_executor.map(self._trace_leg, [leg["shape"] for leg in legs])
         return [Leg(path, leg["maneuvers"]) for path, leg in zip(paths, legs, strict=True) if path]
 
     def _trace_leg(self, polyline: str) -> GraphPath | None:
