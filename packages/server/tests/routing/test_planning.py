@@ -77,6 +77,16 @@ def test_forecast_peaks_in_the_rush_hour(scenario, rush_hour):
     assert forecast[rush_hour] > 2 * forecast[rush_hour - timedelta(hours=2)]
 
 
+def test_forecast_has_no_history_for_a_time_with_only_neighboring_history(scenario, rush_hour):
+    depart_at = (rush_hour - timedelta(hours=2)).isoformat()
+    warnings = scenario.post_itinerary("13", departAt=depart_at).json()["warnings"]
+
+    forecast = scenario.post_itinerary("13", path="/routes/forecast", departAt=depart_at).json()
+
+    assert [warning["code"] for warning in warnings] == ["no_traffic_history"]
+    assert forecast["hasTrafficHistory"] is False
+
+
 def test_forecast_for_now_has_no_sample_in_the_past(scenario, clock):
     expected = [clock() + timedelta(minutes=30 * index) for index in range(9)]
 

@@ -17,7 +17,6 @@ def forecast_route(context: RoutingContext, request: RouteRequest) -> RouteForec
     options = filter_least_violating(find_candidates(context, request))
     requested = options[0].schedule
     samples = [ForecastSample(depart_at=requested.depart_at, duration_s=requested.duration_s)]
-    has_history = requested.timing.has_history
     for step_count in sorted(range(1 - SAMPLE_COUNT, SAMPLE_COUNT), key=abs)[1:]:
         depart_at = requested.depart_at + step_count * SAMPLE_INTERVAL
         if (
@@ -27,6 +26,5 @@ def forecast_route(context: RoutingContext, request: RouteRequest) -> RouteForec
             timings = [context.traffic.time_path(item.path.edges, depart_at) for item in options]
             duration_s = round(min(timing.duration_s for timing in timings))
             samples.append(ForecastSample(depart_at=depart_at, duration_s=duration_s))
-            has_history |= any(timing.has_history for timing in timings)
     samples.sort(key=lambda sample: sample.depart_at)
-    return RouteForecast(samples=samples, has_traffic_history=has_history)
+    return RouteForecast(samples=samples, has_traffic_history=requested.timing.has_history)
