@@ -22,6 +22,14 @@ Object.assign(TextInput.State, {
   currentlyFocusedInput: TextInput.State.currentlyFocusedField,
 });
 
+// A phone reports a layout when only a view's padding changes, as the sheet's
+// does under a footer. react-native-web observes the content box and misses it.
+window.ResizeObserver = class extends ResizeObserver {
+  observe(target: Element): void {
+    super.observe(target, { box: 'border-box' });
+  }
+};
+
 function createDevice(): SimulatedDevice {
   const device = new SimulatedDevice();
   device.locale.languageTag = new Intl.NumberFormat().resolvedOptions().locale;
