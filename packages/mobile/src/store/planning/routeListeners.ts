@@ -59,6 +59,12 @@ export function addRouteListeners(startListening: StartListening): void {
       let request = buildRouteRequest(getState());
       if (request) dispatch(routesRequested());
       while (request) {
+        // RTK Query would reuse an equal request in flight, whose answer may
+        // predate the change of user or pass.
+        const runningQuery = dispatch(
+          api.util.getRunningQueryThunk('findRoutes', { routeRequest: request })
+        );
+        if (runningQuery) await listener.pause(runningQuery);
         const { data, error } = await listener.pause(
           dispatch(fetchRoutes(request))
         );

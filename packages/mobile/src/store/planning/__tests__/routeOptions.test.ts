@@ -50,6 +50,29 @@ describe('route options', () => {
     expect(selectSelectedRoute(app.store.getState())?.via).toBe('Main Street');
   });
 
+  test('a pass that changes during a request causes another request', async () => {
+    const app = await startWithPlan([{ via: 'Carpool Way' }]);
+    let sendStaleResponse = () => {};
+    app.server.respondTo(
+      'POST /routes',
+      () =>
+        new Promise(resolve => {
+          sendStaleResponse = () => resolve({ routes: [], warnings: [] });
+        })
+    );
+    app.server.respondTo('DELETE /passes/*', () => null);
+    await dispatchAndFlush(app, routesRetried());
+    serveRoutes(app, [{ via: 'Main Street' }]);
+
+    await app.store.dispatch(
+      api.endpoints.deletePass.initiate({ passId: '1' })
+    );
+    sendStaleResponse();
+    await flushPromises();
+
+    expect(listRoads(app)).toEqual(['Main Street']);
+  });
+
   test('deleting a pass hides the route that needed it', async () => {
     const app = await startWithPlan([{ via: 'Carpool Way' }]);
     serveRoutes(app, [{ via: 'Carpool Way', missingPassTypes: ['hov:UY'] }]);
