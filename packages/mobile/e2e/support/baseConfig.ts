@@ -19,6 +19,8 @@ export function createBaseConfig(
     timeout: 180_000,
     expect: { timeout: 20_000 },
     forbidOnly: Boolean(process.env.CI),
+    // The report lists a test that needed its retry as flaky.
+    retries: process.env.CI ? 1 : 0,
     reporter: 'list',
     use: {
       baseURL: PREVIEW_URL,
