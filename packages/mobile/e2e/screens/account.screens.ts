@@ -3,17 +3,21 @@
 import { DEMO_POSES } from '../../dev/device/demoPoses';
 import {
   addPass,
-  answerDialog,
   choosePlaceToSave,
-  findButton,
-  goBack,
   openSetting,
   readAuthorization,
-} from '../support/account';
+} from '../account/accountSteps';
+import { requestCode } from '../account/signInSteps';
+import { AIRPORT_QUERY, openPreview } from '../planning/planningSteps';
 import { captureScreen, scaleText, VIEWPORTS } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { AIRPORT_QUERY, openPreview } from '../support/planning';
-import { createEmail, openMenuPage, requestCode } from '../support/signIn';
+import {
+  answerDialog,
+  findButton,
+  goBack,
+  openMenuPage,
+} from '../support/screenSteps';
+import { createEmail } from '../support/sessions';
 
 test('onboarding and sign-in', async ({ openPhone }) => {
   const { page } = await openPhone({ isFreshInstall: true });

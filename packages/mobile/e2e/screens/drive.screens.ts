@@ -1,24 +1,21 @@
 // The Drive screen in each of its states and layouts.
 
-import { captureScreen, scaleText, VIEWPORTS } from '../support/captureScreen';
 import {
-  createJam,
-  skipToOffset,
   driveToRefresh,
   getActiveRoute,
   getPoseAt,
   getTripEstimate,
+  skipToOffset,
   startAirportDrive,
-} from '../support/drive';
+} from '../driving/driveSteps';
+import { createJam } from '../driving/trafficJam';
+import { chooseFirstResult } from '../planning/planningSteps';
+import { openReportSheet, reportAsAnotherDriver } from '../reports/reportSteps';
+import { getStopRows } from '../stops/stopSteps';
+import { captureScreen, scaleText, VIEWPORTS } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
-import { chooseFirstResult } from '../support/planning';
-import {
-  openReportSheet,
-  reportAsAnotherDriver,
-  tapButton,
-} from '../support/reports';
-import { getStopRows } from '../support/stops';
+import { tapButton } from '../support/screenSteps';
 
 /** Stops 350 m before a turn with several lanes, with police reported ahead. */
 async function approachTurn(phone: Phone, minLaneCount = 2): Promise<void> {

@@ -1,15 +1,12 @@
 // Map, Search, Route Preview and the departure time, in each of their states.
 
 import { DEMO_POSES } from '../../dev/device/demoPoses';
+import { completeSignIn } from '../account/signInSteps';
 import {
-  captureLoading,
-  captureScreen,
-  scaleText,
-  VIEWPORTS,
-} from '../support/captureScreen';
-import { expect, test } from '../support/fixtures';
-import { dropPin, getMap } from '../support/map';
-import { getTimeSheet, openTimeSheet, pickTime } from '../support/plannedTime';
+  getTimeSheet,
+  openTimeSheet,
+  pickTime,
+} from '../planning/plannedTimeSteps';
 import {
   AIRPORT_QUERY,
   chooseDestination,
@@ -18,8 +15,15 @@ import {
   returnToMap,
   typeQuery,
   waitForRoutes,
-} from '../support/planning';
-import { completeSignIn } from '../support/signIn';
+} from '../planning/planningSteps';
+import {
+  captureLoading,
+  captureScreen,
+  scaleText,
+  VIEWPORTS,
+} from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+import { dropPin, getMap } from '../support/mapSteps';
 
 const AVENIDA_BRASIL = { lat: -34.9125, lng: -56.1505, headingDeg: 150 };
 

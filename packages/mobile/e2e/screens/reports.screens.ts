@@ -1,7 +1,19 @@
 // The Report Sheet, Alert Detail and the moderator's pages, in each state.
 
 import type { Page } from '@playwright/test';
-import { goBack, openSetting } from '../support/account';
+import { openSetting } from '../account/accountSteps';
+import { chooseClips } from '../account/voicePackSteps';
+import {
+  reportPoliceAhead,
+  startSignedInDrive,
+} from '../reports/reportsOnDriveSteps';
+import {
+  getAlertDetail,
+  getReportSheet,
+  listServerReports,
+  openAlertDetail,
+  openReportSheet,
+} from '../reports/reportSteps';
 import {
   captureLoading,
   captureScreen,
@@ -9,21 +21,8 @@ import {
   VIEWPORTS,
 } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import {
-  chooseClips,
-  getAlertDetail,
-  getReportSheet,
-  listServerReports,
-  MODERATOR_EMAIL,
-  openReportSheet,
-  openAlertDetail,
-  tapButton,
-} from '../support/reports';
-import {
-  reportPoliceAhead,
-  startSignedInDrive,
-} from '../support/reportsOnDrive';
-import { createEmail, openMenuPage } from '../support/signIn';
+import { goBack, openMenuPage, tapButton } from '../support/screenSteps';
+import { createEmail, MODERATOR_EMAIL } from '../support/sessions';
 
 /** Disables timeouts of 4 s or more, so that no toast or countdown ends mid-capture. */
 async function disableCountdowns(page: Page): Promise<void> {

@@ -1,12 +1,8 @@
 import { DEMO_POSES } from '../../dev/device/demoPoses';
-import { findButton, findHeading } from '../support/account';
-import { captureScreen, scaleText, VIEWPORTS } from '../support/captureScreen';
-import { driveToOffset, startAirportDrive } from '../support/drive';
-import { expect, test } from '../support/fixtures';
-import { chooseDestination } from '../support/planning';
+import { driveToOffset, startAirportDrive } from '../driving/driveSteps';
+import { chooseDestination } from '../planning/planningSteps';
 import {
   arriveNearParking,
-  chooseOption,
   getParkingRows,
   getStopRows,
   importStationPrices,
@@ -16,7 +12,10 @@ import {
   savePetrolPrice,
   STATION_POSE,
   ZONE_DESTINATION_QUERY,
-} from '../support/stops';
+} from '../stops/stopSteps';
+import { captureScreen, scaleText, VIEWPORTS } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+import { chooseOption, findButton, findHeading } from '../support/screenSteps';
 
 test('along the route', async ({ openPhone }) => {
   const { page } = await openPhone();

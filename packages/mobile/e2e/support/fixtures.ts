@@ -16,7 +16,7 @@ import type { PermissionStatus } from '../../src/platform/types';
 import type { PreferencesState } from '../../src/store/preferencesSlice';
 import { Phone } from './Phone';
 import { applySafeArea } from './safeArea';
-import { createSession } from './signIn';
+import { createSession } from './sessions';
 
 export interface PhoneOptions extends Pick<
   BrowserContextOptions,

@@ -1,19 +1,24 @@
 // Every reason for which the route changes during a drive.
 
 import {
-  createJam,
-  skipToOffset,
+  AIRPORT_QUERY,
+  chooseFirstResult,
+  driveTo,
+} from '../planning/planningSteps';
+import { reportAsAnotherDriver } from '../reports/reportSteps';
+import { expect, test } from '../support/fixtures';
+import { listDrawnFeatures } from '../support/mapSteps';
+import { tapButton } from '../support/screenSteps';
+import { createEmail } from '../support/sessions';
+import {
   driveToRefresh,
   getActiveRoute,
   getPoseAt,
   getTripEstimate,
+  skipToOffset,
   startAirportDrive,
-} from './support/drive';
-import { expect, test } from './support/fixtures';
-import { listDrawnFeatures } from './support/map';
-import { AIRPORT_QUERY, chooseFirstResult, driveTo } from './support/planning';
-import { reportAsAnotherDriver, tapButton } from './support/reports';
-import { createEmail } from './support/signIn';
+} from './driveSteps';
+import { createJam } from './trafficJam';
 
 test('6 s at 80 m off route bring a new route and a new ETA', async ({
   openPhone,

@@ -1,6 +1,8 @@
-import { findButton, openSetting } from './support/account';
-import { expect, test } from './support/fixtures';
-import { createEmail, openMenuPage, signIn } from './support/signIn';
+import { expect, test } from '../support/fixtures';
+import { findButton, openMenuPage } from '../support/screenSteps';
+import { createEmail } from '../support/sessions';
+import { openSetting } from './accountSteps';
+import { signIn } from './signInSteps';
 
 test('settings changed offline follow the user to a second phone', async ({
   openPhone,

@@ -1,20 +1,24 @@
-import { DEMO_POSES } from '../dev/device/demoPoses';
-import { findButton, findHeading, goBack } from './support/account';
+import { DEMO_POSES } from '../../dev/device/demoPoses';
 import {
   driveToOffset,
   getActiveRoute,
   getManeuverBanner,
   getTripEstimate,
   startAirportDrive,
-} from './support/drive';
-import { expect, test } from './support/fixtures';
-import { tapLabel } from './support/map';
-import { chooseDestination } from './support/planning';
-import { MODERATOR_EMAIL } from './support/reports';
-import { createEmail, openMenuPage } from './support/signIn';
+} from '../driving/driveSteps';
+import { chooseDestination } from '../planning/planningSteps';
+import { expect, test } from '../support/fixtures';
+import { tapLabel } from '../support/mapSteps';
+import {
+  chooseOption,
+  findButton,
+  findHeading,
+  goBack,
+  openMenuPage,
+} from '../support/screenSteps';
+import { createEmail, MODERATOR_EMAIL } from '../support/sessions';
 import {
   arriveNearParking,
-  chooseOption,
   getParkingRows,
   getStopRows,
   importStationPrices,
@@ -23,7 +27,7 @@ import {
   savePetrolPrice,
   STATION_POSE,
   ZONE_DESTINATION_QUERY,
-} from './support/stops';
+} from './stopSteps';
 
 const PRICE_PATTERN = /\$U\s[\d.]+/;
 

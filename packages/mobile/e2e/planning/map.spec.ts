@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
-import { DEMO_POSES } from '../dev/device/demoPoses';
-import type { LatLng } from '../src/services/api.generated';
-import { findButton } from './support/account';
-import { expect, test } from './support/fixtures';
-import { projectPosition } from './support/map';
-import { chooseFirstResult, openPreview } from './support/planning';
+import { DEMO_POSES } from '../../dev/device/demoPoses';
+import type { LatLng } from '../../src/services/api.generated';
+import { expect, test } from '../support/fixtures';
+import { projectPosition } from '../support/mapSteps';
+import { findButton } from '../support/screenSteps';
+import { chooseFirstResult, openPreview } from './planningSteps';
 
 /** The puck lies on the road, a few metres from the fix. */
 const CENTER_TOLERANCE_PX = 25;

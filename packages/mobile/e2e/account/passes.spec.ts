@@ -1,11 +1,12 @@
+import { expect, test } from '../support/fixtures';
 import {
-  addPass,
   answerDialog,
   findButton,
   findHeading,
-} from './support/account';
-import { expect, test } from './support/fixtures';
-import { createEmail, openMenuPage } from './support/signIn';
+  openMenuPage,
+} from '../support/screenSteps';
+import { createEmail } from '../support/sessions';
+import { addPass } from './accountSteps';
 
 test('a pass is added, renewed, renamed and deleted', async ({ openPhone }) => {
   const { page } = await openPhone({ signedInAs: createEmail() });

@@ -1,17 +1,18 @@
-import { DEMO_POSES } from '../dev/device/demoPoses';
-import { expect, test } from './support/fixtures';
+import { DEMO_POSES } from '../../dev/device/demoPoses';
+import { completeSignIn } from '../account/signInSteps';
+import { expect, test } from '../support/fixtures';
+import { tapButton } from '../support/screenSteps';
+import { createEmail } from '../support/sessions';
 import {
   countAlertPins,
   getAlertDetail,
   getReportSheet,
   listServerReports,
+  openAlertDetail,
   openReportSheet,
   reportAsAnotherDriver,
   sendReport,
-  openAlertDetail,
-  tapButton,
-} from './support/reports';
-import { completeSignIn, createEmail } from './support/signIn';
+} from './reportSteps';
 
 const DELIVERY_TIMEOUT_MS = 10_000;
 

@@ -1,11 +1,9 @@
 import type { Page } from '@playwright/test';
-import { expect, test } from './support/fixtures';
-import {
-  reportPoliceAhead,
-  startSignedInDrive,
-} from './support/reportsOnDrive';
-import { listServerReports, sendReport, tapButton } from './support/reports';
-import { createEmail } from './support/signIn';
+import { expect, test } from '../support/fixtures';
+import { tapButton } from '../support/screenSteps';
+import { createEmail } from '../support/sessions';
+import { reportPoliceAhead, startSignedInDrive } from './reportsOnDriveSteps';
+import { listServerReports, sendReport } from './reportSteps';
 
 async function readManeuverDistanceKm(page: Page): Promise<number> {
   const distance = page

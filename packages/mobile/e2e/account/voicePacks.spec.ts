@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { expect, test } from './support/fixtures';
-import { chooseClips, MODERATOR_EMAIL, tapButton } from './support/reports';
-import { openMenuPage } from './support/signIn';
+import { expect, test } from '../support/fixtures';
+import { openMenuPage, tapButton } from '../support/screenSteps';
+import { MODERATOR_EMAIL } from '../support/sessions';
+import { chooseClips } from './voicePackSteps';
 
 async function uploadVoicePack(
   page: Page,

@@ -1,12 +1,12 @@
 // Steps on the screens for fuel, charging, parking and price imports.
 
 import { expect, type Locator, type Page } from '@playwright/test';
-import { findButton } from './account';
-import { driveToOffset, getManeuverBanner } from './drive';
-import type { Phone } from './Phone';
-import { AIRPORT_QUERY, openPreview, tapGo } from './planning';
-import { MODERATOR_EMAIL } from './reports';
-import { completeSignIn, openMenuPage, signIn } from './signIn';
+import { completeSignIn, signIn } from '../account/signInSteps';
+import { driveToOffset, getManeuverBanner } from '../driving/driveSteps';
+import { AIRPORT_QUERY, openPreview, tapGo } from '../planning/planningSteps';
+import type { Phone } from '../support/Phone';
+import { findButton, openMenuPage } from '../support/screenSteps';
+import { MODERATOR_EMAIL } from '../support/sessions';
 
 /** The forecourt of a station on 21 de Setiembre. */
 export const STATION_POSE = { lat: -34.91361, lng: -56.16169, headingDeg: 90 };
@@ -19,9 +19,6 @@ export const getStopRows = (page: Page): Locator =>
 
 export const getParkingRows = (page: Page): Locator =>
   page.getByRole('group', { name: 'Parking lots' }).getByRole('button');
-
-export const chooseOption = (page: Page, name: string): Promise<void> =>
-  page.getByRole('radio', { name, exact: true }).click();
 
 /** From Map to the fuel stations on the way to the airport. */
 export async function openAlongRoute(page: Page): Promise<void> {

@@ -1,14 +1,13 @@
 import type { Page } from '@playwright/test';
-import { expect, test } from './support/fixtures';
+import { expect, test } from '../support/fixtures';
+import { openMenuPage, tapButton } from '../support/screenSteps';
+import { createEmail, MODERATOR_EMAIL } from '../support/sessions';
 import {
   countAlertPins,
   getAlertDetail,
-  MODERATOR_EMAIL,
-  reportAsAnotherDriver,
   openAlertDetail,
-  tapButton,
-} from './support/reports';
-import { createEmail, openMenuPage } from './support/signIn';
+  reportAsAnotherDriver,
+} from './reportSteps';
 
 async function flagNewReport(page: Page): Promise<void> {
   await openAlertDetail(page, await reportAsAnotherDriver(page));

@@ -1,7 +1,7 @@
 // Steps from Map to a drive: search a place, preview its routes, tap Go.
 
 import { expect, type Locator, type Page } from '@playwright/test';
-import { goBack } from './account';
+import { goBack } from '../support/screenSteps';
 
 export const AIRPORT_QUERY = 'Aeropuerto de Carrasco';
 

@@ -3,22 +3,16 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { DEMO_POSES } from '../../dev/device/demoPoses';
 import type { Report, ReportCreate } from '../../src/services/api.generated';
-import { findButton } from './account';
-import { getMap, listDrawnFeatures, tapAlert } from './map';
+import { getMap, listDrawnFeatures, tapAlert } from '../support/mapSteps';
+import { tapButton } from '../support/screenSteps';
 
 const FIRST_DRAW_TIMEOUT_MS = 90_000;
-
-export const MODERATOR_EMAIL = 'moderator@example.com';
 
 export const getReportSheet = (page: Page): Locator =>
   page.getByRole('dialog', { name: 'Report' });
 
 export const getAlertDetail = (page: Page): Locator =>
   page.getByRole('dialog', { name: 'Alert', exact: true });
-
-export function tapButton(scope: Page | Locator, name: string): Promise<void> {
-  return findButton(scope, name).click();
-}
 
 export function openReportSheet(page: Page): Promise<void> {
   return page.getByRole('button', { name: /^Report($|,)/ }).click();
@@ -64,24 +58,4 @@ export async function listServerReports(page: Page): Promise<Report[]> {
     params: { bbox: '-57,-35.5,-55.5,-34.5' },
   });
   return (await response.json()).reports;
-}
-
-/** On the voice pack form. Each file holds only a WAV header. */
-export async function chooseClips(
-  page: Page,
-  fileNames: string[]
-): Promise<void> {
-  const chooser = page.waitForEvent('filechooser');
-  await page
-    .getByRole('button', { name: /Choose files|Add more files/ })
-    .click();
-  await (
-    await chooser
-  ).setFiles(
-    fileNames.map(name => ({
-      name,
-      mimeType: 'audio/wav',
-      buffer: Buffer.from('RIFF\x04\0\0\0WAVE'),
-    }))
-  );
 }

@@ -1,14 +1,19 @@
 import type { Page } from '@playwright/test';
-import { DEMO_POSES } from '../dev/device/demoPoses';
-import { answerDialog, findButton, goBack } from './support/account';
-import { expect, test } from './support/fixtures';
+import { DEMO_POSES } from '../../dev/device/demoPoses';
+import { completeSignIn } from '../account/signInSteps';
+import { expect, test } from '../support/fixtures';
+import {
+  answerDialog,
+  findButton,
+  goBack,
+  openMenuPage,
+} from '../support/screenSteps';
 import {
   chooseDestination,
   getRouteCards,
   openPreview,
   returnToMap,
-} from './support/planning';
-import { completeSignIn, openMenuPage } from './support/signIn';
+} from './planningSteps';
 
 const HOV_DESTINATION_QUERY = 'Fortaleza General Artigas';
 

@@ -1,9 +1,10 @@
 // Steps for alerts during a drive.
 
 import { expect } from '@playwright/test';
-import type { Phone } from './Phone';
-import { AIRPORT_QUERY, driveTo } from './planning';
-import { reportAsAnotherDriver, tapButton } from './reports';
+import { AIRPORT_QUERY, driveTo } from '../planning/planningSteps';
+import type { Phone } from '../support/Phone';
+import { tapButton } from '../support/screenSteps';
+import { reportAsAnotherDriver } from './reportSteps';
 
 /** `phone` must be signed in. The car stands at the start of the route until the test sets a speed. */
 export async function startSignedInDrive(phone: Phone): Promise<void> {

@@ -1,5 +1,8 @@
 // Guidance along the route from Pocitos to the airport.
 
+import { AIRPORT_QUERY, openPreview, tapGo } from '../planning/planningSteps';
+import { expect, test } from '../support/fixtures';
+import { tapButton } from '../support/screenSteps';
 import {
   driveToOffset,
   findLaneTurn,
@@ -8,10 +11,7 @@ import {
   getTripEstimate,
   skipToOffset,
   startAirportDrive,
-} from './support/drive';
-import { expect, test } from './support/fixtures';
-import { AIRPORT_QUERY, openPreview, tapGo } from './support/planning';
-import { tapButton } from './support/reports';
+} from './driveSteps';
 
 test('a driver is guided from Pocitos to the airport', async ({
   openPhone,

@@ -1,7 +1,7 @@
 // Steps on the departure time sheet.
 
 import type { Locator, Page } from '@playwright/test';
-import { getDateAfter } from './account';
+import { getDateAfter } from '../support/screenSteps';
 
 export const getTimeSheet = (page: Page): Locator =>
   page.getByRole('dialog', { name: 'When are you going?' });

@@ -1,21 +1,20 @@
-import { DEMO_POSES } from '../dev/device/demoPoses';
-import type { MapContainer } from '../dev/map/BrowserMap';
+import { DEMO_POSES } from '../../dev/device/demoPoses';
+import type { MapContainer } from '../../dev/map/BrowserMap';
+import { expect, test } from '../support/fixtures';
+import { getMap } from '../support/mapSteps';
 import {
   answerDialog,
-  choosePlaceToSave,
   findButton,
   findHeading,
+  openMenuPage,
+} from '../support/screenSteps';
+import { createEmail, readMailedCode } from '../support/sessions';
+import {
+  choosePlaceToSave,
   openPrivacy,
   readAuthorization,
-} from './support/account';
-import { expect, test } from './support/fixtures';
-import { getMap } from './support/map';
-import {
-  createEmail,
-  openMenuPage,
-  readMailedCode,
-  requestCode,
-} from './support/signIn';
+} from './accountSteps';
+import { requestCode } from './signInSteps';
 
 test('a fresh install centers the map on the device and prompts to add home', async ({
   openPhone,

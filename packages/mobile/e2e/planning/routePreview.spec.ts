@@ -1,8 +1,8 @@
-import { findButton } from './support/account';
-import { expect, test } from './support/fixtures';
-import { getTimeSheet, openTimeSheet, pickTime } from './support/plannedTime';
-import { AIRPORT_QUERY, getRouteCards, openPreview } from './support/planning';
-import { createEmail } from './support/signIn';
+import { expect, test } from '../support/fixtures';
+import { findButton } from '../support/screenSteps';
+import { createEmail } from '../support/sessions';
+import { getTimeSheet, openTimeSheet, pickTime } from './plannedTimeSteps';
+import { AIRPORT_QUERY, getRouteCards, openPreview } from './planningSteps';
 
 /** On Avenida de las Américas, the demo's toll road. */
 const TOLL_ROAD_QUERY = '-34.874865, -56.033214';

@@ -1,25 +1,13 @@
 // Steps that the account, settings and pass tests share.
 
-import { expect, type Locator, type Page } from '@playwright/test';
-import type { Phone } from './Phone';
-import { openMenuPage } from './signIn';
-
-export const findButton = (
-  scope: Page | Locator,
-  name: string | RegExp
-): Locator => scope.getByRole('button', { name, exact: true });
-
-export const findHeading = (page: Page, name: string): Locator =>
-  page.getByRole('heading', { name, exact: true });
-
-export const goBack = (page: Page): Promise<void> =>
-  findButton(page, 'Back').click();
-
-export async function answerDialog(page: Page, name: string): Promise<void> {
-  const dialog = page.getByRole('dialog');
-  await findButton(dialog, name).click();
-  await expect(dialog).toBeHidden();
-}
+import { expect, type Page } from '@playwright/test';
+import type { Phone } from '../support/Phone';
+import {
+  findButton,
+  findHeading,
+  getDateAfter,
+  openMenuPage,
+} from '../support/screenSteps';
 
 /** Starts on Settings. */
 export async function openSetting(page: Page, title: string): Promise<void> {
@@ -38,14 +26,6 @@ export async function readAuthorization(phone: Phone) {
     ({ store }) => store.getState().session.token
   );
   return { headers: { Authorization: `Bearer ${token}` } };
-}
-
-/** Returns the phone's calendar date `dayCount` days from today. */
-export function getDateAfter(page: Page, dayCount: number): Promise<string> {
-  return page.evaluate(
-    count => new Date(Date.now() + count * 86_400_000).toLocaleDateString('sv'),
-    dayCount
-  );
 }
 
 interface PassFields {
