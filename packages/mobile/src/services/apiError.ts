@@ -22,8 +22,15 @@ export function isApiError(error: unknown): error is ApiError {
 }
 
 /** Whether the same request may succeed later. */
-export function isTransientError({ status }: ApiError): boolean {
+export function isTransientError(error: unknown): boolean {
+  if (!isApiError(error)) return false;
+  const { status } = error;
   return status === null || status === 429 || status >= 500;
+}
+
+/** Whether the server refused the request, and would refuse it again. */
+export function isPermanentError(error: unknown): boolean {
+  return isApiError(error) && !isTransientError(error);
 }
 
 export function toApiError(error: unknown): ApiError {

@@ -4,14 +4,13 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { i18n } from '../../locales/i18n';
 import { api } from '../../services/api.generated';
 import { tokenRejected } from '../../services/baseApi';
-import { socketConnected } from '../alerts/live/realtimeSlice';
 import { appStarted, appStopped, signedOut } from '../appEvents';
 import {
-  connectivityChanged,
   foregroundChanged,
   selectHasStarted,
   selectIsForeground,
 } from '../device/deviceSlice';
+import { isRetryTrigger } from '../retryTriggers';
 import { toastShown } from '../toastSlice';
 import type { StartListening } from '../types';
 import { revokeStoredToken } from './revokeStoredToken';
@@ -27,7 +26,7 @@ export function addSessionListeners(startListening: StartListening): void {
 
   // The iOS keychain outlives an uninstall, so a first start can find a token too.
   startListening({
-    matcher: isAnyOf(appStarted, connectivityChanged, socketConnected),
+    matcher: isRetryTrigger,
     effect: (_, { dispatch }) => dispatch(revokeStoredToken()),
   });
 

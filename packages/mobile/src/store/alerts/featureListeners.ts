@@ -2,7 +2,7 @@
 
 import { measureDistanceM } from '../../guidance/geometry';
 import type { LatLng } from '../../services/api.generated';
-import { fetchFeatures } from '../../services/realtimeApi';
+import { fetchFeatures } from '../../services/uncachedApi';
 import { selectHasStarted, selectIsOnline } from '../device/deviceSlice';
 import { selectPosition } from '../driving/locationSlice';
 import type { RootState, StartListening } from '../types';
@@ -53,9 +53,7 @@ export function addFeatureListeners(startListening: StartListening): void {
       if (!lastRequest) return;
       cancelActiveListeners();
       hasFailed = false;
-      const { data } = await pause(
-        dispatch(fetchFeatures.initiate(lastRequest, { track: false }))
-      );
+      const { data } = await pause(dispatch(fetchFeatures(lastRequest)));
       hasFailed = !data;
       if (data) dispatch(featuresLoaded(data));
     },

@@ -1,28 +1,42 @@
-// Starts a drive from the car's display, on the fastest route that the driver's
-// settings and passes allow. It leaves the phone's Route Preview as it is.
+// Starts a drive from the car's display. It leaves the phone's Route Preview as it is.
 
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
 import { describeError } from '../../helpers/describeError';
-import { isRouteAllowed } from '../../helpers/planning/routeComparison';
 import { i18n } from '../../locales/i18n';
 import type { SearchResult } from '../../services/api.generated';
 import { appStopped } from '../appEvents';
 import { startDrive } from '../driving/driveThunks';
-import { selectFix, selectLocationPermission } from '../driving/locationSlice';
+import { selectLocationPermission } from '../driving/locationSlice';
+import {
+  planDirectDrive,
+  type DirectDriveFailure,
+} from '../planning/planDirectDrive';
 import { recentPlaceAdded } from '../planning/recentPlacesSlice';
-import { buildRouteRequest, fetchRoutes } from '../planning/routeRequest';
-import type { StartListening } from '../types';
+import type { RootState, StartListening } from '../types';
 
 export const carDestinationChosen = createAction<SearchResult>(
   'car/destinationChosen'
 );
 
-export const carDriveFailed = createAction(
-  'car/driveFailed',
-  (reason: string) => ({
-    payload: { reason },
-  })
+export const carDriveFailed = createAction<{ reason: string }>(
+  'car/driveFailed'
 );
+
+function describeFailure(
+  state: RootState,
+  failure: DirectDriveFailure
+): string {
+  switch (failure.status) {
+    case 'noFix':
+      return selectLocationPermission(state) === 'granted'
+        ? i18n.t('drive.gpsLost.title')
+        : i18n.t('drive.locationOff.title');
+    case 'passRequired':
+      return i18n.t('drive.offRoute.passRequired');
+    case 'failed':
+      return describeError(failure.error);
+  }
+}
 
 export function addCarDriveListener(startListening: StartListening): void {
   startListening({
@@ -32,34 +46,15 @@ export function addCarDriveListener(startListening: StartListening): void {
       cancelActiveListeners();
       if (!carDestinationChosen.match(action)) return;
 
-      const state = getState();
-      const places = { destination: action.payload, stops: [] };
-      const request = buildRouteRequest(state, {
-        ...places,
-        origin: null,
-        plannedTime: null,
-      });
-      if (!request || !selectFix(state)) {
-        const cause =
-          selectLocationPermission(state) === 'granted'
-            ? 'gpsLost'
-            : 'locationOff';
-        dispatch(carDriveFailed(i18n.t(`drive.${cause}.title`)));
-        return;
-      }
-
-      const { data, error } = await pause(dispatch(fetchRoutes(request)));
-      const route = data?.routes.find(isRouteAllowed);
-      if (error || !route) {
+      const result = await pause(dispatch(planDirectDrive(action.payload)));
+      if (result.status === 'planned') {
+        dispatch(recentPlaceAdded(action.payload));
+        dispatch(startDrive(result.drive));
+      } else {
         dispatch(
-          carDriveFailed(
-            error ? describeError(error) : i18n.t('drive.offRoute.passRequired')
-          )
+          carDriveFailed({ reason: describeFailure(getState(), result) })
         );
-        return;
       }
-      dispatch(recentPlaceAdded(places.destination));
-      dispatch(startDrive({ ...places, route, origin: request.origin }));
     },
   });
 }

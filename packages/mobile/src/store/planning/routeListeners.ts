@@ -4,8 +4,9 @@
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { MINUTE_MS } from '../../helpers/units';
-import { api } from '../../services/api.generated';
 import { isApiError } from '../../services/apiError';
+import { fetchRoutes } from '../../services/uncachedApi';
+import { isPassChange } from '../account/passes/passesSlice';
 import { selectUser } from '../account/sessionSlice';
 import { appStopped } from '../appEvents';
 import { selectIsForeground, selectIsOnline } from '../device/deviceSlice';
@@ -18,19 +19,13 @@ import {
   selectItinerary,
   selectPlannedTime,
 } from './planSlice';
-import { buildRouteRequest, fetchRoutes } from './routeRequest';
+import { buildRouteRequest } from './routeRequest';
 
 export const REFRESH_INTERVAL_MS = 2 * MINUTE_MS;
 
 export const routesRetried = createAction('plan/routesRetried');
 
-const isRestartAction = isAnyOf(
-  routesRetried,
-  appStopped,
-  api.endpoints.createPass.matchFulfilled,
-  api.endpoints.updatePass.matchFulfilled,
-  api.endpoints.deletePass.matchFulfilled
-);
+const isRestartAction = isAnyOf(routesRetried, appStopped, isPassChange);
 
 const listRouteInputs = (state: RootState): unknown[] => [
   selectItinerary(state),
@@ -59,12 +54,6 @@ export function addRouteListeners(startListening: StartListening): void {
       let request = buildRouteRequest(getState());
       if (request) dispatch(routesRequested());
       while (request) {
-        // RTK Query would reuse an equal request in flight, whose answer may
-        // predate the change of user or pass.
-        const runningQuery = dispatch(
-          api.util.getRunningQueryThunk('findRoutes', { routeRequest: request })
-        );
-        if (runningQuery) await listener.pause(runningQuery);
         const { data, error } = await listener.pause(
           dispatch(fetchRoutes(request))
         );

@@ -1,7 +1,7 @@
 // Builds route requests from the plan, the driver's position and the settings.
 
 import type { PlannedTime } from '../../helpers/planning/plannedTime';
-import { api, type RouteRequest } from '../../services/api.generated';
+import type { RouteRequest } from '../../services/api.generated';
 import {
   buildItineraryRequest,
   toRequestHeading,
@@ -52,9 +52,3 @@ export function buildRouteRequest(
   }
   return request;
 }
-
-export const fetchRoutes = (routeRequest: RouteRequest) =>
-  api.endpoints.findRoutes.initiate(
-    { routeRequest },
-    { subscribe: false, forceRefetch: true }
-  );

@@ -6,7 +6,8 @@ import { describeError } from '../../helpers/describeError';
 import { pickPosition } from '../../helpers/positions';
 import { isRouteAllowed } from '../../helpers/planning/routeComparison';
 import { i18n } from '../../locales/i18n';
-import { isApiError, isTransientError } from '../../services/apiError';
+import { isTransientError } from '../../services/apiError';
+import { fetchRoutes } from '../../services/uncachedApi';
 import { startDrive } from '../driving/driveThunks';
 import { selectFix } from '../driving/locationSlice';
 import { toastShown } from '../toastSlice';
@@ -18,7 +19,7 @@ import {
   selectRoutes,
   selectSelectedRoute,
 } from './planSlice';
-import { buildRouteRequest, fetchRoutes } from './routeRequest';
+import { buildRouteRequest } from './routeRequest';
 
 /** How far the car may be from where the previewed routes were requested. */
 const MAX_ORIGIN_DISTANCE_M = 50;
@@ -49,13 +50,12 @@ export const startPlannedDrive =
       const { data, error } = await dispatch(fetchRoutes(request));
       if (selectItinerary(getState()) !== itinerary) return;
       // Offline, a route that was previewed from the car is better than none.
-      const canUsePreview =
-        !origin && isApiError(error) && isTransientError(error);
+      const canUsePreview = !origin && isTransientError(error);
       if (error && !canUsePreview) {
         dispatch(toastShown(describeError(error), 'error'));
         return;
       }
-      if (data && !error) routes = data.routes.filter(isRouteAllowed);
+      if (data) routes = data.routes.filter(isRouteAllowed);
     }
 
     const route =
@@ -74,7 +74,7 @@ export const startPlannedDrive =
         origin: pickPosition(fix),
         destination,
         stops,
-        plannedTripId: tripId ?? undefined,
+        plannedTripId: tripId,
       })
     );
   };

@@ -2,10 +2,9 @@
 
 import { isAnyOf } from '@reduxjs/toolkit';
 import { api } from '../../services/api.generated';
-import { isApiError, isTransientError } from '../../services/apiError';
-import { socketConnected } from '../alerts/live/realtimeSlice';
-import { appStarted } from '../appEvents';
-import { connectivityChanged, selectIsOnline } from '../device/deviceSlice';
+import { isTransientError } from '../../services/apiError';
+import { selectIsOnline } from '../device/deviceSlice';
+import { isRetryTrigger } from '../retryTriggers';
 import type { StartListening } from '../types';
 import {
   cancellationQueued,
@@ -17,12 +16,7 @@ export function addTripCancellationListener(
   startListening: StartListening
 ): void {
   startListening({
-    matcher: isAnyOf(
-      appStarted,
-      connectivityChanged,
-      socketConnected,
-      cancellationQueued
-    ),
+    matcher: isAnyOf(isRetryTrigger, cancellationQueued),
     async effect(_, { dispatch, getState }) {
       if (!selectIsOnline(getState())) return;
       for (const tripId of selectUnsentCancellations(getState())) {
@@ -32,7 +26,7 @@ export function addTripCancellationListener(
             { track: false }
           )
         );
-        if (isApiError(error) && isTransientError(error)) return;
+        if (isTransientError(error)) return;
         dispatch(cancellationSettled(tripId));
       }
     },

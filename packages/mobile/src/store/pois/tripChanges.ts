@@ -3,7 +3,6 @@
 import { decodePath, projectOnPath } from '../../guidance/geometry';
 import { getPoiName } from '../../helpers/pois/poiText';
 import { pickPosition } from '../../helpers/positions';
-import { isRouteAllowed } from '../../helpers/planning/routeComparison';
 import { i18n } from '../../locales/i18n';
 import type {
   LatLng,
@@ -19,13 +18,13 @@ import {
 import { changeDriveItinerary, startDrive } from '../driving/driveThunks';
 import { selectTripSummary } from '../driving/guidanceSlice';
 import { selectRouteOffsetM } from '../driving/selectors';
+import { planDirectDrive } from '../planning/planDirectDrive';
 import {
   destinationReplaced,
   selectItinerary,
   selectSelectedRoute,
   stopsChanged,
 } from '../planning/planSlice';
-import { buildRouteRequest, fetchRoutes } from '../planning/routeRequest';
 import { toastShown } from '../toastSlice';
 import type { AppThunk, RootState } from '../types';
 
@@ -81,20 +80,20 @@ export const setPoiAsDestination =
 export const driveToParking =
   (lot: Poi): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
-    const trip = { destination: toPlace(lot), stops: [] };
-    const request = buildRouteRequest(getState(), {
-      ...trip,
-      origin: null,
-      plannedTime: null,
-    });
-    if (!request) {
-      dispatch(toastShown(i18n.t('drive.gpsLost.title'), 'error'));
-      return;
-    }
-    const { routes } = await dispatch(fetchRoutes(request)).unwrap();
+    const result = await dispatch(planDirectDrive(toPlace(lot)));
     const isDismissed = selectTripSummary(getState()) === null;
     if (isDismissed) return;
-    const route = routes.find(isRouteAllowed);
-    if (route) dispatch(startDrive({ ...trip, route, origin: request.origin }));
-    else dispatch(toastShown(i18n.t('preview.passNeeded'), 'error'));
+    switch (result.status) {
+      case 'planned':
+        dispatch(startDrive(result.drive));
+        break;
+      case 'noFix':
+        dispatch(toastShown(i18n.t('drive.gpsLost.title'), 'error'));
+        break;
+      case 'passRequired':
+        dispatch(toastShown(i18n.t('preview.passNeeded'), 'error'));
+        break;
+      case 'failed':
+        throw result.error;
+    }
   };

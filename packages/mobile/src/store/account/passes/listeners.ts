@@ -5,7 +5,7 @@ import { api } from '../../../services/api.generated';
 import { signedOut } from '../../appEvents';
 import type { StartListening } from '../../types';
 import { selectIsSignedIn } from '../sessionSlice';
-import { passesReceived } from './passesSlice';
+import { isPassChange, passesReceived } from './passesSlice';
 import { schedulePassReminders } from './passReminders';
 
 export function addPassListeners(startListening: StartListening): void {
@@ -24,11 +24,7 @@ export function addPassListeners(startListening: StartListening): void {
   });
 
   startListening({
-    matcher: isAnyOf(
-      api.endpoints.createPass.matchFulfilled,
-      api.endpoints.updatePass.matchFulfilled,
-      api.endpoints.deletePass.matchFulfilled
-    ),
+    matcher: isPassChange,
     effect(_, { dispatch }) {
       dispatch(api.util.invalidateTags(['routes']));
     },

@@ -3,7 +3,7 @@
 // applies to every other.
 
 import { api, type User } from '../../../services/api.generated';
-import { isApiError, isTransientError } from '../../../services/apiError';
+import { isTransientError } from '../../../services/apiError';
 import { preferencesChanged } from '../../preferencesSlice';
 import type { AppThunk } from '../../types';
 import { selectUser } from '../sessionSlice';
@@ -69,6 +69,6 @@ export const syncSettings =
       }
       return { shouldRetry: false };
     } catch (error) {
-      return { shouldRetry: isApiError(error) && isTransientError(error) };
+      return { shouldRetry: isTransientError(error) };
     }
   };

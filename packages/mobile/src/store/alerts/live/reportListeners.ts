@@ -2,7 +2,7 @@
 
 import { isAnyOf } from '@reduxjs/toolkit';
 import { api, type SubscriptionArea } from '../../../services/api.generated';
-import { fetchAreaReports } from '../../../services/realtimeApi';
+import { fetchAreaReports } from '../../../services/uncachedApi';
 import { selectIsOnline } from '../../device/deviceSlice';
 import { selectActiveRoute } from '../../driving/driveSlice';
 import type { RootState, StartListening } from '../../types';
@@ -54,9 +54,7 @@ function addFetchListener(
       const bbox = realtime.bboxByArea[area];
       if (!bbox || !selectIsOnline(getState())) return;
       cancelActiveListeners();
-      const { data } = await pause(
-        dispatch(fetchAreaReports.initiate(bbox, { track: false }))
-      );
+      const { data } = await pause(dispatch(fetchAreaReports(bbox)));
       dispatch(areaFetchSettled({ area, hasFailed: !data }));
       if (data)
         dispatch(

@@ -6,17 +6,12 @@ import { getAlertLabel } from '../../../helpers/reportLabels';
 import { MINUTE_MS, SECOND_MS } from '../../../helpers/units';
 import { i18n } from '../../../locales/i18n';
 import { api } from '../../../services/api.generated';
-import { isApiError, isTransientError } from '../../../services/apiError';
+import { isApiError, isPermanentError } from '../../../services/apiError';
 import { selectUser, signedIn } from '../../account/sessionSlice';
-import { appStarted } from '../../appEvents';
-import {
-  connectivityChanged,
-  selectIsForeground,
-  selectIsOnline,
-} from '../../device/deviceSlice';
+import { selectIsForeground, selectIsOnline } from '../../device/deviceSlice';
+import { isRetryTrigger } from '../../retryTriggers';
 import { toastShown } from '../../toastSlice';
 import type { AppThunk, RootState, StartListening } from '../../types';
-import { socketConnected } from '../live/realtimeSlice';
 import { reportReceived } from '../live/reportsSlice';
 import { maintenanceDue } from '../maintenance';
 import {
@@ -35,7 +30,7 @@ const selectOldestItem = (state: RootState) => state.reportQueue.items[0];
 
 /** A 401 is not final: the report waits for its account to sign in again. */
 const isFinalRefusal = (error: unknown): boolean =>
-  isApiError(error) && !isTransientError(error) && error.status !== 401;
+  isApiError(error) && isPermanentError(error) && error.status !== 401;
 
 const dropReport =
   (item: QueuedReport, reason: string): AppThunk =>
@@ -125,13 +120,7 @@ export const submitReport =
 
 export function addQueueListeners(startListening: StartListening): void {
   startListening({
-    matcher: isAnyOf(
-      appStarted,
-      connectivityChanged,
-      maintenanceDue,
-      signedIn,
-      socketConnected
-    ),
+    matcher: isAnyOf(isRetryTrigger, maintenanceDue, signedIn),
     effect: (_, { dispatch }) => dispatch(sendQueuedReports()),
   });
 }

@@ -66,6 +66,16 @@ describe('a destination chosen in the car', () => {
     expect(car.alerts).toMatchObject([{ body: 'Location is off' }]);
   });
 
+  test('again does not share the response of its earlier request', async () => {
+    const { app, chooseDestination } = await startConnectedApp();
+    app.server.respondTo('POST /routes', () => new Promise(() => {}));
+    await chooseDestination();
+    const route = buildTurnRoute();
+    respondWithRoutes(app, route);
+    await chooseDestination();
+    expect(selectActiveRoute(app.store.getState())?.id).toBe(route.id);
+  });
+
   test('is not replaced by the late response for an earlier one', async () => {
     const { app, car, chooseDestination } = await startConnectedApp();
     let sendLateResponse: ((response: unknown) => void) | undefined;

@@ -5,7 +5,7 @@
 import { MINUTE_MS, SECOND_MS } from '../../../helpers/units';
 import type { Fix } from '../../../platform/types';
 import type { Report } from '../../../services/api.generated';
-import { isApiError, isTransientError } from '../../../services/apiError';
+import { isPermanentError } from '../../../services/apiError';
 import { connectivityChanged, selectIsOnline } from '../../device/deviceSlice';
 import type { AppThunk, StartListening } from '../../types';
 import {
@@ -34,8 +34,7 @@ const rerouteFromFix =
     if (result.status === 'passRequired') {
       dispatch(rerouteFailed('passRequired'));
     } else if (result.status === 'failed') {
-      const isRefused =
-        isApiError(result.error) && !isTransientError(result.error);
+      const isRefused = isPermanentError(result.error);
       dispatch(rerouteFailed(isRefused ? 'noRoute' : 'unreachable'));
     }
   };

@@ -11,6 +11,7 @@ import {
   type RouteRequest,
 } from '../../../services/api.generated';
 import { isApiError } from '../../../services/apiError';
+import { fetchRoutes } from '../../../services/uncachedApi';
 import type { AppThunk, RootState } from '../../types';
 import {
   conditionsRefreshed,
@@ -35,7 +36,7 @@ export type RerouteResult =
   | { status: 'changed' | 'superseded' | 'passRequired' }
   | { status: 'failed'; error: unknown };
 
-function buildRouteRequest(
+function buildRerouteRequest(
   state: RootState,
   fix: Fix,
   itinerary: DriveItinerary
@@ -48,7 +49,7 @@ function buildRouteRequest(
 }
 
 /** Resolves with null if a newer request or the drive's end came first. */
-const awaitLatest =
+const awaitLatestResponse =
   <Response>(
     purpose: RequestPurpose,
     fix: Fix,
@@ -93,15 +94,12 @@ export const replaceRoute =
   ): AppThunk<Promise<RerouteResult>> =>
   async (dispatch, getState) => {
     const request = dispatch(
-      api.endpoints.findRoutes.initiate(
-        { routeRequest: buildRouteRequest(getState(), fix, itinerary) },
-        { subscribe: false, forceRefetch: true }
-      )
+      fetchRoutes(buildRerouteRequest(getState(), fix, itinerary))
     );
-    const response = await dispatch(awaitLatest(reason, fix, request));
+    const response = await dispatch(awaitLatestResponse(reason, fix, request));
     if (!response) return { status: 'superseded' };
     const { data, error } = response;
-    if (error || !data) return { status: 'failed', error };
+    if (!data) return { status: 'failed', error };
     const allowedRoutes = data.routes.filter(isRouteAllowed);
     // A renewal only replaces an expired id, so the driver's choice stands.
     const keptPath = reason === 'renewal' ? selectActivePath(getState()) : null;
@@ -153,7 +151,7 @@ export const refreshRoute =
   ): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     const routeRefreshRequest = {
-      ...buildRouteRequest(getState(), fix, itinerary),
+      ...buildRerouteRequest(getState(), fix, itinerary),
       offsetM: selectRouteOffsetM(getState()),
     };
     const request = dispatch(
@@ -162,7 +160,9 @@ export const refreshRoute =
         { track: false }
       )
     );
-    const response = await dispatch(awaitLatest('refresh', fix, request));
+    const response = await dispatch(
+      awaitLatestResponse('refresh', fix, request)
+    );
     if (response?.data) {
       dispatch(applyRefresh(response.data, fix, itinerary));
     } else if (

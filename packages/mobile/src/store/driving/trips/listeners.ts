@@ -3,10 +3,9 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { SECOND_MS } from '../../../helpers/units';
 import { api } from '../../../services/api.generated';
-import { isApiError, isTransientError } from '../../../services/apiError';
-import { socketConnected } from '../../alerts/live/realtimeSlice';
-import { appStarted } from '../../appEvents';
-import { connectivityChanged, selectIsOnline } from '../../device/deviceSlice';
+import { isTransientError } from '../../../services/apiError';
+import { selectIsOnline } from '../../device/deviceSlice';
+import { isRetryTrigger } from '../../retryTriggers';
 import type { AppThunk, StartListening } from '../../types';
 import {
   driveEnded,
@@ -43,7 +42,7 @@ const sendNextStatus =
       : dispatch(
           createTrip.initiate({ tripCreate: fields }, { track: false })
         ));
-    if (isApiError(error) && isTransientError(error)) return false;
+    if (isTransientError(error)) return false;
     dispatch(tripStatusSettled({ driveId, tripId: data?.id ?? tripId }));
     return true;
   };
@@ -73,14 +72,7 @@ export function addTripListeners(startListening: StartListening): void {
   });
 
   startListening({
-    matcher: isAnyOf(
-      appStarted,
-      connectivityChanged,
-      socketConnected,
-      tripStarted,
-      tripRerouted,
-      driveEnded
-    ),
+    matcher: isAnyOf(isRetryTrigger, tripStarted, tripRerouted, driveEnded),
     async effect(_, { dispatch, getState, subscribe, unsubscribe }) {
       // One request at a time keeps the statuses in order.
       unsubscribe();

@@ -1,14 +1,26 @@
-import { buildPlace, toPosition } from '../../../../dev/fixtures/drawnRoutes';
+import {
+  buildPlace,
+  buildRoute,
+  toPosition,
+} from '../../../../dev/fixtures/drawnRoutes';
 import { buildPoi } from '../../../../dev/fixtures/pois';
-import { startTestDrive } from '../../../../dev/testing/driveActions';
+import {
+  driveAlong,
+  startTestDrive,
+} from '../../../../dev/testing/driveActions';
 import { Failure } from '../../../../dev/testing/FixedJsonServer';
 import {
   dispatchAndFlush,
   startWithPlan,
 } from '../../../../dev/testing/planningActions';
+import { flushPromises } from '../../../../dev/testing/startTestApp';
+import { selectIsDriving } from '../../driving/driveSlice';
+import { tripSummaryDismissed } from '../../driving/guidanceSlice';
+import { manualPositionSet } from '../../driving/locationSlice';
 import { stopsChanged } from '../../planning/planSlice';
 import {
   addPoiAsStop,
+  driveToParking,
   selectTripItinerary,
   setPoiAsDestination,
 } from '../tripChanges';
@@ -51,4 +63,43 @@ test('a drive keeps its stops when no route to the new one arrives', async () =>
 
   expect(await store.dispatch(addPoiAsStop(STATION))).toBe(false);
   expect(selectTripItinerary(store.getState()).stops).toEqual([]);
+});
+
+describe('a drive to parking', () => {
+  const LOT = buildPoi('Lot', toPosition('0,400'));
+
+  async function arriveAtDestination() {
+    const app = await startTestDrive({ route: buildRoute('0,0 0,100') });
+    await driveAlong(app, '0,0 0,100');
+    return app;
+  }
+
+  test('starts from the arrival summary', async () => {
+    const { store } = await arriveAtDestination();
+
+    await store.dispatch(driveToParking(LOT));
+
+    expect(selectTripItinerary(store.getState()).destination?.name).toBe('Lot');
+  });
+
+  test('does not start if the summary closes during its request', async () => {
+    const { store } = await arriveAtDestination();
+
+    const request = store.dispatch(driveToParking(LOT));
+    store.dispatch(tripSummaryDismissed());
+    await request;
+
+    expect(selectIsDriving(store.getState())).toBe(false);
+  });
+
+  test('does not start from a manual start point', async () => {
+    const { device, store } = await arriveAtDestination();
+    store.dispatch(manualPositionSet(buildPlace('Hotel', '0,0')));
+    device.changeLocationPermission('denied');
+    await flushPromises();
+
+    await store.dispatch(driveToParking(LOT));
+
+    expect(selectIsDriving(store.getState())).toBe(false);
+  });
 });
