@@ -7,6 +7,7 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import type { DeclinedRoute } from '../../guidance/routeChoice';
+import { isSamePosition, pickPosition } from '../../helpers/positions';
 import type {
   DelayCause,
   LatLng,
@@ -71,17 +72,38 @@ interface DriveEnd {
   summary: TripSummary | null;
 }
 
-const initialState: { active: ActiveDrive | null } = { active: null };
+interface DriveState {
+  active: ActiveDrive | null;
+  /** The stops and destinations that the active drive had in earlier plans only. */
+  formerWaypoints: LatLng[];
+}
+
+const initialState: DriveState = { active: null, formerWaypoints: [] };
+
+export const listWaypoints = ({ stops, destination }: DrivePlan): LatLng[] => [
+  ...stops,
+  destination,
+];
 
 export const driveSlice = createSlice({
   name: 'drive',
   initialState,
   reducers: {
-    driveStarted(state, action: PayloadAction<ActiveDrive>) {
-      state.active = action.payload;
-    },
-    planChanged({ active }, { payload }: PayloadAction<PlanChange>) {
+    driveStarted: (_, action: PayloadAction<ActiveDrive>) => ({
+      ...initialState,
+      active: action.payload,
+    }),
+    planChanged(
+      { active, formerWaypoints },
+      { payload }: PayloadAction<PlanChange>
+    ) {
       if (!active) return;
+      const waypoints = listWaypoints(payload.plan);
+      for (const previous of listWaypoints(active.plan)) {
+        if (!waypoints.some(waypoint => isSamePosition(waypoint, previous))) {
+          formerWaypoints.push(pickPosition(previous));
+        }
+      }
       active.plan = payload.plan;
       active.updatedAtMs = payload.timeMs;
       active.previousDistanceM = payload.previousDistanceM;

@@ -1,4 +1,4 @@
-// The course that guidance follows, and the car's place on it.
+// The course that guidance follows, and the car's position on it.
 
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import {
@@ -41,6 +41,7 @@ import {
 } from '../alerts/selectors';
 import type { RootState } from '../types';
 import {
+  listWaypoints,
   selectActiveRoute,
   selectDrivePlan,
   selectIsDriving,
@@ -59,7 +60,7 @@ const selectCourseWithoutAlerts = createSelector(
   [selectDrivePlan, selectRoadAhead],
   (plan, road): Course | null =>
     plan
-      ? createRouteCourse(plan.route, [...plan.stops, plan.destination])
+      ? createRouteCourse(plan.route, listWaypoints(plan))
       : road && createRoadCourse(road)
 );
 

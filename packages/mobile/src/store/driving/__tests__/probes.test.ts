@@ -66,16 +66,41 @@ test('withdrawing consent discards the fixes not yet uploaded', async () => {
   expect(listUploadedOffsetsM(app)[0]).toBe(510);
 });
 
-test('the 300 m around a reached stop stay private after a reroute', async () => {
-  const app = await startDriveWithSharing(true, {
-    route: buildRoute('0,0 0,2000', { steps: [buildStep('arrive_stop', 500)] }),
-    stops: [buildPlace('Clinic', '0,500')],
+describe('the 300 m around a reached stop that a reroute dropped stay private', () => {
+  async function rerouteAtStop(shareLocation: boolean) {
+    const app = await startDriveWithSharing(shareLocation, {
+      route: buildRoute('0,0 0,2000', {
+        steps: [buildStep('arrive_stop', 500)],
+      }),
+      stops: [buildPlace('Clinic', '0,500')],
+    });
+    await driveAlong(app, '0,10 0,510', 20);
+    respondWithRoutes(app, buildRoute('0,510 0,2000'));
+    await app.store.dispatch(changeDriveItinerary({}));
+    return app;
+  }
+
+  test('as the drive continues', async () => {
+    const app = await rerouteAtStop(true);
+    await driveAlong(app, '0,530 0,1330', 20);
+    expect(listUploadedOffsetsM(app)[0]).toBe(810);
   });
-  await driveAlong(app, '0,10 0,510', 20);
-  respondWithRoutes(app, buildRoute('0,510 0,2000'));
-  await app.store.dispatch(changeDriveItinerary({}));
-  await driveAlong(app, '0,530 0,1330', 20);
-  expect(listUploadedOffsetsM(app)[0]).toBe(810);
+
+  test('after a restart', async () => {
+    const { adapters, device, stop } = await rerouteAtStop(true);
+    await adapters.secureStorage.writeToken('token');
+    await stop();
+    const app = await startTestApp({ device });
+    await driveAlong(app, '0,530 0,1330', 20);
+    expect(listUploadedOffsetsM(app)[0]).toBe(810);
+  });
+
+  test('when sharing is turned on afterward', async () => {
+    const app = await rerouteAtStop(false);
+    setSharing(app, true);
+    await driveAlong(app, '0,530 0,1330', 20);
+    expect(listUploadedOffsetsM(app)[0]).toBe(810);
+  });
 });
 
 test('the 300 m around the phone’s position at Go stay private with another origin', async () => {

@@ -7,7 +7,11 @@ import { api, type LatLng } from '../../../services/api.generated';
 import { selectUser } from '../../account/sessionSlice';
 import { selectIsOnline } from '../../device/deviceSlice';
 import type { AppThunk, RootState, StartListening } from '../../types';
-import { selectActiveDrive, type ActiveDrive } from '../driveSlice';
+import {
+  listWaypoints,
+  selectActiveDrive,
+  type ActiveDrive,
+} from '../driveSlice';
 import { fixReceived } from '../locationSlice';
 
 const PRIVACY_RADIUS_M = 300;
@@ -18,15 +22,29 @@ const MAX_ACCURACY_M = 30;
 const selectSharedDrive = (state: RootState): ActiveDrive | null =>
   selectUser(state)?.shareLocation ? selectActiveDrive(state) : null;
 
-const isPrivate = (fix: Fix, privatePlaces: LatLng[]): boolean =>
-  privatePlaces.some(place => measureDistanceM(fix, place) <= PRIVACY_RADIUS_M);
+function selectPrivatePositions(state: RootState): LatLng[] {
+  const { active, formerWaypoints } = state.drive;
+  if (!active) return [];
+  return [
+    active.origin,
+    active.startPosition,
+    ...listWaypoints(active.plan),
+    ...formerWaypoints,
+  ];
+}
+
+const isPrivate = (fix: Fix, privatePositions: LatLng[]): boolean =>
+  privatePositions.some(
+    position => measureDistanceM(fix, position) <= PRIVACY_RADIUS_M
+  );
 
 /** A failed batch is not retried, because it describes traffic only briefly. */
 const uploadBatch =
-  (batch: Fix[], privatePlaces: LatLng[]): AppThunk =>
+  (batch: Fix[]): AppThunk =>
   (dispatch, getState) => {
+    const privatePositions = selectPrivatePositions(getState());
     const fixes = batch
-      .filter(fix => !isPrivate(fix, privatePlaces))
+      .filter(fix => !isPrivate(fix, privatePositions))
       .map(({ lat, lng, timestampMs }) => ({
         lat,
         lng,
@@ -44,23 +62,12 @@ const uploadBatch =
 
 export function addProbeListeners(startListening: StartListening): void {
   let batch: Fix[] = [];
-  // It only grows during a drive, because a reroute drops the stops already reached.
-  const privatePlaces = new Set<LatLng>();
 
   startListening({
     predicate: (_, state, previousState) =>
-      selectSharedDrive(state) !== selectSharedDrive(previousState),
-    effect(_, { getOriginalState, getState }) {
-      const drive = selectSharedDrive(getState());
-      if (drive?.id !== selectSharedDrive(getOriginalState())?.id) {
-        batch = [];
-        privatePlaces.clear();
-      }
-      if (!drive) return;
-      const { origin, startPosition, plan } = drive;
-      [origin, startPosition, plan.destination, ...plan.stops].forEach(place =>
-        privatePlaces.add(place)
-      );
+      selectSharedDrive(state)?.id !== selectSharedDrive(previousState)?.id,
+    effect() {
+      batch = [];
     },
   });
 
@@ -72,7 +79,7 @@ export function addProbeListeners(startListening: StartListening): void {
       batch.push(fix);
       const [firstFix = fix] = batch;
       if (fix.timestampMs - firstFix.timestampMs < BATCH_DURATION_MS) return;
-      dispatch(uploadBatch(batch, [...privatePlaces]));
+      dispatch(uploadBatch(batch));
       // Consecutive batches share a fix, so that no stretch lies between them.
       batch = [fix];
     },
