@@ -5,6 +5,7 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
+import { measureDistanceM } from '../../guidance/geometry';
 import {
   createGuidanceState,
   switchCourse,
@@ -12,7 +13,7 @@ import {
   type GuidanceState,
 } from '../../guidance/state';
 import { SECOND_MS } from '../../helpers/units';
-import type { Report, RoadAhead } from '../../services/api.generated';
+import type { LatLng, Report, RoadAhead } from '../../services/api.generated';
 import { signedOut } from '../appEvents';
 import {
   driveEnded,
@@ -24,6 +25,8 @@ import { fixReceived } from './locationSlice';
 
 /** Bounds a question that no screen was there to show, as in the background. */
 const PASSED_REPORT_LIFETIME_MS = 30 * SECOND_MS;
+/** Closes a summary that the driver cannot dismiss, as with a locked phone. */
+const MAX_SUMMARY_DISTANCE_M = 500;
 
 interface GuidanceSliceState {
   machine: GuidanceState;
@@ -31,6 +34,8 @@ interface GuidanceSliceState {
   road: RoadAhead | null;
   passedReport: { report: Report; expiresAtMs: number } | null;
   tripSummary: TripSummary | null;
+  /** Where the last drive ended. The destination's pin can be far from any road. */
+  endPosition: LatLng | null;
 }
 
 const initialState: GuidanceSliceState = {
@@ -38,6 +43,7 @@ const initialState: GuidanceSliceState = {
   road: null,
   passedReport: null,
   tripSummary: null,
+  endPosition: null,
 };
 
 export const guidanceEventEmitted = createAction<GuidanceEvent>(
@@ -62,6 +68,12 @@ export const guidanceSlice = createSlice({
       state.machine = switchCourse(state.machine, {
         startedAtMs: payload.timeMs,
       });
+      // Without a road the machine gets no fixes, so nothing else would end these.
+      if (!payload.road) {
+        state.machine.isGpsLost = false;
+        state.machine.isSpeeding = false;
+        state.machine.speedingSinceMs = null;
+      }
     },
     passedReportDismissed(state) {
       state.passedReport = null;
@@ -85,9 +97,10 @@ export const guidanceSlice = createSlice({
           reachedWaypointCount: payload.plan.reachedStopCount,
         });
       })
-      .addCase(driveEnded, (_, action) => ({
+      .addCase(driveEnded, (state, action) => ({
         ...initialState,
         tripSummary: action.payload.summary,
+        endPosition: state.machine.tracking.previousFix,
       }))
       .addCase(guidanceEventEmitted, (state, { payload: event }) => {
         const fix = state.machine.tracking.previousFix;
@@ -103,6 +116,13 @@ export const guidanceSlice = createSlice({
           fix.timestampMs > state.passedReport.expiresAtMs
         ) {
           state.passedReport = null;
+        }
+        if (
+          state.tripSummary &&
+          state.endPosition &&
+          measureDistanceM(state.endPosition, fix) > MAX_SUMMARY_DISTANCE_M
+        ) {
+          state.tripSummary = null;
         }
       })
       .addCase(signedOut, (state, action) =>

@@ -1,10 +1,19 @@
 import { buildHazard, buildRoute } from '../../../../dev/fixtures/drawnRoutes';
-import { driveAlong, emitFixes } from '../../../../dev/testing/driveActions';
+import {
+  driveAlong,
+  emitFixes,
+  startTestDrive,
+} from '../../../../dev/testing/driveActions';
 import { listParkedFixes } from '../../../../dev/testing/simulateDrive';
-import { startTestApp } from '../../../../dev/testing/startTestApp';
+import {
+  flushPromises,
+  startTestApp,
+} from '../../../../dev/testing/startTestApp';
 import { preferencesChanged } from '../../preferencesSlice';
+import { checkGpsSignal } from '../effects/guidance';
 import {
   selectCurrentRoadName,
+  selectIsGpsLost,
   selectIsSpeeding,
   selectSpeedLimit,
 } from '../selectors';
@@ -36,6 +45,13 @@ test('the speed warning works without a route', async () => {
   const app = await startOnRoad();
   await driveAlong(app, '0,0 0,100', 20);
   expect(selectIsSpeeding(app.store.getState())).toBe(true);
+});
+
+test('the speed warning ends where no road is known', async () => {
+  const app = await startOnRoad();
+  app.server.respondTo('GET /roads/current', () => ({ road: null }));
+  await driveAlong(app, '0,0 0,400', 20);
+  expect(selectIsSpeeding(app.store.getState())).toBe(false);
 });
 
 test('a hazard ahead is spoken without a route', async () => {
@@ -74,4 +90,35 @@ test('turning off loads the new road with the new heading', async () => {
   expect(
     app.server.listRequests('GET /roads/current').at(-1)?.params
   ).toMatchObject({ headingDeg: 90 });
+});
+
+test.each([
+  { distanceM: 480, expected: undefined },
+  { distanceM: 540, expected: 45 },
+])(
+  '$distanceM m after an arrival that nobody dismissed, the limit is $expected',
+  async ({ distanceM, expected }) => {
+    const app = await startOnRoad();
+    await startTestDrive({ app, route: buildRoute('0,0 0,10') });
+    app.server.respondTo('GET /roads/current', () => ({
+      road: { ...road, geometry: buildRoute('0,480 0,1980').geometry },
+    }));
+    await driveAlong(app, `0,0 0,${distanceM}`);
+    expect(selectSpeedLimit(app.store.getState())?.value).toBe(expected);
+  }
+);
+
+test('a fix ends a loss of GPS also where no road is known', async () => {
+  const app = await startOnRoad();
+  let sendResponse = () => {};
+  app.server.respondTo(
+    'GET /roads/current',
+    () => new Promise(resolve => (sendResponse = () => resolve({ road: null })))
+  );
+  await driveAlong(app, '0,0 60,0');
+  app.store.dispatch(checkGpsSignal(10_000));
+  sendResponse();
+  await flushPromises();
+  await emitFixes(app, listParkedFixes('60,0', 1));
+  expect(selectIsGpsLost(app.store.getState())).toBe(false);
 });
