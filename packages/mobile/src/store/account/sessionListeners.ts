@@ -4,7 +4,12 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { i18n } from '../../locales/i18n';
 import { api } from '../../services/api.generated';
 import { tokenRejected } from '../../services/baseApi';
-import { appStarted, appStopped, signedOut } from '../appEvents';
+import {
+  appStarted,
+  appStopped,
+  signedOut,
+  storedDataCleared,
+} from '../appEvents';
 import {
   foregroundChanged,
   selectHasStarted,
@@ -22,6 +27,15 @@ export function addSessionListeners(startListening: StartListening): void {
   startListening({
     actionCreator: tokenRejected,
     effect: (_, { dispatch }) => dispatch(expireSession()),
+  });
+
+  // Clearing resets the slices, but not the API cache, the keychain or reminders.
+  startListening({
+    actionCreator: storedDataCleared,
+    effect(_, { dispatch, getOriginalState }) {
+      if (selectIsSignedIn(getOriginalState()))
+        dispatch(signedOut({ reason: 'requested' }));
+    },
   });
 
   // The iOS keychain outlives an uninstall, so a first start can find a token too.

@@ -4,7 +4,12 @@
 import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import { findVoiceLanguage } from '../../../config/voices';
 import { SECOND_MS } from '../../../helpers/units';
-import { appStarted, appStopped, signedOut } from '../../appEvents';
+import {
+  appStarted,
+  appStopped,
+  signedOut,
+  storedDataCleared,
+} from '../../appEvents';
 import { selectIsForeground, selectIsOnline } from '../../device/deviceSlice';
 import { preferencesChanged } from '../../preferencesSlice';
 import type { RootState, StartListening } from '../../types';
@@ -31,7 +36,7 @@ function affectsSync(
 
 export function addSettingsListeners(startListening: StartListening): void {
   startListening({
-    actionCreator: appStarted,
+    matcher: isAnyOf(appStarted, storedDataCleared),
     effect(_, { dispatch, extra, getState }) {
       const state = getState();
       if (state.preferences.hasCompletedOnboarding || selectIsSignedIn(state))
