@@ -4,7 +4,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import { i18n } from '../../locales/i18n';
 import type { CarAlert } from '../../platform/car/types';
 import { driveEnded, planChanged } from '../driving/driveSlice';
-import { describeAlertAhead } from '../driving/effects/deviceFeedback';
+import { describeAlertAhead } from '../driving/effects/warnings';
 import { guidanceEventEmitted } from '../driving/guidanceSlice';
 import { detourNotFound } from '../driving/rerouting/reroutingSlice';
 import { undoFasterRoute } from '../driving/rerouting/reroutingThunks';

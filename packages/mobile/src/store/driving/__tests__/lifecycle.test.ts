@@ -119,6 +119,18 @@ describe('in the background', () => {
   );
 });
 
+test('the end of a drive withdraws its alert notification', async () => {
+  const app = await startTestDrive({
+    route: buildTurnRoute({ hazards: [buildHazard('speed_bump', 600)] }),
+  });
+  const show = jest.spyOn(app.adapters.notifications, 'show');
+  const cancel = jest.spyOn(app.adapters.notifications, 'cancel');
+  app.device.isForeground.set(false);
+  await driveAlong(app, '0,0 0,200');
+  app.store.dispatch(endDrive());
+  expect(cancel).toHaveBeenCalledWith(show.mock.lastCall![0]);
+});
+
 test('an alert vibrates the phone', async () => {
   const { device } = await startTestDrive({
     route: buildTurnRoute({ hazards: [buildHazard('speed_bump', 300)] }),
