@@ -22,6 +22,8 @@ export class SimulatedDevice {
   readonly isOnline = new Observable(true);
   readonly isForeground = new Observable(true);
   readonly hasGps = new Observable(true);
+  /** Android's system-wide location setting. */
+  readonly isLocationEnabled = new Observable(true);
   /** A request turns `undetermined` into `granted`; `denied` stays. */
   readonly locationPermission = new Observable<PermissionStatus>(
     'undetermined'
@@ -53,7 +55,11 @@ export class SimulatedDevice {
   /** Advances the clock by one second, then delivers a fix if GPS works. */
   emitFix(fix: Pick<Fix, 'lat' | 'lng'> & Partial<Fix>): void {
     this.timeMs += 1000;
-    if (!this.hasGps.get() || this.locationPermission.get() !== 'granted')
+    if (
+      !this.hasGps.get() ||
+      !this.isLocationEnabled.get() ||
+      this.locationPermission.get() !== 'granted'
+    )
       return;
     const completeFix = {
       timestampMs: this.timeMs,

@@ -42,6 +42,10 @@ export function createSimulatedAdapters(
         }
         return device.locationPermission.get();
       },
+      watchEnabled: device.isLocationEnabled.watch,
+      openSettings() {
+        device.settingsOpenCount += 1;
+      },
       watchPosition(onFix) {
         device.positionWatchers.add(onFix);
         return () => device.positionWatchers.delete(onFix);

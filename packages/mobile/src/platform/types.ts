@@ -29,6 +29,10 @@ export interface Clock {
 export interface LocationAdapter {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
+  /** The system-wide setting. Calls `onChange` with the current value first. */
+  watchEnabled(onChange: (isEnabled: boolean) => void): Unsubscribe;
+  /** Opens the system-wide setting while it is off, and otherwise the app's permissions. */
+  openSettings(): void;
   watchPosition(onFix: (fix: Fix) => void): Unsubscribe;
 }
 

@@ -42,6 +42,7 @@ function createNativeModule<Name extends string>(...methodNames: Name[]) {
 }
 
 export const nativeModules = {
+  LocationSettingAndroid: createNativeModule('isEnabled', 'onEnabledChange'),
   MediaControl: createNativeModule(
     'hasAccess',
     'requestAccess',
@@ -84,6 +85,11 @@ export function setPlatform(platform: 'android' | 'ios'): void {
   jest.replaceProperty(Platform, 'OS', platform);
 }
 
+export function setLocationEnabled(isEnabled: boolean): void {
+  nativeModules.LocationSettingAndroid.isEnabled.mockReturnValue(isEnabled);
+  DeviceEventEmitter.emit('locationEnabledChange');
+}
+
 /** Delivers the position at `timeMs`, which is also its default `timestamp`. */
 export function emitPosition(
   timeMs: number,
@@ -102,6 +108,12 @@ beforeEach(() => {
   Object.values(nativeModules)
     .flatMap(nativeModule => Object.values(nativeModule))
     .forEach(method => method.mockReset());
+  DeviceEventEmitter.removeAllListeners('locationEnabledChange');
+  nativeModules.LocationSettingAndroid.onEnabledChange.mockImplementation(
+    listener =>
+      DeviceEventEmitter.addListener('locationEnabledChange', listener)
+  );
+  setLocationEnabled(true);
   resetAutoPlay();
   setPlatform('ios');
 });

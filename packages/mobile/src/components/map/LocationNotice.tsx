@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import {
   requestLocationPermission,
   selectFix,
-  selectLocationPermission,
+  selectLocationAccess,
 } from '../../store/driving/locationSlice';
 import { selectIsGpsLost } from '../../store/driving/selectors';
 import { icons } from '../../theme';
@@ -15,23 +15,23 @@ import { Notice } from '../feedback/Notice';
 export function LocationNotice() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { system } = useAdapters();
-  const permission = useAppSelector(selectLocationPermission);
+  const { location } = useAdapters();
+  const access = useAppSelector(selectLocationAccess);
   const hasFix = useAppSelector(
     state => selectFix(state) !== null && !selectIsGpsLost(state)
   );
 
   if (hasFix) return null;
-  if (permission === 'granted') {
+  if (access === 'granted') {
     return (
       <Notice icon={icons.crosshairsQuestion} text={t('map.searchingForGps')} />
     );
   }
   const action =
-    permission === 'denied'
+    access === 'denied'
       ? {
           label: t('common.openSettings'),
-          onPress: () => system.openSettings(),
+          onPress: () => location.openSettings(),
         }
       : {
           label: t('map.allowLocation'),

@@ -1,8 +1,10 @@
 import {
   emitPosition,
   nativeModules,
+  setLocationEnabled,
   setPlatform,
 } from '../../../dev/testing/native/nativeMocks';
+import { Linking } from 'react-native';
 import {
   check,
   checkLocationAccuracy,
@@ -120,5 +122,48 @@ describe('the permission', () => {
     const location = createLocation();
     expect(await location.getPermission()).toBe('undetermined');
     expect(await location.requestPermission()).toBe('denied');
+  });
+});
+
+describe('Android’s location setting', () => {
+  beforeEach(() => {
+    setPlatform('android');
+    setLocationEnabled(false);
+  });
+
+  test('is reported at once, and then on each change', () => {
+    const onChange = jest.fn();
+    createLocation().watchEnabled(onChange);
+    setLocationEnabled(true);
+    expect(onChange.mock.calls).toEqual([[false], [true]]);
+  });
+
+  test('starts the native watch only once it is on', () => {
+    const { startObserving } = nativeModules.RNCGeolocation;
+    const stopWatching = createLocation().watchPosition(() => {});
+    expect(startObserving).not.toHaveBeenCalled();
+    setLocationEnabled(true);
+    expect(startObserving).toHaveBeenCalledTimes(1);
+    stopWatching();
+  });
+
+  test('does not restart a watch that has been stopped', () => {
+    const stopWatching = createLocation().watchPosition(() => {});
+    stopWatching();
+    setLocationEnabled(true);
+    expect(nativeModules.RNCGeolocation.startObserving).not.toHaveBeenCalled();
+  });
+
+  test('is the page that opens while it is off', () => {
+    createLocation().openSettings();
+    expect(Linking.sendIntent).toHaveBeenCalledWith(
+      'android.settings.LOCATION_SOURCE_SETTINGS'
+    );
+  });
+
+  test('leaves the app’s own page to open while it is on', () => {
+    setLocationEnabled(true);
+    createLocation().openSettings();
+    expect(Linking.openSettings).toHaveBeenCalled();
   });
 });

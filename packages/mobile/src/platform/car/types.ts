@@ -26,7 +26,7 @@ export interface CarManeuver {
 
 export type CarGuidance =
   | { status: 'onRoute'; next: CarManeuver; followUp: CarManeuver | null }
-  | { status: 'offRoute' | 'gpsLost' };
+  | { status: 'offRoute' | 'gpsLost' | 'locationOff' };
 
 export interface CarDrive {
   routeId: string;

@@ -14,8 +14,14 @@ import {
   type Permission,
 } from 'react-native-permissions';
 import { SECOND_MS } from '../../helpers/units';
-import type { Fix, LocationAdapter, PermissionStatus } from '../types';
+import type {
+  Fix,
+  LocationAdapter,
+  PermissionStatus,
+  Unsubscribe,
+} from '../types';
 import { convertPosition } from './convertPosition';
+import { openLocationSettings, watchLocationEnabled } from './locationSetting';
 
 /** The defaults are low accuracy, and one fix per 100 m or 10 s. */
 const WATCH_OPTIONS = {
@@ -48,6 +54,24 @@ const listPermissions = (): [required: Permission, ...Permission[]] =>
 const hasPreciseLocation = async (): Promise<boolean> =>
   Platform.OS !== 'ios' || (await checkLocationAccuracy()) === 'full';
 
+function watchNativePosition(onFix: (fix: Fix) => void): Unsubscribe {
+  // The latest fix with a speed, or else the first fix.
+  let referenceFix: Fix | null = null;
+  const watchId = Geolocation.watchPosition(
+    nativePosition => {
+      const position = applyDeviceTime(nativePosition);
+      if (!isUsable(position)) return;
+      const fix = convertPosition(position, referenceFix);
+      if (!referenceFix || fix.speedMps !== null) referenceFix = fix;
+      onFix(fix);
+    },
+    // The watch continues after an error, and guidance detects the lack of fixes.
+    () => {},
+    WATCH_OPTIONS
+  );
+  return () => Geolocation.clearWatch(watchId);
+}
+
 export function createLocation(): LocationAdapter {
   Geolocation.setRNConfiguration({
     skipPermissionRequests: true,
@@ -76,22 +100,20 @@ export function createLocation(): LocationAdapter {
       return getPermission();
     },
 
+    watchEnabled: watchLocationEnabled,
+    openSettings: openLocationSettings,
+
+    // Without Play Services, a watch that starts while location is off never delivers.
     watchPosition(onFix) {
-      // The latest fix with a speed, or else the first fix.
-      let referenceFix: Fix | null = null;
-      const watchId = Geolocation.watchPosition(
-        nativePosition => {
-          const position = applyDeviceTime(nativePosition);
-          if (!isUsable(position)) return;
-          const fix = convertPosition(position, referenceFix);
-          if (!referenceFix || fix.speedMps !== null) referenceFix = fix;
-          onFix(fix);
-        },
-        // The watch continues after an error, and guidance detects the lack of fixes.
-        () => {},
-        WATCH_OPTIONS
-      );
-      return () => Geolocation.clearWatch(watchId);
+      let stopWatchingPosition: Unsubscribe | null = null;
+      const stopWatchingSetting = watchLocationEnabled(isEnabled => {
+        stopWatchingPosition?.();
+        stopWatchingPosition = isEnabled ? watchNativePosition(onFix) : null;
+      });
+      return () => {
+        stopWatchingSetting();
+        stopWatchingPosition?.();
+      };
     },
   };
 }

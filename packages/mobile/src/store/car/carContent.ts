@@ -14,6 +14,7 @@ import type { Route } from '../../services/api.generated';
 import { selectSavedPlaces } from '../account/savedPlacesSlice';
 import { selectActiveDrive } from '../driving/driveSlice';
 import { selectGuidance } from '../driving/guidanceSlice';
+import { selectLocationAccess } from '../driving/locationSlice';
 import {
   selectFollowUp,
   selectIsGpsLost,
@@ -44,6 +45,8 @@ function estimateAhead(
 }
 
 function selectCarGuidance(state: RootState, route: Route): CarGuidance {
+  if (selectLocationAccess(state) === 'denied')
+    return { status: 'locationOff' };
   const step = selectNextManeuver(state);
   // The car has one card, and in a tunnel the next maneuver matters more.
   const { offsetM, tracking } = selectGuidance(state);
@@ -90,6 +93,7 @@ export const listContentInputs = (state: RootState): unknown[] => [
   state.preferences,
   selectActiveDrive(state),
   selectGuidance(state),
+  selectLocationAccess(state),
   selectSavedPlaces(state),
   selectRecentPlaces(state),
 ];

@@ -6,7 +6,7 @@ import { i18n } from '../../locales/i18n';
 import type { SearchResult } from '../../services/api.generated';
 import { appStopped } from '../appEvents';
 import { startDrive } from '../driving/driveThunks';
-import { selectLocationPermission } from '../driving/locationSlice';
+import { selectLocationAccess } from '../driving/locationSlice';
 import {
   planDirectDrive,
   type DirectDriveFailure,
@@ -28,7 +28,7 @@ function describeFailure(
 ): string {
   switch (failure.status) {
     case 'noFix':
-      return selectLocationPermission(state) === 'granted'
+      return selectLocationAccess(state) === 'granted'
         ? i18n.t('drive.gpsLost.title')
         : i18n.t('drive.locationOff.title');
     case 'passRequired':

@@ -9,6 +9,8 @@ import type { AppThunk } from '../types';
 
 interface LocationState {
   permission: PermissionStatus;
+  /** The system-wide location setting. */
+  isEnabled: boolean;
   /** The latest fix, with the last known speed and heading. */
   fix: Fix | null;
   manualPosition: SearchResult | null;
@@ -16,6 +18,7 @@ interface LocationState {
 
 const initialState: LocationState = {
   permission: 'undetermined',
+  isEnabled: true,
   fix: null,
   manualPosition: null,
 };
@@ -27,6 +30,10 @@ export const locationSlice = createSlice({
     locationPermissionChanged(state, action: PayloadAction<PermissionStatus>) {
       state.permission = action.payload;
       if (action.payload !== 'granted') state.fix = null;
+    },
+    locationEnabledChanged(state, action: PayloadAction<boolean>) {
+      state.isEnabled = action.payload;
+      if (!action.payload) state.fix = null;
     },
     fixReceived(state, { payload: fix }: PayloadAction<Fix>) {
       state.fix = {
@@ -46,16 +53,24 @@ export const locationSlice = createSlice({
   selectors: {
     selectFix: state => state.fix,
     selectLocationPermission: state => state.permission,
+    /** The permission, but also `denied` while the system-wide setting is off. */
+    selectLocationAccess: ({ permission, isEnabled }): PermissionStatus =>
+      permission === 'granted' && !isEnabled ? 'denied' : permission,
     selectManualPosition: state => state.manualPosition,
     selectPosition: (state): LatLng | null => state.fix ?? state.manualPosition,
   },
 });
 
-export const { locationPermissionChanged, fixReceived, manualPositionSet } =
-  locationSlice.actions;
+export const {
+  locationPermissionChanged,
+  locationEnabledChanged,
+  fixReceived,
+  manualPositionSet,
+} = locationSlice.actions;
 export const {
   selectFix,
   selectLocationPermission,
+  selectLocationAccess,
   selectManualPosition,
   selectPosition,
 } = locationSlice.selectors;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../../context/AdaptersContext';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectIsOnline } from '../../../store/device/deviceSlice';
-import { selectLocationPermission } from '../../../store/driving/locationSlice';
+import { selectLocationAccess } from '../../../store/driving/locationSlice';
 import {
   selectRerouteFailure,
   selectRouteNotice,
@@ -22,7 +22,7 @@ import { RouteNoticeCard } from './RouteNoticeCard';
 
 export function DriveMessage() {
   const isLocationDenied = useAppSelector(
-    state => selectLocationPermission(state) === 'denied'
+    state => selectLocationAccess(state) === 'denied'
   );
   const isGpsLost = useAppSelector(selectIsGpsLost);
   const isOffRoute = useAppSelector(selectIsOffRoute);
@@ -36,7 +36,7 @@ export function DriveMessage() {
 
 function LocationOffCard() {
   const { t } = useTranslation();
-  const { system } = useAdapters();
+  const { location } = useAdapters();
   return (
     <BannerCard
       badge={<IconBadge icon={icons.crosshairsOff} color={palette.deepRed} />}
@@ -44,7 +44,7 @@ function LocationOffCard() {
       detail={t('drive.locationOff.detail')}
       action={{
         label: t('drive.locationOff.action'),
-        onPress: () => system.openSettings(),
+        onPress: () => location.openSettings(),
       }}
     />
   );

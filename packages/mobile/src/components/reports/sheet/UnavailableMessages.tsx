@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { passengerDeclared } from '../../../store/alerts/reporting/passengerSlice';
 import {
   requestLocationPermission,
-  selectLocationPermission,
+  selectLocationAccess,
 } from '../../../store/driving/locationSlice';
 import { icons } from '../../../theme';
 import { QueuedReportsNotice } from './QueuedReportsNotice';
@@ -60,9 +60,9 @@ export function CooldownMessage({
 export function NoPositionMessage({ onClose }: MessageProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { system } = useAdapters();
-  const permission = useAppSelector(selectLocationPermission);
-  if (permission === 'granted') {
+  const { location } = useAdapters();
+  const access = useAppSelector(selectLocationAccess);
+  if (access === 'granted') {
     return (
       <SheetMessage
         icon={icons.crosshairsQuestion}
@@ -73,10 +73,10 @@ export function NoPositionMessage({ onClose }: MessageProps) {
     );
   }
   const action =
-    permission === 'denied'
+    access === 'denied'
       ? {
           label: t('common.openSettings'),
-          onPress: () => system.openSettings(),
+          onPress: () => location.openSettings(),
         }
       : {
           label: t('reports.sheet.allowLocation'),

@@ -166,3 +166,10 @@ test.each([
     expect(car.content?.drive?.guidance.status).toBe(expected);
   }
 );
+
+test('with the location setting off, the maneuver card says so', async () => {
+  const { app, car } = await startConnectedApp();
+  await startTestDrive({ app });
+  app.device.isLocationEnabled.set(false);
+  expect(car.content?.drive?.guidance).toEqual({ status: 'locationOff' });
+});

@@ -20,47 +20,12 @@ import { signedOut } from '../../appEvents';
 import { selectDriveItinerary, selectIsDriving } from '../driveSlice';
 import { endDrive } from '../driveThunks';
 import { selectTripSummary } from '../guidanceSlice';
-import { selectFix } from '../locationSlice';
 import {
   selectEtaMs,
   selectIsGpsLost,
   selectIsOffRoute,
   selectRouteOffsetM,
 } from '../selectors';
-
-describe('the location watch', () => {
-  test('stops in the background outside a drive, and starts again on return', async () => {
-    const { device } = await startTestApp();
-    const watcherCounts = [];
-    for (const isForeground of [false, true]) {
-      device.isForeground.set(isForeground);
-      await flushPromises();
-      watcherCounts.push(device.positionWatchers.size);
-    }
-    expect(watcherCounts).toEqual([0, 1]);
-  });
-
-  test('stops when the permission is withdrawn in Settings', async () => {
-    const { device } = await startTestDrive();
-    device.changeLocationPermission('denied');
-    await flushPromises();
-    expect(device.positionWatchers.size).toBe(0);
-  });
-
-  test('holds the last speed and heading when a fix has none', async () => {
-    const app = await startTestApp();
-    await driveAlong(app, '0,0 17,0', 17);
-    app.device.emitFix({
-      ...toPosition('34,0'),
-      speedMps: null,
-      headingDeg: null,
-    });
-    expect(selectFix(app.store.getState())).toMatchObject({
-      speedMps: 17,
-      headingDeg: expect.closeTo(90),
-    });
-  });
-});
 
 describe('in the background', () => {
   test('the ongoing notification follows the next turn', async () => {

@@ -9,7 +9,10 @@ import { getFormatter } from '../../getFormatter';
 import type { RootState, StartListening } from '../../types';
 import { selectIsDriving } from '../driveSlice';
 import { guidanceAdvanced } from '../guidanceSlice';
-import { selectLocationPermission } from '../locationSlice';
+import {
+  selectLocationAccess,
+  selectLocationPermission,
+} from '../locationSlice';
 import {
   selectIsGpsLost,
   selectIsOffRoute,
@@ -25,6 +28,12 @@ function describeNextTurn(
   state: RootState,
   formatter: Formatter
 ): NotificationText {
+  if (selectLocationAccess(state) === 'denied') {
+    return {
+      title: i18n.t('drive.locationOff.title'),
+      body: i18n.t('drive.locationOff.detail'),
+    };
+  }
   if (selectIsOffRoute(state)) {
     return {
       title: i18n.t('drive.offRoute.title'),
@@ -48,6 +57,7 @@ export function addBackgroundDriveListener(
     predicate: (action, state, previousState) =>
       guidanceAdvanced.match(action) ||
       appStopped.match(action) ||
+      selectLocationAccess(state) !== selectLocationAccess(previousState) ||
       selectIsGuiding(state) !== selectIsGuiding(previousState),
     async effect(action, { dispatch, extra, getState }) {
       const { backgroundDrive } = extra.adapters;

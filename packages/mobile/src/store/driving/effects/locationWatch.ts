@@ -13,6 +13,7 @@ import type { AppThunk, RootState, StartListening } from '../../types';
 import { selectIsDriving } from '../driveSlice';
 import {
   fixReceived,
+  locationEnabledChanged,
   locationPermissionChanged,
   selectLocationPermission,
 } from '../locationSlice';
@@ -51,6 +52,17 @@ export function addLocationListeners(startListening: StartListening): void {
       if (appStopped.match(action)) return;
       const permission = await pause(extra.adapters.location.getPermission());
       dispatch(locationPermissionChanged(permission));
+    },
+  });
+
+  startListening({
+    actionCreator: appStarted,
+    async effect(_, { dispatch, extra, take }) {
+      const stopWatching = extra.adapters.location.watchEnabled(isEnabled =>
+        dispatch(locationEnabledChanged(isEnabled))
+      );
+      await take(appStopped.match);
+      stopWatching();
     },
   });
 
