@@ -2,7 +2,7 @@
 // and any other call with what a test registers.
 
 import { AxiosError, type AxiosAdapter } from 'axios';
-import type { ErrorCode } from '../../src/services/api.generated';
+import type { ErrorCode, ErrorDetail } from '../../src/services/api.generated';
 import { FIXED_RESPONSES } from '../fixtures/fixedResponses';
 
 export interface RecordedRequest {
@@ -17,7 +17,8 @@ export interface RecordedRequest {
 export class Failure {
   constructor(
     readonly status?: number,
-    readonly code?: ErrorCode
+    readonly code?: ErrorCode,
+    readonly details: ErrorDetail[] = []
   ) {}
 }
 
@@ -71,9 +72,9 @@ export class FixedJsonServer {
     };
     if (!(result instanceof Failure)) return response;
 
-    const { status, code } = result;
+    const { status, code, details } = result;
     const errorResponse = status
-      ? { ...response, status, data: { code, message: '', details: [] } }
+      ? { ...response, status, data: { code, message: '', details } }
       : undefined;
     throw new AxiosError(
       `${request.endpoint} failed`,

@@ -3,6 +3,7 @@ import { driveToOffset, startAirportDrive } from '../driving/driveSteps';
 import { chooseDestination } from '../planning/planningSteps';
 import {
   arriveNearParking,
+  chooseStationPriceFile,
   getParkingRows,
   getStopRows,
   importStationPrices,
@@ -16,6 +17,7 @@ import {
 import { captureScreen, scaleText, VIEWPORTS } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { chooseOption, findButton, findHeading } from '../support/screenSteps';
+import { MODERATOR_EMAIL } from '../support/sessions';
 
 test('along the route', async ({ openPhone }) => {
   const { page } = await openPhone();
@@ -101,4 +103,21 @@ test('price import', async ({ openPhone }) => {
   await importStationPrices(page, { petrol: '76,90', diesel: '49,10' });
   await expect(findHeading(page, 'Import finished')).toBeVisible();
   await captureScreen(page, 'price-import-finished');
+});
+
+test('a refused price import in Spanish', async ({ openPhone }) => {
+  const { page } = await openPhone({
+    locale: 'es-UY',
+    signedInAs: MODERATOR_EMAIL,
+  });
+  await findButton(page, 'Menú').click();
+  await findButton(page, 'Importar precios').click();
+  await chooseStationPriceFile(page, {
+    petrol: '769',
+    queroseno: '60,10',
+    diesel: 's/d',
+  });
+  await findButton(page, 'Importar').click();
+  await expect(findHeading(page, 'Qué corregir')).toBeVisible();
+  await captureScreen(page, 'price-import-refused-spanish');
 });

@@ -708,10 +708,38 @@ export type ErrorCode =
   | 'too_far_from_station'
   | 'price_implausible'
   | 'file_invalid';
+export type ProblemCode =
+  | 'file_unreadable'
+  | 'file_empty'
+  | 'file_pair_required'
+  | 'header_missing'
+  | 'column_duplicate'
+  | 'value_count_invalid'
+  | 'value_empty'
+  | 'choice_invalid'
+  | 'degrees_invalid'
+  | 'station_id_invalid'
+  | 'facility_invalid'
+  | 'currency_unknown'
+  | 'currency_not_local'
+  | 'amount_invalid'
+  | 'amount_ambiguous'
+  | 'amount_too_large'
+  | 'amount_zero'
+  | 'price_out_of_range'
+  | 'time_invalid'
+  | 'time_ambiguous'
+  | 'time_out_of_range';
 export type ErrorDetail = {
   /** The field path, or the file and line number of an import. */
   location: string;
   message: string;
+  /** Set for a problem in a CSV file. The app shows its translation instead of `message`. */
+  code?: ProblemCode | null;
+  /** The values that the text of `code` names, such as `column` and `value`. */
+  values?: {
+    [key: string]: string;
+  };
 };
 export type ErrorBody = {
   code: ErrorCode;

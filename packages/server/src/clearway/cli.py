@@ -22,7 +22,11 @@ def exit_on_known_error() -> Iterator[None]:
     try:
         yield
     except ClearwayError as error:
-        details = [f"  {problem.location}: {problem.message}" for problem in error.details]
+        details = [
+            f"  {problem.location}: {problem.message}"
+            for problem in error.details
+            if problem.message != error.message
+        ]
         sys.exit("\n".join([f"Error: {error.message}", *details]))
     except ValidationError as error:
         problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]

@@ -1,6 +1,6 @@
 """Typed errors. The API maps each to one JSON body, and the CLI to one message."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from enum import StrEnum, auto
 from typing import ClassVar, NamedTuple
 
@@ -47,11 +47,40 @@ class ErrorCode(StrEnum):
     FILE_INVALID = auto()
 
 
+class ProblemCode(StrEnum):
+    """Stable identifiers of the problems in a CSV file, which the app translates."""
+
+    FILE_UNREADABLE = auto()
+    FILE_EMPTY = auto()
+    FILE_PAIR_REQUIRED = auto()
+    HEADER_MISSING = auto()
+    COLUMN_DUPLICATE = auto()
+
+    VALUE_COUNT_INVALID = auto()
+    VALUE_EMPTY = auto()
+    CHOICE_INVALID = auto()
+    DEGREES_INVALID = auto()
+    STATION_ID_INVALID = auto()
+    FACILITY_INVALID = auto()
+    CURRENCY_UNKNOWN = auto()
+    CURRENCY_NOT_LOCAL = auto()
+    AMOUNT_INVALID = auto()
+    AMOUNT_AMBIGUOUS = auto()
+    AMOUNT_TOO_LARGE = auto()
+    AMOUNT_ZERO = auto()
+    PRICE_OUT_OF_RANGE = auto()
+    TIME_INVALID = auto()
+    TIME_AMBIGUOUS = auto()
+    TIME_OUT_OF_RANGE = auto()
+
+
 class Problem(NamedTuple):
     """One cause of an error, such as a field of a request or a line of a file."""
 
     location: str
     message: str
+    code: ProblemCode | None = None
+    values: Mapping[str, str] = {}
 
 
 class ClearwayError(Exception):

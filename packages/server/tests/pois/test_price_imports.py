@@ -18,6 +18,10 @@ def get_counts(response):
     return summary["importedCount"], summary["unchangedCount"], summary["skippedCount"]
 
 
+def list_problem_codes(response):
+    return [detail["code"] for detail in response.json()["details"]]
+
+
 def get_toll_cost(scenario):
     body = {"origin": scenario.map["A"], "destination": scenario.map["D"]}
     return scenario.client.post("/routes", json=body).json()["routes"][0]["tollCost"]
@@ -58,6 +62,58 @@ def test_every_bad_row_is_reported_by_line_number(town):
     assert locations == ["file0.csv:2", "file0.csv:4"]
 
 
+def test_a_bad_row_has_a_message_a_code_and_values(town):
+    response = town.import_petrol_prices({"1": "180"})
+
+    assert response.json()["details"] == [
+        {
+            "location": "file0.csv:2",
+            "message": "price '180' is not from 0.3 to 6 EUR",
+            "code": "price_out_of_range",
+            "values": {
+                "column": "price",
+                "value": "180",
+                "minimum": "0.3",
+                "maximum": "6",
+                "currency": "EUR",
+            },
+        }
+    ]
+
+
+def test_each_problem_of_a_fuel_row_has_its_own_code(town):
+    rows_by_code = {
+        "value_count_invalid": "45,9",
+        "degrees_invalid": "91,9,petrol,1.80,2024-12-24,",
+        "choice_invalid": "45,9,kerosene,1.80,2024-12-24,",
+        "amount_invalid": "45,9,petrol,abc,2024-12-24,",
+        "time_invalid": "45,9,petrol,1.80,today,",
+        "time_ambiguous": "45,9,petrol,1.80,01/02/2024,",
+        "time_out_of_range": "45,9,petrol,1.80,1999-12-24,",
+        "currency_not_local": "45,9,petrol,1.80,2024-12-24,USD",
+    }
+    header = "lat,lng,fuel_type,price,updated_at,currency"
+
+    response = town.upload_files("fuel", "\n".join([header, *rows_by_code.values()]))
+
+    assert list_problem_codes(response) == list(rows_by_code)
+
+
+def test_each_problem_of_a_toll_row_has_its_own_code(town):
+    rows_by_code = {
+        "facility_invalid": "?,flat,2,",
+        "amount_zero": "A1,flat,0,",
+        "amount_ambiguous": "A1,flat,1.250,",
+        "amount_too_large": "A1,flat,10000000,",
+        "currency_unknown": "A1,flat,2,EURO",
+    }
+    header = "facility,basis,amount,currency"
+
+    response = town.upload_files("tolls", "\n".join([header, *rows_by_code.values()]))
+
+    assert list_problem_codes(response) == list(rows_by_code)
+
+
 def test_a_failed_import_changes_nothing(town):
     files = [town.format_petrol_file({"1": "1.80"}), town.format_petrol_file({"2": "abc"})]
 
@@ -67,10 +123,18 @@ def test_a_failed_import_changes_nothing(town):
 
 
 def test_an_unreadable_file_is_refused_with_its_reason(town):
-    for content in (b"", b"\xff\xfe\x00", b"lat,lng\n1,2", b"lat,lng,fuel_type,price,updated_at"):
+    codes_by_content = {
+        b"": "header_missing",
+        b"\xff\xfe\x00": "file_unreadable",
+        b"lat,lng\n1,2": "header_missing",
+        b"lat,lng,fuel_type,price,updated_at": "file_empty",
+        b"lat,lng,fuel_type,price,updated_at,Price": "column_duplicate",
+    }
+    for content, code in codes_by_content.items():
         response = town.upload_files("fuel", content)
 
         assert get_error(response) == (422, "file_invalid")
+        assert list_problem_codes(response) == [code]
         assert "file0.csv" in response.json()["details"][0]["message"]
 
 
@@ -225,4 +289,13 @@ def test_unusable_italian_rows_are_skipped(town, format_italian_files):
 def test_half_of_the_italian_pair_is_refused(town, format_italian_files):
     _, prices = format_italian_files("7|Benzina|1.869|1")
 
-    assert "needs 2 files" in town.upload_files("fuel", prices).json()["message"]
+    response = town.upload_files("fuel", prices)
+
+    assert "needs 2 files" in response.json()["message"]
+    assert list_problem_codes(response) == ["file_pair_required"]
+
+
+def test_each_problem_of_an_italian_row_has_its_own_code(town, format_italian_files):
+    response = town.upload_files("fuel", *format_italian_files("7||1.869|1", "x|GPL|0.749|1"))
+
+    assert list_problem_codes(response) == ["value_empty", "station_id_invalid"]

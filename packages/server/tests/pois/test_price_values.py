@@ -24,6 +24,11 @@ def test_anything_else_is_not_an_amount(value):
         parse_amount("price", value, "EUR")
 
 
+def test_an_error_quotes_only_the_first_40_characters_of_a_value():
+    with pytest.raises(ValueError, match=r"price 'x{40}' is not"):
+        parse_amount("price", "x" * 1000, "EUR")
+
+
 def test_a_separator_before_three_digits_is_ambiguous():
     with pytest.raises(ValueError, match=r"write 1250 or 1\.2500"):
         parse_amount("price", "1,250", "CLP")

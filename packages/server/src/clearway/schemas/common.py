@@ -5,7 +5,7 @@ from typing import Annotated, Literal, NamedTuple
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
-from clearway.errors import ErrorCode
+from clearway.errors import ErrorCode, ProblemCode
 
 # PostgreSQL rejects NUL in text columns, and no single-line field needs a control character.
 SINGLE_LINE_PATTERN = r"^[^\x00-\x1f\x7f]*$"
@@ -74,6 +74,10 @@ class ErrorDetail(ApiModel):
     location: str
     """The field path, or the file and line number of an import."""
     message: str
+    code: ProblemCode | None = None
+    """Set for a problem in a CSV file. The app shows its translation instead of `message`."""
+    values: dict[str, str] = {}
+    """The values that the text of `code` names, such as `column` and `value`."""
 
 
 class ErrorBody(ApiModel):

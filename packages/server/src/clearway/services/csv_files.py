@@ -7,7 +7,8 @@ from collections.abc import Callable, Iterable, Iterator, Sequence
 from contextlib import suppress
 from itertools import islice
 
-from clearway.errors import ErrorCode, InvalidInputError, Problem
+from clearway.errors import ErrorCode, InvalidInputError, Problem, ProblemCode
+from clearway.services.csv_problems import InvalidRowError, create_file_error, create_row_problem
 
 CSV_ENCODING = "utf-8-sig"
 SEPARATORS = ",;\t|"
@@ -41,15 +42,18 @@ def read_csv_records[Record](
                 continue
             try:
                 if len(cells) <= max(indices.values()) or "".join(cells[len(header) :]).strip():
-                    raise ValueError(f"expected {len(header)} values, found {len(cells)}")
+                    raise InvalidRowError(
+                        ProblemCode.VALUE_COUNT_INVALID, expected=len(header), found=len(cells)
+                    )
                 yield parse_row({name: cells[index].strip() for name, index in indices.items()})
             except ValueError as error:
-                problems.append(Problem(f"{file_name}:{line_count + reader.line_num}", str(error)))
+                location = f"{file_name}:{line_count + reader.line_num}"
+                problems.append(create_row_problem(location, error))
                 if len(problems) == MAX_PROBLEM_COUNT:
                     break
     except (UnicodeDecodeError, csv.Error) as error:
-        raise InvalidInputError(
-            ErrorCode.FILE_INVALID, f"{file_name} is not a CSV file in UTF-8: {error}"
+        raise create_file_error(
+            ProblemCode.FILE_UNREADABLE, file=file_name, reason=error
         ) from error
     if problems:
         raise InvalidInputError(
@@ -74,7 +78,7 @@ def parse_degrees(column: str, value: str, limit: int) -> float:
         degrees = float(value.replace(",", ".").replace("\N{MINUS SIGN}", "-"))
         if abs(degrees) <= limit:
             return degrees
-    raise ValueError(f"{column} {value[:40]!r} is not a number from -{limit} to {limit}")
+    raise InvalidRowError(ProblemCode.DEGREES_INVALID, column=column, value=value, limit=limit)
 
 
 def parse_choice[Choice: str](column: str, value: str, choices: Sequence[Choice]) -> Choice:
@@ -82,7 +86,9 @@ def parse_choice[Choice: str](column: str, value: str, choices: Sequence[Choice]
     for choice in choices:
         if normalize_name(choice) == normalize_name(value):
             return choice
-    raise ValueError(f"{column} {value[:40]!r} is not one of {', '.join(choices)}")
+    raise InvalidRowError(
+        ProblemCode.CHOICE_INVALID, column=column, value=value, choices=", ".join(choices)
+    )
 
 
 def normalize_name(name: str) -> str:
@@ -100,10 +106,11 @@ def _find_header(
             cells = next(csv.reader([line], delimiter=separator, skipinitialspace=True), [])
             if required_names <= set(map(normalize_name, cells)):
                 return line_number, separator, cells
-    raise InvalidInputError(
-        ErrorCode.FILE_INVALID,
-        f"{file_name} has no header with the columns {', '.join(required_columns)} "
-        f"in its first {MAX_HEADER_LINE_NUMBER} lines.",
+    raise create_file_error(
+        ProblemCode.HEADER_MISSING,
+        file=file_name,
+        columns=", ".join(required_columns),
+        limit=MAX_HEADER_LINE_NUMBER,
     )
 
 
@@ -113,9 +120,7 @@ def _index_columns(header: list[str], file_name: str, columns: Sequence[str]) ->
     for column in columns:
         name = normalize_name(column)
         if header_names.count(name) > 1:
-            raise InvalidInputError(
-                ErrorCode.FILE_INVALID, f"{file_name} has more than one column named {column}."
-            )
+            raise create_file_error(ProblemCode.COLUMN_DUPLICATE, file=file_name, column=column)
         if name in header_names:
             indices[column] = header_names.index(name)
     return indices

@@ -60,16 +60,26 @@ export function ImportProblems({ details }: { details: ErrorDetail[] }) {
       : t('pois.import.wholeFile');
   }
 
+  // A server of another version may send no code, or one without a text here.
+  function describeProblem({ code, values, message }: ErrorDetail): string {
+    return code
+      ? t(`pois.import.problemCodes.${code}`, {
+          replace: values,
+          defaultValue: message,
+        })
+      : message;
+  }
+
   return (
     <ListSection
       title={t('pois.import.problems')}
       footnote={t('pois.import.problemsNote')}
     >
-      {details.map(({ location, message }) => (
+      {details.map(detail => (
         <ListRow
-          key={location}
-          title={describeLocation(location)}
-          detail={message}
+          key={detail.location}
+          title={describeLocation(detail.location)}
+          detail={describeProblem(detail)}
           leading={<Icon path={icons.alertCircle} color={colors.error} />}
         />
       ))}

@@ -7,7 +7,6 @@ from typing import Annotated
 from aiofiles.tempfile import TemporaryDirectory
 from fastapi import APIRouter, Depends, UploadFile
 
-from clearway.errors import InvalidInputError, Problem
 from clearway.routers.authorization import require_moderator
 from clearway.routers.dependencies import NowDep, RuntimeDep, SessionDep
 from clearway.routers.upload_route import MULTIPART_OVERHEAD_BYTES, ModeratorUploadRoute
@@ -50,8 +49,4 @@ def import_prices(
     runtime: RuntimeDep,
 ) -> PriceImportSummary:
     """Takes up to 20 MB. A refusal has one detail for each invalid row or unreadable file."""
-    try:
-        return import_price_files(session, now, runtime.regions.get_active(), kind, price_files)
-    except InvalidInputError as error:
-        error.details = error.details or [Problem("files", error.message)]
-        raise
+    return import_price_files(session, now, runtime.regions.get_active(), kind, price_files)

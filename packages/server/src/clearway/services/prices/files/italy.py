@@ -7,9 +7,10 @@ from functools import partial
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
-from clearway.errors import ErrorCode, InvalidInputError
+from clearway.errors import ProblemCode
 from clearway.schemas.navigation.pois import FuelType
 from clearway.services.csv_files import normalize_name, parse_choice, parse_degrees
+from clearway.services.csv_problems import InvalidRowError, create_file_error
 from clearway.services.geometry import Coordinate
 from clearway.services.prices.files.price_file import FuelRecord, PriceFile
 from clearway.services.prices.files.values import parse_amount, parse_update_time
@@ -76,10 +77,7 @@ def read_italian_files(files: Sequence[PriceFile], now: datetime) -> tuple[list[
 
 def _order_pair(files: Sequence[PriceFile]) -> tuple[PriceFile, PriceFile]:
     if len(files) != 2:
-        raise InvalidInputError(
-            ErrorCode.FILE_INVALID,
-            f"Italy's layout needs 2 files, the stations and the prices; found {len(files)}.",
-        )
+        raise create_file_error(ProblemCode.FILE_PAIR_REQUIRED, found=len(files))
     first, second = files
     is_reversed = first.has_columns(PRICE_COLUMNS) or second.has_columns(STATION_COLUMNS)
     return (second, first) if is_reversed else (first, second)
@@ -95,7 +93,7 @@ def _parse_station(row: dict[str, str]) -> tuple[str, Coordinate | None]:
 
 def _parse_offer(row: dict[str, str], now: datetime) -> Offer:
     if not row["descCarburante"]:
-        raise ValueError("descCarburante is empty")
+        raise InvalidRowError(ProblemCode.VALUE_EMPTY, column="descCarburante")
     return Offer(
         station_id=_parse_station_id(row),
         fuel_type=FUEL_TYPE_BY_PRODUCT.get(normalize_name(row["descCarburante"])),
@@ -106,6 +104,7 @@ def _parse_offer(row: dict[str, str], now: datetime) -> Offer:
 
 
 def _parse_station_id(row: dict[str, str]) -> str:
-    if not row["idImpianto"].isdecimal():
-        raise ValueError(f"idImpianto {row['idImpianto'][:40]!r} must have only digits")
-    return row["idImpianto"]
+    station_id = row["idImpianto"]
+    if not station_id.isdecimal():
+        raise InvalidRowError(ProblemCode.STATION_ID_INVALID, column="idImpianto", value=station_id)
+    return station_id

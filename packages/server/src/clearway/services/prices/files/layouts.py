@@ -5,9 +5,11 @@ from typing import get_args
 
 from babel.numbers import is_currency
 
+from clearway.errors import ProblemCode
 from clearway.models.routing import TariffBasis
 from clearway.schemas.navigation.pois import FUEL_TYPES
 from clearway.services.csv_files import parse_choice, parse_degrees
+from clearway.services.csv_problems import InvalidRowError
 from clearway.services.geometry import Coordinate
 from clearway.services.prices.files.price_file import FuelRecord, ParkingRecord, PriceFile
 from clearway.services.prices.files.values import parse_amount, parse_update_time
@@ -28,9 +30,13 @@ def read_fuel_file(file: PriceFile, now: datetime, region: ActiveRegion) -> list
         _check_local_currency(row, region)
         price = parse_amount("price", row["price"], region.currency, expected.maximum)
         if not expected.contains_price(price):
-            raise ValueError(
-                f"price {row['price'][:40]!r} is not from {expected.minimum} to "
-                f"{expected.maximum} {region.currency}"
+            raise InvalidRowError(
+                ProblemCode.PRICE_OUT_OF_RANGE,
+                column="price",
+                value=row["price"],
+                minimum=expected.minimum,
+                maximum=expected.maximum,
+                currency=region.currency,
             )
         return FuelRecord(
             _parse_coordinate(row),
@@ -59,13 +65,13 @@ def read_toll_file(file: PriceFile, region: ActiveRegion) -> list[Tariff]:
     def parse_row(row: dict[str, str]) -> Tariff:
         facility = normalize_facility(row["facility"])
         if not facility:
-            raise ValueError("facility has no letter or digit")
+            raise InvalidRowError(ProblemCode.FACILITY_INVALID, column="facility")
         currency = row.get("currency", "").upper() or region.currency
         if not is_currency(currency):
-            raise ValueError(f"currency {currency[:40]!r} is not an ISO 4217 code such as EUR")
+            raise InvalidRowError(ProblemCode.CURRENCY_UNKNOWN, column="currency", value=currency)
         amount = parse_amount("amount", row["amount"], currency)
         if amount == 0:
-            raise ValueError("amount must be greater than 0")
+            raise InvalidRowError(ProblemCode.AMOUNT_ZERO, column="amount")
         basis = parse_choice("basis", row["basis"], TARIFF_BASES)
         return Tariff(facility, basis, amount, currency)
 
@@ -79,4 +85,9 @@ def _parse_coordinate(row: dict[str, str]) -> Coordinate:
 def _check_local_currency(row: dict[str, str], region: ActiveRegion) -> None:
     currency = row.get("currency")
     if currency and currency.upper() != region.currency:
-        raise ValueError(f"currency {currency[:40]!r} is not the region's {region.currency}")
+        raise InvalidRowError(
+            ProblemCode.CURRENCY_NOT_LOCAL,
+            column="currency",
+            value=currency,
+            currency=region.currency,
+        )

@@ -6,9 +6,10 @@ from decimal import Decimal
 from pathlib import Path
 from typing import NamedTuple
 
-from clearway.errors import ErrorCode, InvalidInputError
+from clearway.errors import ProblemCode
 from clearway.schemas.navigation.pois import FuelType
 from clearway.services.csv_files import CSV_ENCODING, has_csv_header, read_csv_records
+from clearway.services.csv_problems import create_file_error
 from clearway.services.geometry import Coordinate
 
 
@@ -43,5 +44,5 @@ class PriceFile(NamedTuple):
         with self.path.open(encoding=CSV_ENCODING, newline="") as lines:
             records = list(read_csv_records(lines, self.name, columns, parse_row, optional_columns))
         if not records:
-            raise InvalidInputError(ErrorCode.FILE_INVALID, f"{self.name} has no data rows.")
+            raise create_file_error(ProblemCode.FILE_EMPTY, file=self.name)
         return records

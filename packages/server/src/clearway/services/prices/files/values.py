@@ -5,6 +5,8 @@ from contextlib import suppress
 from datetime import UTC, datetime, timedelta, tzinfo
 from decimal import Decimal
 
+from clearway.errors import ProblemCode
+from clearway.services.csv_problems import InvalidRowError
 from clearway.services.tolls.tariffs import CURRENCY_BY_SYMBOL
 
 # The first pattern that matches tells the decimal separator from the thousands separators.
@@ -31,16 +33,24 @@ def parse_amount(column: str, value: str, currency: str, maximum: Decimal = MAX_
     number = _strip_currency(value, currency)
     match = next(filter(None, (pattern.fullmatch(number) for pattern in AMOUNT_PATTERNS)), None)
     if match is None:
-        raise ValueError(f"{column} {value[:40]!r} is not an amount in {currency} such as 12.50")
+        raise InvalidRowError(
+            ProblemCode.AMOUNT_INVALID, column=column, value=value, currency=currency
+        )
     whole, fraction = re.sub(r"\D", "", match["whole"]), match["fraction"] or ""
     if AMBIGUOUS_AMOUNT_PATTERN.fullmatch(number) and Decimal(whole + fraction) <= maximum:
-        raise ValueError(
-            f"{column} {value[:40]!r} is ambiguous; write {whole}{fraction} or {whole}.{fraction}0"
+        raise InvalidRowError(
+            ProblemCode.AMOUNT_AMBIGUOUS,
+            column=column,
+            value=value,
+            integer=whole + fraction,
+            decimal=f"{whole}.{fraction}0",
         )
     exponent = match.groupdict().get("exponent") or ""
     amount = Decimal(f"{whole}.{fraction}{exponent}")
     if amount > MAX_AMOUNT:
-        raise ValueError(f"{column} {value[:40]!r} exceeds {MAX_AMOUNT}")
+        raise InvalidRowError(
+            ProblemCode.AMOUNT_TOO_LARGE, column=column, value=value, maximum=MAX_AMOUNT
+        )
     return round(amount, AMOUNT_DECIMAL_PLACES)
 
 
@@ -54,7 +64,7 @@ def parse_update_time(
         # No locale writes the month first in a date with dots.
         if not is_day_first and separator != ".":
             if day != month and max(day, month) <= 12:
-                raise ValueError(f"{column} {value[:40]!r} is ambiguous; write it as YYYY-MM-DD")
+                raise InvalidRowError(ProblemCode.TIME_AMBIGUOUS, column=column, value=value)
             month, day = sorted((day, month))
         return f"{year}-{month:02}-{day:02}"
 
@@ -64,11 +74,13 @@ def parse_update_time(
         # Spreadsheets drop the leading zero of the hour.
         updated_at = datetime.fromisoformat(re.sub(r" (?=\d:)", " 0", iso_value))
     if updated_at is None:
-        raise ValueError(f"{column} {value[:40]!r} is not a time such as 2026-07-01 08:30")
+        raise InvalidRowError(ProblemCode.TIME_INVALID, column=column, value=value)
     if updated_at.tzinfo is None:
         updated_at = updated_at.replace(tzinfo=time_zone)
     if not EARLIEST_UPDATE <= updated_at <= now + CLOCK_SKEW_TOLERANCE:
-        raise ValueError(f"{column} {value[:40]!r} is not between {EARLIEST_UPDATE.year} and now")
+        raise InvalidRowError(
+            ProblemCode.TIME_OUT_OF_RANGE, column=column, value=value, year=EARLIEST_UPDATE.year
+        )
     return min(updated_at, now).astimezone(UTC)
 
 
