@@ -4,7 +4,6 @@ import {
   decodePath,
   getBearingAt,
   getPointAt,
-  movePoint,
   projectOnPath,
   type Path,
 } from '../../src/guidance/geometry';
@@ -13,6 +12,7 @@ import type { LatLng, Route } from '../../src/services/api.generated';
 import { DEMO_POSES } from './demoPoses';
 import { Observable } from './Observable';
 import type { SimulatedDevice } from './SimulatedDevice';
+import { movePoint } from '../fixtures/movePoint';
 
 const UNKNOWN_LIMIT_SPEED_KPH = 40;
 

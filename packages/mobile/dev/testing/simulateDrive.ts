@@ -7,13 +7,13 @@ import {
   getBearingAt,
   getPointAt,
   measureAngleDeg,
-  movePoint,
   type Path,
 } from '../../src/guidance/geometry';
 import { findInterval } from '../../src/guidance/intervals';
 import type { Fix } from '../../src/platform/types';
 import type { Interval, LatLng } from '../../src/services/api.generated';
 import { toPosition, toPositions } from '../fixtures/drawnRoutes';
+import { movePoint } from '../fixtures/movePoint';
 
 const CRUISE_SPEED_MPS = { highway: 30, other: 13 };
 const TURN_SPEED_MPS = 5;

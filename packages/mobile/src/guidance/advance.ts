@@ -18,7 +18,7 @@ import { findDuePrompt } from './prompts';
 import {
   exceedsLimit,
   SPEED_WARNING_DELAY_MS,
-  SPEED_WARNING_PAUSE_MS,
+  SPEED_WARNING_COOLDOWN_MS,
 } from './speed';
 import type { GuidanceEvent, GuidanceState, Transition } from './state';
 import { STOPPED_SPEED_MPS, trackFix } from './tracking';
@@ -26,7 +26,7 @@ import { STOPPED_SPEED_MPS, trackFix } from './tracking';
 /** A phone that stands still can report its position only every few seconds. */
 const GPS_TIMEOUT_MS = { moving: 5 * SECOND_MS, standing: 30 * SECOND_MS };
 /** A loss that follows another sooner than this is shown but not announced. */
-const GPS_NOTICE_PAUSE_MS = MINUTE_MS;
+const GPS_NOTICE_COOLDOWN_MS = MINUTE_MS;
 const ARRIVAL_DISTANCE_M = 20;
 const PIN_RADIUS_M = 50;
 const PARKING_SPEED_MPS = 5;
@@ -127,7 +127,7 @@ function checkSpeed(
     timestampMs - speedingSinceMs >= SPEED_WARNING_DELAY_MS;
   const isRepeat =
     state.warnedAtMs !== null &&
-    timestampMs - state.warnedAtMs < SPEED_WARNING_PAUSE_MS;
+    timestampMs - state.warnedAtMs < SPEED_WARNING_COOLDOWN_MS;
   const warnedAtMs = isSpeeding ? timestampMs : state.warnedAtMs;
   return {
     state: { ...state, speedingSinceMs, isSpeeding, warnedAtMs },
@@ -198,7 +198,7 @@ export function advanceGuidance(
 /** Holds the last speed up to the tunnel's end. Elsewhere the car may turn or stop. */
 function estimateOffsetM(
   { tracking }: GuidanceState,
-  silenceMs: number,
+  fixAgeMs: number,
   course: Course
 ): number {
   const { isSnapped, matchedAtMs, offsetM, previousFix, speedMps } = tracking;
@@ -206,23 +206,23 @@ function estimateOffsetM(
   const tunnel = findNextInterval(course.tunnels, offsetM);
   if (!tunnel || tunnel.startM - offsetM > TUNNEL_APPROACH_M) return offsetM;
   // The last fix is later than the last match if it was an outlier.
-  const elapsedMs = previousFix.timestampMs - matchedAtMs + silenceMs;
+  const elapsedMs = previousFix.timestampMs - matchedAtMs + fixAgeMs;
   return Math.min(tunnel.endM, offsetM + (speedMps * elapsedMs) / SECOND_MS);
 }
 
 function markGpsLost(
   state: GuidanceState,
-  silenceMs: number,
+  fixAgeMs: number,
   course: Course
 ): Transition {
   const gpsLostAtMs = state.tracking.previousFix?.timestampMs ?? 0;
   const isRepeat =
     state.gpsLostAtMs !== null &&
-    gpsLostAtMs - state.gpsLostAtMs < GPS_NOTICE_PAUSE_MS;
+    gpsLostAtMs - state.gpsLostAtMs < GPS_NOTICE_COOLDOWN_MS;
   return {
     state: {
       ...state,
-      offsetM: estimateOffsetM(state, silenceMs, course),
+      offsetM: estimateOffsetM(state, fixAgeMs, course),
       isGpsLost: true,
       gpsLostAtMs,
       speedingSinceMs: null,
@@ -232,20 +232,20 @@ function markGpsLost(
   };
 }
 
-/** `silenceMs` is the time since the last fix. */
+/** `fixAgeMs` is the time since the last fix. */
 export function advanceWithoutFix(
   initial: GuidanceState,
-  silenceMs: number,
+  fixAgeMs: number,
   course: Course
 ): Transition {
   const { previousFix, speedMps } = initial.tracking;
   const isStanding = previousFix !== null && speedMps < STOPPED_SPEED_MPS;
   const timeoutMs = GPS_TIMEOUT_MS[isStanding ? 'standing' : 'moving'];
-  if (silenceMs < timeoutMs || hasArrived(initial, course)) {
+  if (fixAgeMs < timeoutMs || hasArrived(initial, course)) {
     return { state: initial, events: [] };
   }
   return applyRules(initial, [
-    state => markGpsLost(state, silenceMs, course),
+    state => markGpsLost(state, fixAgeMs, course),
     state => checkPrompts(state, course),
     state => checkAlerts(state, course, initial.offsetM),
   ]);

@@ -1,4 +1,4 @@
-// Places reports and mapped hazards on a path, and decides which of them to
+// Locates reports and mapped hazards on a path, and decides which of them to
 // announce.
 
 import type {
@@ -24,8 +24,8 @@ const MAPPED_HAZARD_SPACING_M = 500;
 /** The server moves a report to the centerline when it can name the road. */
 const REPORT_RADIUS_M = { snapped: 10, unsnapped: 25 };
 const HEADING_TOLERANCE_DEG = 45;
-const MAX_REMEMBERED_ALERT_COUNT = 50;
-const MAX_REMEMBERED_DISTANCE_M = 2000;
+const MAX_ANNOUNCED_ALERT_COUNT = 50;
+const MAX_ANNOUNCED_DISTANCE_M = 2000;
 
 export interface PathAlert {
   id: string;
@@ -47,7 +47,7 @@ function appliesToBearing(report: Report, bearingDeg: number): boolean {
 }
 
 /** One offset for each time that `path` passes `report` in its direction. */
-export function findReportOffsets(path: Path, report: Report): number[] {
+function findReportOffsets(path: Path, report: Report): number[] {
   const radiusM = REPORT_RADIUS_M[report.roadName ? 'snapped' : 'unsnapped'];
   const passages: Projection[] = [];
   for (const projection of listProjections(path, report)) {
@@ -119,7 +119,7 @@ export const dropDistantAlerts = (
 ): PathAlert[] =>
   announced.filter(
     ({ position }) =>
-      measureDistanceM(position, carPosition) <= MAX_REMEMBERED_DISTANCE_M
+      measureDistanceM(position, carPosition) <= MAX_ANNOUNCED_DISTANCE_M
   );
 
 function isCoveredBy(alert: PathAlert, announced: PathAlert): boolean {
@@ -146,10 +146,10 @@ export function announceAlerts(
     offsetM + MIN_ALERT_DISTANCE_M,
     offsetM + rangeM
   );
-  for (const alert of inRange.slice(0, MAX_REMEMBERED_ALERT_COUNT)) {
+  for (const alert of inRange.slice(0, MAX_ANNOUNCED_ALERT_COUNT)) {
     if (announced.some(other => isCoveredBy(alert, other))) continue;
     due.push(alert);
-    announced = [...announced, alert].slice(-MAX_REMEMBERED_ALERT_COUNT);
+    announced = [...announced, alert].slice(-MAX_ANNOUNCED_ALERT_COUNT);
   }
   return { due, announced };
 }

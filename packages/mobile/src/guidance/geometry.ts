@@ -6,8 +6,8 @@ import type { LatLng } from '../services/api.generated';
 import { findIndexAfter } from './intervals';
 
 const EARTH_RADIUS_M = 6_371_008.8;
-const RADIANS_PER_DEGREE = Math.PI / 180;
-const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 export const POLYLINE_PRECISION = 6;
 
 export interface Path {
@@ -64,21 +64,6 @@ const toBearingDeg = (east: number, north: number): number =>
 export function measureBearingDeg(from: LatLng, to: LatLng): number {
   const { east, north } = toLocalMeters(from, to);
   return toBearingDeg(east, north);
-}
-
-export function movePoint(
-  { lat, lng }: LatLng,
-  bearingDeg: number,
-  distanceM: number
-): LatLng {
-  const bearing = bearingDeg * RADIANS_PER_DEGREE;
-  const degrees = distanceM / METERS_PER_DEGREE;
-  return {
-    lat: lat + degrees * Math.cos(bearing),
-    lng: wrapDegrees(
-      lng + (degrees * Math.sin(bearing)) / Math.cos(lat * RADIANS_PER_DEGREE)
-    ),
-  };
 }
 
 /** Drops repeated points, which have no bearing. `points` must not be empty. */

@@ -7,7 +7,7 @@ import { findIndexAfter, findInterval } from './intervals';
 /** The car passed the threshold before the first fix that shows it. */
 export const SPEED_WARNING_DELAY_MS = 3 * SECOND_MS;
 /** A warning that returns sooner than this is shown but not announced again. */
-export const SPEED_WARNING_PAUSE_MS = 30 * SECOND_MS;
+export const SPEED_WARNING_COOLDOWN_MS = 30 * SECOND_MS;
 /** Absorbs rounding in unit conversion: `100 * 1.15` is less than 115. */
 const SPEED_TOLERANCE = 1e-6;
 const LIMIT_NOTICE_LEAD_S = 12;

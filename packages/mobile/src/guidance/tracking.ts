@@ -17,7 +17,7 @@ const OFF_ROUTE_DURATION_MS = 5 * SECOND_MS;
 const MIN_OFF_ROUTE_FIX_COUNT = 3;
 /** `accuracyM` is a 68% radius; twice that holds nearly every true position. */
 const ACCURACY_FACTOR = 2;
-/** A fix with a larger `accuracyM` cannot place the car on a road. */
+/** A fix with a larger `accuracyM` cannot locate the car on a road. */
 export const MAX_ACCURACY_M = OFF_ROUTE_DISTANCE_M * ACCURACY_FACTOR;
 const JOIN_DISTANCE_M = 25;
 /** Biased fixes join the path once they have followed it this far. */

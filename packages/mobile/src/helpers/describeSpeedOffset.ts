@@ -1,4 +1,4 @@
-// Words the speed warning's offset, such as "10% over".
+// Describes the speed warning's offset, such as "10% over".
 
 import { i18n } from '../locales/i18n';
 

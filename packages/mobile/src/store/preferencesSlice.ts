@@ -1,6 +1,7 @@
 // The driver's settings. They apply to guests too, and are stored on the phone.
 
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { STANDARD_VOICE_PACK_ID } from '../config/voices';
 import type { Preferences, User } from '../services/api.generated';
 
 export interface PreferencesState
@@ -19,7 +20,7 @@ const initialState: PreferencesState = {
   units: 'metric',
   country: null,
   voiceLanguage: 'en-US',
-  voicePackId: 'standard',
+  voicePackId: STANDARD_VOICE_PACK_ID,
   voiceId: null,
   soundMode: 'on',
   speedOffsetPct: 10,

@@ -2,10 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../context/AdaptersContext';
-import {
-  parseCalendarDate,
-  toCalendarDate,
-} from '../../helpers/passes/calendarDates';
+import { parseCalendarDate, toCalendarDate } from '../../helpers/calendarDates';
 import {
   computeDefaultExpiry,
   EXPIRY_NOTICE_DAYS,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   countDaysBetween,
   parseCalendarDate,
-} from '../../helpers/passes/calendarDates';
+} from '../../helpers/calendarDates';
 import { computePassStatus } from '../../helpers/passes/passExpiry';
 import { useFormatter } from '../../hooks/useFormatter';
 import { icons } from '../../theme';

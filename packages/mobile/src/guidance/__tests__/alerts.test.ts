@@ -10,7 +10,7 @@ import type { Report, Route } from '../../services/api.generated';
 
 const NORTHBOUND = '0,0 0,3000';
 
-const placeReport = (
+const buildReportAt = (
   point: string,
   headingDeg: number,
   overrides: Partial<Report> = {}
@@ -37,7 +37,7 @@ test.each([
 ])(
   'a report on $road is announced once, $expectedM m ahead',
   ({ highways, expectedM }) => {
-    const events = driveLine(NORTHBOUND, [placeReport('0,1999', 0)], {
+    const events = driveLine(NORTHBOUND, [buildReportAt('0,1999', 0)], {
       highways,
     }).listEvents('alert');
     expect(events.map(({ offsetM }) => Math.round(2000 - offsetM))).toEqual([
@@ -48,20 +48,20 @@ test.each([
 
 test('a camera for the opposite direction is silent', () => {
   expect(
-    driveLine(NORTHBOUND, [placeReport('0,1000', 180)]).listEvents('alert')
+    driveLine(NORTHBOUND, [buildReportAt('0,1000', 180)]).listEvents('alert')
   ).toEqual([]);
 });
 
 test('a camera at heading 355 is announced to a driver at heading 5', () => {
   expect(
-    driveLine('0,0 175,2000', [placeReport('87.5,1000', 355)]).listEvents(
+    driveLine('0,0 175,2000', [buildReportAt('87.5,1000', 355)]).listEvents(
       'alert'
     )
   ).toHaveLength(1);
 });
 
 test('a report without a direction is announced in either one', () => {
-  const report = placeReport('0,1000', 180, {
+  const report = buildReportAt('0,1000', 180, {
     isBidirectional: true,
     roadName: 'Rambla',
   });
@@ -70,7 +70,7 @@ test('a report without a direction is announced in either one', () => {
 
 test('a report 150 m past the turn-off is silent', () => {
   expect(
-    driveLine('0,0 0,1000 1000,1000', [placeReport('0,1150', 0)]).listEvents(
+    driveLine('0,0 0,1000 1000,1000', [buildReportAt('0,1150', 0)]).listEvents(
       'alert'
     )
   ).toEqual([]);
@@ -78,12 +78,12 @@ test('a report 150 m past the turn-off is silent', () => {
 
 test('a report on a bridge across the route is silent', () => {
   expect(
-    driveLine(NORTHBOUND, [placeReport('0,1000', 90)]).listEvents('alert')
+    driveLine(NORTHBOUND, [buildReportAt('0,1000', 90)]).listEvents('alert')
   ).toEqual([]);
 });
 
 test('a report for both directions of a bridge across the route is silent', () => {
-  const report = placeReport('0,1000', 90, {
+  const report = buildReportAt('0,1000', 90, {
     isBidirectional: true,
     roadName: 'Bridge Street',
   });
@@ -91,12 +91,12 @@ test('a report for both directions of a bridge across the route is silent', () =
 });
 
 test('a report on the service road 18 m away is silent', () => {
-  const report = placeReport('18,1000', 0, { roadName: 'Service road' });
+  const report = buildReportAt('18,1000', 0, { roadName: 'Service road' });
   expect(driveLine(NORTHBOUND, [report]).listEvents('alert')).toEqual([]);
 });
 
 test('an updated report on a refreshed route is not announced again', () => {
-  const report = placeReport('0,1000', 0);
+  const report = buildReportAt('0,1000', 0);
   const replay = new GuidanceReplay(buildRoute(NORTHBOUND), {
     reports: [report],
   })
@@ -109,7 +109,7 @@ test('an updated report on a refreshed route is not announced again', () => {
 });
 
 test('a report is announced again on a later pass along its road', () => {
-  const replay = driveLine('0,0 0,5000', [placeReport('0,1000', 0)])
+  const replay = driveLine('0,0 0,5000', [buildReportAt('0,1000', 0)])
     .switchRoute(buildRoute(NORTHBOUND))
     .feedFixes(listFixesAlong('0,0 0,600'));
   expect(replay.listEvents('alert')).toHaveLength(2);
@@ -127,7 +127,7 @@ test('at most one mapped hazard of a kind is announced per 500 m', () => {
 });
 
 test('passing a report, but not a mapped hazard, asks whether it is still there', () => {
-  const report = placeReport('0,1000', 0);
+  const report = buildReportAt('0,1000', 0);
   const replay = driveLine(NORTHBOUND, [report], {
     hazards: [buildHazard('speed_bump', 2000)],
   });

@@ -36,14 +36,14 @@ test('a loss of GPS after a minute of good signal is announced again', () => {
 });
 
 test.each([
-  { silenceS: 29, expected: false },
-  { silenceS: 30, expected: true },
+  { fixAgeS: 29, expected: false },
+  { fixAgeS: 30, expected: true },
 ])(
-  'for a standing car, isGpsLost is $expected after $silenceS s without a fix',
-  ({ silenceS, expected }) => {
+  'for a standing car, isGpsLost is $expected after $fixAgeS s without a fix',
+  ({ fixAgeS, expected }) => {
     const replay = startNorthbound()
       .feedFixes(listParkedFixes('0,500', 1))
-      .skipFixes(silenceS);
+      .skipFixes(fixAgeS);
     expect(replay.state.isGpsLost).toBe(expected);
   }
 );

@@ -4,9 +4,9 @@
 import { isSameLanguage } from '../../config/voices';
 import type { DeviceAdapters, InstalledVoice } from '../../platform/types';
 import type { VoiceClip, VoicePack } from '../../services/api.generated';
-import type { Utterance, Wording } from './utterances';
+import type { Utterance, UtteranceOptions } from './utterances';
 
-export interface Voice extends Wording {
+export interface Voice extends UtteranceOptions {
   /** The installed voice that the driver chose for its accent. */
   voiceId: string | null;
   rate: number;

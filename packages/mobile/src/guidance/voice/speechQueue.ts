@@ -7,11 +7,15 @@ export interface SpeechRequest {
 }
 
 export function createSpeechQueue() {
-  let waiting: SpeechRequest[] = [];
+  let pendingRequests: SpeechRequest[] = [];
   let playback: AbortController | null = null;
 
-  async function playWaiting(): Promise<void> {
-    for (let next = waiting.shift(); next; next = waiting.shift()) {
+  async function playPendingRequests(): Promise<void> {
+    for (
+      let next = pendingRequests.shift();
+      next;
+      next = pendingRequests.shift()
+    ) {
       playback = new AbortController();
       // A failure of the speech engine must not silence the later requests.
       await next.play(playback.signal).catch(() => undefined);
@@ -21,15 +25,15 @@ export function createSpeechQueue() {
 
   return {
     enqueue(request: SpeechRequest): void {
-      waiting = [...waiting, request].sort(
+      pendingRequests = [...pendingRequests, request].sort(
         (first, second) => Number(second.isUrgent) - Number(first.isUrgent)
       );
-      if (!playback) void playWaiting();
+      if (!playback) void playPendingRequests();
     },
 
-    /** Stops the current request and drops the waiting ones. */
+    /** Stops the current request and drops the pending ones. */
     clear(): void {
-      waiting = [];
+      pendingRequests = [];
       playback?.abort();
     },
   };

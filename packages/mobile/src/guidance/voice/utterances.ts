@@ -1,4 +1,4 @@
-// Words prompts, alerts and notices in the driver's language and units.
+// Composes prompts, alerts and notices in the driver's language and units.
 
 import type { CharacterId } from '../../config/voices';
 import { roundDistance } from '../../helpers/units';
@@ -10,7 +10,7 @@ import type { Prompt } from '../prompts';
 
 const SAMPLE_DISTANCE_M = 400;
 
-export interface Wording {
+export interface UtteranceOptions {
   language: string;
   units: Units;
   characterId: CharacterId | null;
@@ -62,7 +62,7 @@ function getSpokenStep(value: number, unit: keyof typeof UNIT_PHRASES): number {
 
 function describeDistance(
   distanceM: number,
-  { language, units }: Wording
+  { language, units }: UtteranceOptions
 ): UtterancePart {
   const { value: writtenValue, unit } = roundDistance(distanceM, units);
   const step = getSpokenStep(writtenValue, unit);
@@ -79,7 +79,7 @@ function describeDistance(
 export function describePrompt(
   { step, stage, followUp }: Prompt,
   distanceM: number,
-  wording: Wording
+  options: UtteranceOptions
 ): Utterance {
   // A clip cannot name an exit, and the arrival clips are for the arrival itself.
   const hasClip = !step.roundabout && !isArrivalStep(step);
@@ -89,10 +89,10 @@ export function describePrompt(
       clipKey: hasClip ? `maneuver_${step.maneuver}` : undefined,
     },
   ];
-  if (stage !== 'now') utterance.unshift(describeDistance(distanceM, wording));
+  if (stage !== 'now') utterance.unshift(describeDistance(distanceM, options));
   if (followUp) {
     utterance.push({
-      text: getPhrases(wording.language).followUp.replace(
+      text: getPhrases(options.language).followUp.replace(
         '{{text}}',
         () => followUp.spokenText ?? followUp.instruction
       ),
@@ -104,32 +104,32 @@ export function describePrompt(
 export function describeAlert(
   { kind, report }: PathAlert,
   distanceM: number,
-  wording: Wording
+  options: UtteranceOptions
 ): Utterance {
-  const { alerts } = getPhrases(wording.language);
+  const { alerts } = getPhrases(options.language);
   const subtypeNames: Partial<Record<string, string>> = alerts;
   const name = subtypeNames[report?.subtype ?? kind] ?? alerts[kind];
   return [
-    describeDistance(distanceM, wording),
+    describeDistance(distanceM, options),
     { text: `${name}.`, clipKey: `alert_${kind}` },
   ];
 }
 
 export function describeNotice(
   name: NoticeName,
-  { language, characterId }: Wording
+  { language, characterId }: UtteranceOptions
 ): Utterance {
   const { notices, characters } = getPhrases(language);
   const lines = { ...notices, ...(characterId && characters[characterId]) };
   return [{ text: lines[name], clipKey: NOTICE_CLIP_KEYS[name] }];
 }
 
-export function describeSample(wording: Wording): Utterance {
+export function describeSample(options: UtteranceOptions): Utterance {
   return [
-    ...describeNotice('start', wording),
-    describeDistance(SAMPLE_DISTANCE_M, wording),
+    ...describeNotice('start', options),
+    describeDistance(SAMPLE_DISTANCE_M, options),
     {
-      text: getPhrases(wording.language).sampleManeuver,
+      text: getPhrases(options.language).sampleManeuver,
       clipKey: 'maneuver_right',
     },
   ];

@@ -2,7 +2,7 @@
 // right offline. The server decides which routes a pass unlocks.
 
 import type { PassStatus } from '../../services/api.generated';
-import { addPeriod, countDaysBetween, type Period } from './calendarDates';
+import { addPeriod, countDaysBetween, type Period } from '../calendarDates';
 
 export const EXPIRY_NOTICE_DAYS = 7;
 

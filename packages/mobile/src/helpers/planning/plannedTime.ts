@@ -1,14 +1,10 @@
 // The rules and the wording of a planned departure or arrival time.
 
-import { clampValue } from '../../guidance/geometry';
 import { i18n } from '../../locales/i18n';
-import type {
-  ErrorCode,
-  ForecastSample,
-  Route,
-} from '../../services/api.generated';
+import type { ErrorCode, Route } from '../../services/api.generated';
+import { countDaysBetween, toCalendarDate } from '../calendarDates';
 import type { Formatter } from '../formatter';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '../units';
+import { DAY_MS, MINUTE_MS } from '../units';
 
 const PLANNING_HORIZON_MS = 7 * DAY_MS;
 const SUGGESTION_STEP_MS = 30 * MINUTE_MS;
@@ -45,9 +41,6 @@ export const getSchedule = ({ departAt, arriveAt }: Route): Schedule => ({
   arriveAtMs: roundToMinute(Date.parse(arriveAt)),
 });
 
-const getStartOfDayMs = (timeMs: number): number =>
-  new Date(timeMs).setHours(0, 0, 0, 0);
-
 /** Gives "today 17:30", "tomorrow 08:00" or "Fri 15 Jan 08:00". */
 export function formatDayAndTime(
   timeMs: number,
@@ -55,9 +48,9 @@ export function formatDayAndTime(
   { formatDate, formatTime }: Formatter
 ): string {
   const time = formatTime(timeMs);
-  // Rounded, because a day with a clock change has 23 or 25 hours.
-  const dayCount = Math.round(
-    (getStartOfDayMs(timeMs) - getStartOfDayMs(nowMs)) / DAY_MS
+  const dayCount = countDaysBetween(
+    toCalendarDate(nowMs),
+    toCalendarDate(timeMs)
   );
   if (dayCount === 0) return i18n.t('preview.today', { time });
   if (dayCount === 1) return i18n.t('preview.tomorrow', { time });
@@ -79,41 +72,4 @@ export function formatSchedule(
     departure: formatDayAndTime(departAtMs, nowMs, formatter),
     arrival: formatter.formatTime(arriveAtMs),
   });
-}
-
-/** The time at which the sample's trip starts (`departAt`) or ends (`arriveBy`). */
-export function getSampleTimeMs(
-  { departAt, durationS }: ForecastSample,
-  kind: PlannedTime['kind']
-): number {
-  const departAtMs = Date.parse(departAt);
-  return roundToMinute(
-    kind === 'departAt' ? departAtMs : departAtMs + durationS * SECOND_MS
-  );
-}
-
-/** `samples` must not be empty. */
-export function findNearestSample(
-  samples: ForecastSample[],
-  { kind, timeMs }: PlannedTime
-): ForecastSample {
-  const measureGapMs = (sample: ForecastSample) =>
-    Math.abs(getSampleTimeMs(sample, kind) - timeMs);
-  return samples.reduce((nearest, next) =>
-    measureGapMs(next) < measureGapMs(nearest) ? next : nearest
-  );
-}
-
-/** Up to `count` consecutive samples, with `sample` as near their middle as possible. */
-export function listSamplesAround(
-  samples: ForecastSample[],
-  sample: ForecastSample,
-  count: number
-): ForecastSample[] {
-  const startIndex = clampValue(
-    samples.indexOf(sample) - Math.floor(count / 2),
-    0,
-    Math.max(0, samples.length - count)
-  );
-  return samples.slice(startIndex, startIndex + count);
 }

@@ -23,7 +23,7 @@ const listUsableConnectors = (
 export const getPowerKw = (poi: Poi, filters: PoiFilters): number =>
   Math.max(0, ...listUsableConnectors(poi, filters).map(({ kw }) => kw ?? 0));
 
-export const hasChargerFilter = (filters: PoiFilters): boolean =>
+const hasChargerFilter = (filters: PoiFilters): boolean =>
   filters.kind === 'ev' &&
   (filters.connectorType !== null || filters.isFastChargingOnly);
 

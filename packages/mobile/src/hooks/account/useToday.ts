@@ -1,7 +1,7 @@
 // Today's calendar date, such as `2027-06-30`, in the region's time zone, in
 // which the server judges passes. The phone's applies until the region loads.
 
-import { toCalendarDateInZone } from '../../helpers/passes/calendarDates';
+import { toCalendarDateInZone } from '../../helpers/calendarDates';
 import { MINUTE_MS } from '../../helpers/units';
 import { useGetRegionQuery } from '../../services/api.generated';
 import { useCurrentTime } from '../useCurrentTime';

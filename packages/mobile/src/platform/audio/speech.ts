@@ -16,7 +16,7 @@ const listEndEvents = (): string[] =>
 
 async function applyOptions({ language, voiceId, rate, pitch }: SpeechOptions) {
   await Tts.getInitStatus();
-  // If the engine refuses a setting, a prompt in its current voice beats none.
+  // If the engine refuses a setting, the prompt plays in its current voice.
   // Setting the language resets the voice, so the order matters.
   await Promise.allSettled([
     Tts.setDefaultLanguage(language),

@@ -1,5 +1,5 @@
 // Moves the Mapbox camera through its ref. Declarative props would ignore a
-// move back to the same place after the user has panned away.
+// move back to the same position after the user has panned away.
 
 import { Camera, type CameraStop } from '@rnmapbox/maps';
 import { useEffect, useRef, useState, type ComponentRef } from 'react';

@@ -1,4 +1,4 @@
-// Takes the map's place in a build that has no Mapbox token.
+// Replaces the map in a build that has no Mapbox token.
 
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,26 +1,18 @@
 import { SimulatedDevice } from '../../../dev/device/SimulatedDevice';
+import { FixedJsonServer } from '../../../dev/testing/FixedJsonServer';
+import { HOME, startSignedInApp } from '../../../dev/testing/sessionActions';
 import {
   flushPromises,
   startTestApp,
   type TestApp,
 } from '../../../dev/testing/startTestApp';
-import { serveAccount, signInTestUser } from '../../../dev/testing/testAccount';
+import { signInTestUser } from '../../../dev/testing/testAccount';
 import { i18n } from '../../locales/i18n';
 import { selectSavedPlaces } from '../account/savedPlacesSlice';
 import { storedDataCleared } from '../appEvents';
 import { preferencesChanged } from '../preferencesSlice';
 
-const HOME = { id: 'place-1', kind: 'home', label: 'Home' };
 const PASS = { id: 'pass-1', label: 'Carpool', validUntil: '2099-06-30' };
-
-async function startSignedInApp(): Promise<TestApp> {
-  const app = await startTestApp();
-  serveAccount(app.server);
-  app.server.respondTo('GET /places', () => ({ places: [HOME] }));
-  app.server.respondTo('GET /passes', () => ({ passes: [PASS] }));
-  await signInTestUser(app);
-  return app;
-}
 
 async function clearStoredData({ store }: TestApp): Promise<void> {
   store.dispatch(storedDataCleared());
@@ -37,7 +29,9 @@ test('the next sign-in loads the saved places again', async () => {
 });
 
 test('the reminders of the account’s passes are cancelled', async () => {
-  const app = await startSignedInApp();
+  const server = new FixedJsonServer();
+  server.respondTo('GET /passes', () => ({ passes: [PASS] }));
+  const app = await startSignedInApp({ server });
   expect(app.device.scheduledNotifications.size).toBe(2);
 
   await clearStoredData(app);

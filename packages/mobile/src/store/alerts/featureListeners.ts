@@ -1,13 +1,13 @@
 // Asks the server which alerts are allowed as the driver's position changes.
 
 import { measureDistanceM } from '../../guidance/geometry';
+import { getCenter } from '../../helpers/boundingBoxes';
 import type { LatLng } from '../../services/api.generated';
 import { fetchFeatures } from '../../services/uncachedApi';
 import { selectHasStarted, selectIsOnline } from '../device/deviceSlice';
 import { selectPosition } from '../driving/locationSlice';
 import type { RootState, StartListening } from '../types';
 import { featuresLoaded } from './featuresSlice';
-import { getCenter } from './live/boundingBoxes';
 import { resyncRequested, socketConnected } from './live/realtimeSlice';
 import { maintenanceDue } from './maintenance';
 

@@ -7,7 +7,7 @@ import { foregroundChanged } from '../device/deviceSlice';
 import { fixReceived } from '../driving/locationSlice';
 import type { StartListening } from '../types';
 
-export const MAINTENANCE_INTERVAL_MS = 10 * SECOND_MS;
+const MAINTENANCE_INTERVAL_MS = 10 * SECOND_MS;
 
 export const maintenanceDue = createAction<{ nowMs: number }>(
   'alerts/maintenanceDue'

@@ -29,7 +29,7 @@ import {
 import { selectRecentPlaces } from '../planning/recentPlacesSlice';
 import type { RootState } from '../types';
 
-function estimateAhead(
+function computeEstimate(
   state: RootState,
   route: Route,
   distanceM: number
@@ -59,12 +59,12 @@ function selectCarGuidance(state: RootState, route: Route): CarGuidance {
     status: 'onRoute',
     next: {
       step,
-      estimate: estimateAhead(state, route, selectManeuverDistanceM(state)),
+      estimate: computeEstimate(state, route, selectManeuverDistanceM(state)),
       lanes: selectLanes(state),
     },
     followUp: followUp && {
       step: followUp,
-      estimate: estimateAhead(
+      estimate: computeEstimate(
         state,
         route,
         followUp.startM - selectRouteOffsetM(state)
@@ -83,7 +83,7 @@ function selectCarDrive(state: RootState): CarDrive | null {
     drivingSide: route.drivingSide,
     origin: drive.origin,
     destination,
-    estimate: estimateAhead(state, route, selectRemainingDistanceM(state)),
+    estimate: computeEstimate(state, route, selectRemainingDistanceM(state)),
     guidance: selectCarGuidance(state, route),
   };
 }

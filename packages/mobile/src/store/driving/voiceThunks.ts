@@ -11,12 +11,12 @@ import { preferencesChanged, type PreferencesState } from '../preferencesSlice';
 import type { AppThunk } from '../types';
 import { voicePackDownloaded, voicePackRemoved } from './voicePacksSlice';
 
-export type VoiceOverrides = Partial<
+export type VoiceChoice = Partial<
   Pick<PreferencesState, 'voiceLanguage' | 'voiceId' | 'voicePackId'>
 >;
 
 /** Speaks a sample with these settings in place of the driver's, even if muted. */
-export const previewVoice = createAction<VoiceOverrides>('voice/preview');
+export const previewVoice = createAction<VoiceChoice>('voice/preview');
 
 export const removeVoicePack =
   (packId: string): AppThunk<Promise<void>> =>

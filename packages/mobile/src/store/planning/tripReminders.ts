@@ -12,7 +12,7 @@ import {
   type PlannedTrip,
 } from './plannedTripsSlice';
 
-export const REMINDER_LEAD_MS = 10 * MINUTE_MS;
+const REMINDER_LEAD_MS = 10 * MINUTE_MS;
 
 const getReminderId = ({ id }: PlannedTrip): string => `trip-${id}`;
 

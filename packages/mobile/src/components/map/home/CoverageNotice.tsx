@@ -1,7 +1,7 @@
 // Tells a driver outside the server's road region that routes end there.
 
 import { useTranslation } from 'react-i18next';
-import { isInBounds } from '../../../helpers/positions';
+import { containsPosition } from '../../../helpers/boundingBoxes';
 import { useCoarsePosition } from '../../../hooks/planning/useCoarsePosition';
 import { useGetRegionQuery } from '../../../services/api.generated';
 import { icons } from '../../../theme';
@@ -11,7 +11,8 @@ export function CoverageNotice({ onShowRegion }: { onShowRegion(): void }) {
   const { t } = useTranslation();
   const position = useCoarsePosition();
   const { data: region } = useGetRegionQuery();
-  if (!position || !region || isInBounds(position, region.bbox)) return null;
+  if (!position || !region || containsPosition(region.bbox, position))
+    return null;
   return (
     <Notice
       icon={icons.mapMarkerOff}

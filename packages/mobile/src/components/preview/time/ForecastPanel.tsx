@@ -8,8 +8,8 @@ import {
   findNearestSample,
   getSampleTimeMs,
   listSamplesAround,
-  type PlannedTime,
-} from '../../../helpers/planning/plannedTime';
+} from '../../../helpers/planning/forecastSamples';
+import { type PlannedTime } from '../../../helpers/planning/plannedTime';
 import { useRouteRequest } from '../../../hooks/planning/useRouteRequest';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useForecastRouteQuery } from '../../../services/api.generated';

@@ -8,10 +8,10 @@ import {
   describeNotice,
   describePrompt,
   type Utterance,
-  type Wording,
+  type UtteranceOptions,
 } from '../utterances';
 
-const ENGLISH: Wording = {
+const ENGLISH: UtteranceOptions = {
   language: 'en-US',
   units: 'metric',
   characterId: null,
@@ -26,7 +26,7 @@ const prompt: Prompt = {
 const toText = (utterance: Utterance) =>
   utterance.map(({ text }) => text).join(' ');
 
-const describeReport = (report: Report, wording: Wording) =>
+const describeReport = (report: Report, options: UtteranceOptions) =>
   toText(
     describeAlert(
       {
@@ -37,7 +37,7 @@ const describeReport = (report: Report, wording: Wording) =>
         report,
       },
       490,
-      wording
+      options
     )
   );
 

@@ -10,12 +10,7 @@ import {
 } from '../../../../dev/testing/testAccount';
 import { tokenRejected } from '../../../services/baseApi';
 import { preferencesChanged } from '../../preferencesSlice';
-import { setAlertTypeEnabled } from '../settings/alertChoices';
 import { SYNC_RETRY_DELAY_MS } from '../settings/listeners';
-import {
-  chooseRecordedPack,
-  chooseVoiceLanguage,
-} from '../settings/voiceChoices';
 
 async function startSyncedApp() {
   const app = await startTestApp();
@@ -190,63 +185,5 @@ describe('synchronization', () => {
     await signInTestUser(app);
 
     expect(otherAccount.user.speedOffsetPct).toBe(15);
-  });
-});
-
-test('enabling one camera type leaves the other one off', async () => {
-  const { store } = await startTestApp();
-  store.dispatch(preferencesChanged({ cameraAlerts: false }));
-
-  store.dispatch(setAlertTypeEnabled('camera_speed', true));
-
-  expect(store.getState().preferences).toMatchObject({
-    cameraAlerts: true,
-    disabledAlertTypes: ['camera_redlight'],
-  });
-});
-
-describe('voice', () => {
-  const PACK = {
-    id: 'pack-1',
-    name: 'Radio',
-    language: 'es',
-    sizeBytes: 1,
-    clips: [{ key: 'rerouting', path: '/clips/rerouting.mp3' }],
-  };
-
-  test('a new language drops the previous language’s accent', async () => {
-    const { store } = await startTestApp();
-    store.dispatch(preferencesChanged({ voiceId: 'voice-en-AU' }));
-
-    store.dispatch(chooseVoiceLanguage('fr-FR'));
-
-    expect(store.getState().preferences).toMatchObject({
-      voiceLanguage: 'fr-FR',
-      voiceId: null,
-    });
-  });
-
-  test('a recorded pack is downloaded and sets the language', async () => {
-    const { store, device } = await startTestApp();
-
-    await store.dispatch(chooseRecordedPack(PACK));
-
-    expect(device.downloadedClips.size).toBe(1);
-    expect(store.getState().preferences).toMatchObject({
-      voicePackId: PACK.id,
-      voiceLanguage: 'es-ES',
-    });
-  });
-
-  test('a failed download keeps the current voice', async () => {
-    const { store, adapters } = await startTestApp();
-    jest
-      .spyOn(adapters.clips, 'download')
-      .mockRejectedValue(new Error('Disk is full'));
-
-    await store.dispatch(chooseRecordedPack(PACK));
-
-    expect(store.getState().preferences.voicePackId).toBe('standard');
-    expect(store.getState().toast.current?.tone).toBe('error');
   });
 });

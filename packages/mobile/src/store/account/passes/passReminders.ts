@@ -1,9 +1,6 @@
 // Schedules notifications before each pass expires and on its last day.
 
-import {
-  addPeriod,
-  parseCalendarDate,
-} from '../../../helpers/passes/calendarDates';
+import { addPeriod, parseCalendarDate } from '../../../helpers/calendarDates';
 import { EXPIRY_NOTICE_DAYS } from '../../../helpers/passes/passExpiry';
 import { i18n } from '../../../locales/i18n';
 import type { NotificationText } from '../../../platform/types';

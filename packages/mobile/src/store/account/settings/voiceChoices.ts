@@ -8,17 +8,14 @@ import {
 import { i18n } from '../../../locales/i18n';
 import type { VoicePack } from '../../../services/api.generated';
 import { selectDownloadedVoicePacks } from '../../driving/voicePacksSlice';
-import { downloadVoicePack, previewVoice } from '../../driving/voiceThunks';
 import {
-  preferencesChanged,
-  type PreferencesState,
-} from '../../preferencesSlice';
+  downloadVoicePack,
+  previewVoice,
+  type VoiceChoice,
+} from '../../driving/voiceThunks';
+import { preferencesChanged } from '../../preferencesSlice';
 import { toastShown } from '../../toastSlice';
 import type { AppThunk } from '../../types';
-
-type VoiceChoice = Partial<
-  Pick<PreferencesState, 'voiceLanguage' | 'voiceId' | 'voicePackId'>
->;
 
 export const chooseVoice =
   (choice: VoiceChoice): AppThunk =>

@@ -1,4 +1,5 @@
 import { DEMO_POSES } from '../../../../dev/device/demoPoses';
+import { movePoint } from '../../../../dev/fixtures/movePoint';
 import { advanceClock, START } from '../../../../dev/testing/alertActions';
 import { Failure } from '../../../../dev/testing/FixedJsonServer';
 import {
@@ -7,7 +8,6 @@ import {
   type TestApp,
 } from '../../../../dev/testing/startTestApp';
 import type { AlertKind } from '../../../config/reportTypes';
-import { movePoint } from '../../../guidance/geometry';
 import { MINUTE_MS } from '../../../helpers/units';
 import type { LatLng } from '../../../services/api.generated';
 import { preferencesChanged } from '../../preferencesSlice';

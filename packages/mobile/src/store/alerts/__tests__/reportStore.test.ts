@@ -1,4 +1,5 @@
 import { buildReport } from '../../../../dev/fixtures/reports';
+import { movePoint } from '../../../../dev/fixtures/movePoint';
 import {
   advanceClock,
   listVisibleReportIds,
@@ -9,10 +10,9 @@ import {
   startTestApp,
   type TestApp,
 } from '../../../../dev/testing/startTestApp';
-import { movePoint } from '../../../guidance/geometry';
+import { containsPosition } from '../../../helpers/boundingBoxes';
 import { MINUTE_MS } from '../../../helpers/units';
 import type { BoundingBox, Report } from '../../../services/api.generated';
-import { containsPosition } from '../live/boundingBoxes';
 import { viewportChanged } from '../live/realtimeSlice';
 import {
   areaLoaded,

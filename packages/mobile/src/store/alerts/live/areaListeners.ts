@@ -2,17 +2,17 @@
 // changes once in a while rather than on every fix or camera move.
 
 import { slicePath } from '../../../guidance/geometry';
-import type { BoundingBox, LatLng } from '../../../services/api.generated';
-import { selectActiveRoute } from '../../driving/driveSlice';
-import { selectFix } from '../../driving/locationSlice';
-import { selectActivePath, selectRouteOffsetM } from '../../driving/selectors';
-import type { RootState, StartListening } from '../../types';
 import {
   containsBox,
   enclosePositions,
   expandBox,
   getWidthDeg,
-} from './boundingBoxes';
+} from '../../../helpers/boundingBoxes';
+import type { BoundingBox, LatLng } from '../../../services/api.generated';
+import { selectActiveRoute } from '../../driving/driveSlice';
+import { selectFix } from '../../driving/locationSlice';
+import { selectActivePath, selectRouteOffsetM } from '../../driving/selectors';
+import type { RootState, StartListening } from '../../types';
 import { areaChanged, viewportChanged } from './realtimeSlice';
 
 const VIEWPORT_MARGIN_RATIO = 0.5;

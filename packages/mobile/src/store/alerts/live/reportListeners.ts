@@ -1,13 +1,13 @@
 // Fills the report store from lists and routes, and keeps it current and bounded.
 
 import { isAnyOf } from '@reduxjs/toolkit';
+import { containsPosition } from '../../../helpers/boundingBoxes';
 import { api, type SubscriptionArea } from '../../../services/api.generated';
 import { fetchAreaReports } from '../../../services/uncachedApi';
 import { selectIsOnline } from '../../device/deviceSlice';
 import { selectActiveRoute } from '../../driving/driveSlice';
 import type { RootState, StartListening } from '../../types';
 import { maintenanceDue } from '../maintenance';
-import { containsPosition } from './boundingBoxes';
 import {
   areaFetchSettled,
   areaSubscribed,

@@ -6,12 +6,12 @@
 
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
+import { containsPosition } from '../../../helpers/boundingBoxes';
 import type {
   BoundingBox,
   Report,
   ReportList,
 } from '../../../services/api.generated';
-import { containsPosition } from './boundingBoxes';
 
 export const MAX_STORED_REPORTS = 2000;
 

@@ -151,13 +151,13 @@ test('a disconnected car is no longer updated', async () => {
 
 test.each([
   {
-    place: 'in a tunnel',
+    setting: 'in a tunnel',
     tunnels: [{ startM: 100, endM: 1100 }],
     expected: 'onRoute',
   },
-  { place: 'on an open road', tunnels: [], expected: 'gpsLost' },
+  { setting: 'on an open road', tunnels: [], expected: 'gpsLost' },
 ])(
-  'without GPS $place, the maneuver card is $expected',
+  'without GPS $setting, the maneuver card is $expected',
   async ({ tunnels, expected }) => {
     const { app, car } = await startConnectedApp();
     await startTestDrive({ app, route: buildTurnRoute({ tunnels }) });

@@ -26,14 +26,14 @@ import {
   downloadVoicePack,
   previewVoice,
   removeVoicePack,
-  type VoiceOverrides,
+  type VoiceChoice,
 } from '../voiceThunks';
 
 const ALERT_TEXT = 'In 500 meters, Speed bump.';
 const PROMPT_TEXT = 'In 250 meters, Turn right.';
 
 /** The alert is due at 100 m, and the first prompt at 730 m. */
-async function startQuietDrive(preferences: Partial<PreferencesState> = {}) {
+async function startHazardDrive(preferences: Partial<PreferencesState> = {}) {
   const app = await startTestDrive({
     route: buildTurnRoute({ hazards: [buildHazard('speed_bump', 600)] }),
   });
@@ -63,7 +63,7 @@ test.each([
 ] as const)(
   'the sound mode $soundMode speaks $expected',
   async ({ soundMode, expected }) => {
-    const app = await startQuietDrive({ soundMode });
+    const app = await startHazardDrive({ soundMode });
     await driveAlong(app, '0,0 0,800');
     expect(app.device.spokenTexts).toEqual(expected);
   }
@@ -71,7 +71,7 @@ test.each([
 
 describe('a waiting prompt', () => {
   async function queuePrompt() {
-    const app = await startQuietDrive();
+    const app = await startHazardDrive();
     const finishUtterance = holdNextUtterance(app);
     await driveAlong(app, '0,0 0,730');
     return { ...app, finishUtterance };
@@ -118,7 +118,7 @@ test('a stop is followed by the direction in which to leave it', async () => {
 });
 
 test('End stops the utterance that is playing', async () => {
-  const app = await startQuietDrive();
+  const app = await startHazardDrive();
   const stop = jest.spyOn(app.adapters.speech, 'stop');
   holdNextUtterance(app);
   await driveAlong(app, '0,0 0,200');
@@ -127,7 +127,7 @@ test('End stops the utterance that is playing', async () => {
 });
 
 test('a failure of the speech engine does not silence later prompts', async () => {
-  const app = await startQuietDrive();
+  const app = await startHazardDrive();
   jest
     .spyOn(app.adapters.speech, 'speak')
     .mockRejectedValueOnce(new Error('Engine is busy'));
@@ -135,7 +135,7 @@ test('a failure of the speech engine does not silence later prompts', async () =
   expect(app.device.spokenTexts).toEqual([PROMPT_TEXT]);
 });
 
-test.each<{ name: string; overrides: VoiceOverrides; expected: object }>([
+test.each<{ name: string; overrides: VoiceChoice; expected: object }>([
   {
     name: 'the accent of the phone by default',
     overrides: {},
@@ -179,7 +179,7 @@ describe('a recorded pack', () => {
     ],
   };
   async function startWithPack() {
-    const app = await startQuietDrive({ voicePackId: pack.id });
+    const app = await startHazardDrive({ voicePackId: pack.id });
     await app.store.dispatch(downloadVoicePack(pack));
     return app;
   }

@@ -27,15 +27,15 @@ const applyTransition =
     }
   };
 
-/** `silenceMs` is the time since the last fix arrived. */
+/** `fixAgeMs` is the time since the last fix arrived. */
 export const checkGpsSignal =
-  (silenceMs: number): AppThunk =>
+  (fixAgeMs: number): AppThunk =>
   (dispatch, getState) => {
     const course = selectCourse(getState());
     if (!course) return;
     dispatch(
       applyTransition(
-        advanceWithoutFix(selectGuidance(getState()), silenceMs, course)
+        advanceWithoutFix(selectGuidance(getState()), fixAgeMs, course)
       )
     );
   };

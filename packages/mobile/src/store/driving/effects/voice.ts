@@ -1,57 +1,38 @@
 // Speaks guidance events in the driver's voice, as far as the sound mode allows.
 
 import { CHARACTER_VOICES, isSameLanguage } from '../../../config/voices';
-import type { PathAlert } from '../../../guidance/alerts';
-import { isPromptCurrent, type Prompt } from '../../../guidance/prompts';
-import type { GuidanceEvent } from '../../../guidance/state';
 import { playUtterance, type Voice } from '../../../guidance/voice/playback';
 import { createSpeechQueue } from '../../../guidance/voice/speechQueue';
-import {
-  describeAlert,
-  describeNotice,
-  describePrompt,
-  describeSample,
-  type NoticeName,
-  type Utterance,
-} from '../../../guidance/voice/utterances';
+import { describeSample } from '../../../guidance/voice/utterances';
 import { appStopped } from '../../appEvents';
 import type { AppThunk, RootState, StartListening } from '../../types';
 import {
   driveEnded,
   driveStarted,
   planChanged,
-  selectActiveRoute,
   selectIsDriving,
 } from '../driveSlice';
-import { guidanceEventEmitted, selectGuidance } from '../guidanceSlice';
-import {
-  selectCourse,
-  selectIsGpsLost,
-  selectIsSpeeding,
-  selectManeuverDistanceM,
-  selectRouteOffsetM,
-} from '../selectors';
+import { guidanceEventEmitted } from '../guidanceSlice';
 import { selectDownloadedVoicePacks } from '../voicePacksSlice';
-import { previewVoice, type VoiceOverrides } from '../voiceThunks';
-
-type Category = 'direction' | 'warning' | 'preview';
+import { previewVoice, type VoiceChoice } from '../voiceThunks';
+import {
+  announceDeparture,
+  announceEvent,
+  announceNotice,
+  type Announcement,
+  type AnnouncementCategory,
+} from './announcements';
 
 const AUDIBLE_CATEGORIES: Record<
   RootState['preferences']['soundMode'],
-  Category[]
+  AnnouncementCategory[]
 > = {
   on: ['direction', 'warning', 'preview'],
   alerts: ['warning', 'preview'],
   muted: ['preview'],
 };
 
-interface Announcement {
-  category: Category;
-  /** Called when its turn to play comes. Returns null if it is stale by then. */
-  compose(state: RootState, voice: Voice): Utterance | null;
-}
-
-function resolveVoice(state: RootState, overrides?: VoiceOverrides): Voice {
+function resolveVoice(state: RootState, overrides?: VoiceChoice): Voice {
   const { voiceLanguage, voiceId, voicePackId, units } = {
     ...state.preferences,
     ...overrides,
@@ -70,82 +51,11 @@ function resolveVoice(state: RootState, overrides?: VoiceOverrides): Voice {
   };
 }
 
-const announceNotice = (
-  name: NoticeName,
-  category: Category,
-  selectIsCurrent: (state: RootState) => boolean = () => true
-): Announcement => ({
-  category,
-  compose: (state, voice) =>
-    selectIsCurrent(state) ? describeNotice(name, voice) : null,
-});
-
-/** The notice, and then the direction in which the current leg sets off. */
-const announceDeparture = (name: NoticeName): Announcement => ({
-  category: 'direction',
-  compose(state, voice) {
-    const departures = selectActiveRoute(state)?.steps.filter(
-      step => step.maneuver === 'depart'
-    );
-    const legIndex = selectGuidance(state).reachedWaypointCount;
-    const text = departures?.[legIndex]?.spokenText;
-    return [...describeNotice(name, voice), ...(text ? [{ text }] : [])];
-  },
-});
-
-const announcePrompt = (prompt: Prompt): Announcement => ({
-  category: 'direction',
-  compose(state, voice) {
-    const course = selectCourse(state);
-    const { offsetM, promptMarks } = selectGuidance(state);
-    return course && isPromptCurrent(prompt, course, offsetM, promptMarks)
-      ? describePrompt(prompt, selectManeuverDistanceM(state), voice)
-      : null;
-  },
-});
-
-const announceAlert = ({ id }: PathAlert): Announcement => ({
-  category: 'warning',
-  compose(state, voice) {
-    const offsetM = selectRouteOffsetM(state);
-    const alert = selectCourse(state)?.alerts.find(
-      candidate => candidate.id === id && candidate.offsetM > offsetM
-    );
-    return alert ? describeAlert(alert, alert.offsetM - offsetM, voice) : null;
-  },
-});
-
-function announceEvent(event: GuidanceEvent): Announcement | null {
-  switch (event.type) {
-    case 'prompt':
-      return announcePrompt(event.prompt);
-    case 'alert':
-      return announceAlert(event.alert);
-    case 'speeding':
-      return announceNotice('speeding', 'warning', selectIsSpeeding);
-    case 'offRoute':
-      return announceNotice('rerouting', 'direction', selectIsDriving);
-    case 'gpsLost':
-      return announceNotice(
-        'gpsLost',
-        'direction',
-        state => selectIsDriving(state) && selectIsGpsLost(state)
-      );
-    case 'stopReached':
-      return announceDeparture('stopReached');
-    default:
-      return null;
-  }
-}
-
 export function addVoiceListeners(startListening: StartListening): void {
   const queue = createSpeechQueue();
 
-  const speak =
-    (
-      { category, compose }: Announcement,
-      overrides?: VoiceOverrides
-    ): AppThunk =>
+  const enqueueAnnouncement =
+    ({ category, compose }: Announcement, overrides?: VoiceChoice): AppThunk =>
     (_, getState, { adapters }) =>
       queue.enqueue({
         isUrgent: category === 'direction',
@@ -175,14 +85,14 @@ export function addVoiceListeners(startListening: StartListening): void {
     actionCreator: guidanceEventEmitted,
     effect(action, { dispatch }) {
       const announcement = announceEvent(action.payload);
-      if (announcement) dispatch(speak(announcement));
+      if (announcement) dispatch(enqueueAnnouncement(announcement));
     },
   });
 
   startListening({
     actionCreator: driveStarted,
     effect(_, { dispatch }) {
-      dispatch(speak(announceDeparture('start')));
+      dispatch(enqueueAnnouncement(announceDeparture('start')));
     },
   });
 
@@ -190,9 +100,9 @@ export function addVoiceListeners(startListening: StartListening): void {
     actionCreator: planChanged,
     effect({ payload: { change } }, { dispatch }) {
       if (change.reason === 'faster') {
-        dispatch(speak(announceNotice('fasterRoute', 'warning')));
+        dispatch(enqueueAnnouncement(announceNotice('fasterRoute', 'warning')));
       } else if (change.reason === 'closure') {
-        dispatch(speak(announceNotice('roadClosed', 'warning')));
+        dispatch(enqueueAnnouncement(announceNotice('roadClosed', 'warning')));
       }
     },
   });
@@ -200,7 +110,8 @@ export function addVoiceListeners(startListening: StartListening): void {
   startListening({
     actionCreator: driveEnded,
     effect({ payload: { summary } }, { dispatch }) {
-      if (summary) dispatch(speak(announceNotice('arrived', 'direction')));
+      if (summary)
+        dispatch(enqueueAnnouncement(announceNotice('arrived', 'direction')));
     },
   });
 
@@ -208,7 +119,9 @@ export function addVoiceListeners(startListening: StartListening): void {
     actionCreator: previewVoice,
     effect({ payload: overrides }, { dispatch }) {
       const compose = (_: RootState, voice: Voice) => describeSample(voice);
-      dispatch(speak({ category: 'preview', compose }, overrides));
+      dispatch(
+        enqueueAnnouncement({ category: 'preview', compose }, overrides)
+      );
     },
   });
 }

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildReportDetail } from '../../../../../dev/fixtures/reports';
+import { movePoint } from '../../../../../dev/fixtures/movePoint';
 import { advanceSeconds } from '../../../../../dev/testing/advanceSeconds';
 import { signInAs, START } from '../../../../../dev/testing/alertActions';
 import { renderApp } from '../../../../../dev/testing/renderApp';
@@ -10,7 +11,6 @@ import {
 } from '../../../../../dev/testing/startTestApp';
 import { SEND_DELAY_S } from '../../../../components/reports/sheet/ReportRefinement';
 import { LOCK_VISIBLE_DURATION_S } from '../../../../components/reports/sheet/UnavailableMessages';
-import { movePoint } from '../../../../guidance/geometry';
 import type { Fix } from '../../../../platform/types';
 
 let app: TestApp;

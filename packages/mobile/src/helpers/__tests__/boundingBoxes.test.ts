@@ -4,7 +4,7 @@ import {
   enclosePositions,
   expandBox,
   getCenter,
-} from '../live/boundingBoxes';
+} from '../boundingBoxes';
 
 test.each([
   { lng: 179.5, expected: true },

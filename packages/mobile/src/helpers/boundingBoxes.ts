@@ -1,8 +1,7 @@
 // Bounding boxes in the API's form: `west` exceeds `east` across the antimeridian.
 
-import type { BoundingBox, LatLng } from '../../../services/api.generated';
-
-const METERS_PER_DEGREE = 111_320;
+import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '../guidance/geometry';
+import type { BoundingBox, LatLng } from '../services/api.generated';
 
 /** Degrees from `fromLng` eastward to `toLng`, in [0, 360). */
 function measureEastward(fromLng: number, toLng: number): number {
@@ -78,7 +77,7 @@ export function enclosePositions(
       origin.lng + Math.max(0, ...lngOffsets),
       Math.max(origin.lat, ...lats),
     ],
-    latMarginDeg / Math.cos((origin.lat * Math.PI) / 180),
+    latMarginDeg / Math.cos(origin.lat * RADIANS_PER_DEGREE),
     latMarginDeg
   );
 }

@@ -1,7 +1,7 @@
 // Calendar dates in the API's form (`2027-06-30`), by default in the phone's
 // time zone.
 
-import { DAY_MS } from '../units';
+import dayjs from 'dayjs';
 
 export interface Period {
   days?: number;
@@ -9,9 +9,7 @@ export interface Period {
 }
 
 export function toCalendarDate(instant: Date | number): string {
-  const date = new Date(instant);
-  const utcMs = Date.UTC(date.getFullYear(), date.getMonth(), date.getDate());
-  return new Date(utcMs).toISOString().slice(0, 10);
+  return dayjs(instant).format('YYYY-MM-DD');
 }
 
 /** Uses the phone's time zone when `timeZone` is undefined or unknown to it. */
@@ -33,7 +31,7 @@ export function parseCalendarDate(calendarDate: string): Date {
 }
 
 export function countDaysBetween(from: string, to: string): number {
-  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+  return dayjs(parseCalendarDate(to)).diff(parseCalendarDate(from), 'day');
 }
 
 /** A month after 31 January is the last day of February. */
@@ -41,10 +39,6 @@ export function addPeriod(
   calendarDate: string,
   { days = 0, months = 0 }: Period
 ): string {
-  const date = parseCalendarDate(calendarDate);
-  const dayOfMonth = date.getDate();
-  // Day 0 is the last day of the month before.
-  date.setMonth(date.getMonth() + months + 1, 0);
-  date.setDate(Math.min(dayOfMonth, date.getDate()) + days);
-  return toCalendarDate(date);
+  const date = dayjs(parseCalendarDate(calendarDate));
+  return toCalendarDate(date.add(months, 'month').add(days, 'day').toDate());
 }

@@ -1,0 +1,15 @@
+import { startTestApp } from '../../../../dev/testing/startTestApp';
+import { preferencesChanged } from '../../preferencesSlice';
+import { setAlertTypeEnabled } from '../settings/alertChoices';
+
+test('enabling one camera type leaves the other one off', async () => {
+  const { store } = await startTestApp();
+  store.dispatch(preferencesChanged({ cameraAlerts: false }));
+
+  store.dispatch(setAlertTypeEnabled('camera_speed', true));
+
+  expect(store.getState().preferences).toMatchObject({
+    cameraAlerts: true,
+    disabledAlertTypes: ['camera_redlight'],
+  });
+});
