@@ -69,6 +69,43 @@ def test_a_distant_charger_is_reached_by_a_road_that_leaves_the_route_early(draw
     assert scenario.list_pois("ev")["1"]["detourDurationS"] == pytest.approx(expected_s, rel=0.1)
 
 
+def test_a_detour_may_follow_a_parallel_road_for_kilometers(draw_pois):
+    grid = """
+        AB-----------------------------CD
+          E-------------1-------------F
+    """
+    ways = {"ABCD": {"highway": "trunk"}, "BE1FC": ROAD}
+    scenario = draw_pois(pois="1", grid=grid, ways=ways, grid_size_m=300)
+    expected_s = scenario.measure_added_time_s("1")
+
+    assert scenario.list_pois()["1"]["detourDurationS"] == pytest.approx(expected_s, rel=0.1)
+
+
+def test_a_jam_on_the_route_adds_nothing_to_a_detour(town, client, sign_in):
+    clear_duration_s = town.create_route()["durationS"]
+    position = town.map["B"] | {"lng": (town.map["B"]["lng"] + town.map["C"]["lng"]) / 2}
+    report = {"type": "traffic_jam", "headingDeg": 90} | position
+
+    client.post("/reports", json=report, headers=sign_in().headers).raise_for_status()
+
+    wait_until(lambda: town.create_route()["durationS"] > clear_duration_s + 30)
+    expected_s = town.measure_added_time_s("3")
+    assert town.list_pois()["3"]["detourDurationS"] == pytest.approx(expected_s, rel=0.1)
+
+
+def test_stations_are_listed_for_a_car_on_a_closed_road(draw_pois, client, report_api):
+    grid = """
+        E-x-A-B----C----D
+              F
+    """
+    scenario = draw_pois(pois="C", grid=grid, ways={"EAB": ROAD, "BCD": ROAD, "BF": ROAD})
+
+    report_api.post_vote(report_api.create_report(type="closure", **scenario.map["x"]), "up")
+
+    wait_until(lambda: client.app.state.traffic_monitor.get_snapshot().closures_by_edge)
+    assert scenario.list_pois()["C"]["detourDurationS"] <= 1
+
+
 def test_a_station_at_a_stop_has_no_detour(town):
     assert town.list_pois(stops=[town.map["3"]])["3"]["detourDurationS"] <= 1
 

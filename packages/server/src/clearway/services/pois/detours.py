@@ -1,4 +1,4 @@
-"""Times the detour from a route to a point and back onto the route."""
+"""Measures the time that a stop at a point would add to a route."""
 
 import math
 from collections import defaultdict
@@ -23,6 +23,7 @@ from clearway.services.geometry import (
     encode_polyline,
 )
 from clearway.services.passes.vignettes import list_vignette_schemes
+from clearway.services.pois.live_duration import measure_live_duration_s
 from clearway.services.reports.queries import list_own_closures
 from clearway.services.routing.context import RoutingContext
 from clearway.services.routing.path import trace_path
@@ -35,19 +36,16 @@ from clearway.services.routing.search.engine_search import (
     Exclusions,
 )
 
-# A detour may leave the route this far before the point and rejoin it as far after.
-MIN_SECTION_MARGIN_M = 750
-SECTION_MARGIN_PER_DISTANCE = 2
+# A detour may leave the route this far before the point and rejoin it as far after. The best path
+# through a point beside a motorway often takes other roads for several junctions.
+SECTION_MARGIN_M = 10_000
 # Sections start and end at multiples of this, so that neighboring points share one baseline.
-SECTION_GRID_M = 1000
+SECTION_GRID_M = 2500
 BEARING_CHORD_M = 5
 SNAP_CUTOFF_M = 300
 ON_ROUTE_TOLERANCE_M = 1
 MAX_SEARCH_COUNT = 4
 THREAD_COUNT = MAX_ACTOR_COUNT - 1
-# Selects a forward search, which is faster on short paths. Searches with exclusions stay
-# bidirectional, because those fail fast when an exclusion disconnects the point.
-FORWARD_SEARCH_PARAMETERS = {"date_time": {"type": 0}}
 
 logger = structlog.get_logger()
 
@@ -82,7 +80,8 @@ class DetourTimer:
         self._line = line
         self._waypoint_offsets_m = [*stop_offsets_m, line.length_m]
         self._assessor = PathAssessor(context, request)
-        self._search = EngineSearch(context.region, request, penalizes_tolls=False)
+        penalizes_tolls = route.avoid_tolls and not self._assessor.holds_vignette
+        self._search = EngineSearch(context.region, request, penalizes_tolls=penalizes_tolls)
 
     def measure_detours_s(self, points: list[tuple[Coordinate, Projection]]) -> list[int | None]:
         """Return the time that each point adds, or None where no permitted road reaches it."""
@@ -90,31 +89,42 @@ class DetourTimer:
         # Engine calls release the GIL, so the searches run in parallel.
         with ThreadPoolExecutor(THREAD_COUNT) as executor:
             baselines = {
-                section: executor.submit(self._measure_duration_s, section, [])
+                section: executor.submit(self._measure_baseline_s, section)
                 for section in set(sections)
             }
-            stops = ([coordinate] for coordinate, _ in points)
+            stops = (coordinate for coordinate, _ in points)
             durations_s = executor.map(self._measure_duration_s, sections, stops)
         baselines_s = (baselines[section].result() for section in sections)
         return [
-            None if duration_s is None or baseline_s is None else max(duration_s - baseline_s, 0)
+            None
+            if duration_s is None or baseline_s is None
+            else max(round(duration_s - baseline_s), 0)
             for duration_s, baseline_s in zip(durations_s, baselines_s, strict=True)
         ]
 
     def _choose_section(self, projection: Projection) -> Section:
         """A section lies within one leg, so that no path through it can skip a stop."""
-        offset_m, distance_m, _ = projection
-        margin_m = max(MIN_SECTION_MARGIN_M, SECTION_MARGIN_PER_DISTANCE * distance_m)
-        start_m = math.floor((offset_m - margin_m) / SECTION_GRID_M) * SECTION_GRID_M
-        end_m = math.ceil((offset_m + margin_m) / SECTION_GRID_M) * SECTION_GRID_M
+        offset_m = projection.offset_m
+        start_m = math.floor((offset_m - SECTION_MARGIN_M) / SECTION_GRID_M) * SECTION_GRID_M
+        end_m = math.ceil((offset_m + SECTION_MARGIN_M) / SECTION_GRID_M) * SECTION_GRID_M
         earlier_m = [value_m for value_m in self._waypoint_offsets_m if value_m < offset_m]
         later_m = [value_m for value_m in self._waypoint_offsets_m if value_m >= offset_m]
         return Section(max(start_m, 0, *earlier_m), min(end_m, self._line.length_m, *later_m))
 
-    def _measure_duration_s(self, section: Section, stops: list[Coordinate]) -> int | None:
+    def _measure_baseline_s(self, section: Section) -> float | None:
+        """Time the route itself: a search between the section's ends may find another path."""
+        try:
+            return measure_live_duration_s(self._engine, self._line.slice(*section))
+        except EngineError as error:
+            logger.warning("detour_trace_failed", engine_code=error.code)
+            return None
+
+    def _measure_duration_s(self, section: Section, stop: Coordinate) -> float | None:
         """Search again without the roads that violate a constraint, until a path has none."""
         start, end = map(self._create_route_location, section)
-        locations = [start, *map(_create_location, stops), end]
+        # A car that is already on a closed road has to start there.
+        start["search_filter"] = {"exclude_closures": False}
+        locations = [start, _create_location(stop), end]
         exclusions = Exclusions()
         for _ in range(MAX_SEARCH_COUNT):
             trip = self._find_trip(locations, exclusions)
@@ -126,7 +136,7 @@ class DetourTimer:
                 logger.warning("detour_trace_failed", engine_code=error.code)
                 return None
             if not additions:
-                return round(float(trip["summary"]["time"]))
+                return float(trip["summary"]["time"])
             exclusions = reduce(or_, additions, exclusions)
         return None
 
@@ -141,8 +151,6 @@ class DetourTimer:
     def _find_trip(self, locations: list[JsonObject], exclusions: Exclusions) -> JsonObject | None:
         [request] = self._search.build_engine_requests(exclusions)
         request |= {"locations": locations, "alternates": 0, "directions_type": "none"}
-        if exclusions == Exclusions():
-            request |= FORWARD_SEARCH_PARAMETERS
         try:
             trip: JsonObject = self._engine.route(request)["trip"]
         except EngineError as error:
