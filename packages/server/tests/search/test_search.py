@@ -1,6 +1,6 @@
 import pytest
 
-from clearway.services.search import candidates
+from clearway.services.search.querying import candidates
 
 
 def get_names(results):

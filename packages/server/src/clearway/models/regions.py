@@ -131,7 +131,7 @@ class PlaceRow(Base):
 
     id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
     kind: Mapped[str]
-    """A key of `services.search.place_kinds.PLACE_KINDS`."""
+    """A key of `services.search.vocabulary.place_kinds.PLACE_KINDS`."""
     name: Mapped[str]
     address: Mapped[str]
     lat: Mapped[float]

@@ -7,14 +7,14 @@ from sqlalchemy.orm import Session
 from clearway.schemas.navigation.search import SearchResult
 from clearway.services.geometry import Coordinate, measure_distance_m
 from clearway.services.regions.manager import ActiveRegion
-from clearway.services.search.addresses import find_address_matches
 from clearway.services.search.coordinates import create_coordinate_result, parse_coordinates
-from clearway.services.search.house_numbers import find_address_queries
-from clearway.services.search.intersections import find_intersection_matches
-from clearway.services.search.query_words import correct_spacing
-from clearway.services.search.ranking import Match, Matcher, sort_matches
+from clearway.services.search.querying.addresses import find_address_matches
+from clearway.services.search.querying.intersections import find_intersection_matches
+from clearway.services.search.querying.query_words import correct_spacing
+from clearway.services.search.querying.ranking import Match, Matcher, sort_matches
 from clearway.services.search.reverse import describe_position
-from clearway.services.search.words import split_words
+from clearway.services.search.vocabulary.house_numbers import find_address_queries
+from clearway.services.search.vocabulary.words import split_words
 
 MAX_RESULT_COUNT = 10
 MIN_MATCH_COUNT = 5

@@ -10,7 +10,7 @@ from shapely import MultiPolygon
 
 from clearway.models.regions import ZoneRow
 from clearway.services.regions.osm.features import Feature, read_features
-from clearway.services.search.words import split_words
+from clearway.services.search.vocabulary.words import split_words
 
 DEFAULT_NAME_BY_BOUNDARY = {
     "low_emission_zone": "Low Emission Zone",

@@ -13,7 +13,7 @@ from clearway.models.regions import RegionRow
 from clearway.services.geometry import METERS_PER_DEGREE, Coordinate
 from clearway.services.regions.osm.addresses import Address
 from clearway.services.regions.osm.features import Feature
-from clearway.services.search.terms import Cell, get_cell, get_surrounding_cells
+from clearway.services.search.vocabulary.terms import Cell, get_cell, get_surrounding_cells
 
 # The typical radius of each `place` value. Distances are compared as multiples of it.
 NEIGHBORHOOD_RADII_M = {"suburb": 1200, "quarter": 600, "neighbourhood": 300, "hamlet": 300}

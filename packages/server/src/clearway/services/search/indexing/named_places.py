@@ -14,8 +14,8 @@ from clearway.services.regions.osm.road_tags import Tags
 from clearway.services.search.indexing.address_formatter import AddressFormatter
 from clearway.services.search.indexing.localities import CITY_RADII_M, LocalityIndex
 from clearway.services.search.indexing.place import Place, get_alternative_names
-from clearway.services.search.place_kinds import PLACE_KINDS, find_place_kind
-from clearway.services.search.words import STOP_WORDS, split_words
+from clearway.services.search.vocabulary.place_kinds import PLACE_KINDS, find_place_kind
+from clearway.services.search.vocabulary.words import STOP_WORDS, split_words
 
 # These are named after the destination beside them, and would duplicate it.
 IGNORED_AMENITIES = frozenset(

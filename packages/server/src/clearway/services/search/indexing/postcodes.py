@@ -6,7 +6,7 @@ from collections.abc import Iterable, Iterator
 from clearway.services.regions.osm.addresses import Address
 from clearway.services.search.indexing.localities import LocalityIndex
 from clearway.services.search.indexing.place import Place, get_middle_point, get_most_common
-from clearway.services.search.place_kinds import PLACE_KINDS, POSTCODE_KIND
+from clearway.services.search.vocabulary.place_kinds import PLACE_KINDS, POSTCODE_KIND
 
 
 def create_postcodes(addresses: Iterable[Address], localities: LocalityIndex) -> Iterator[Place]:

@@ -14,15 +14,15 @@ from sqlalchemy.orm import Session
 from clearway.models.base import Base
 from clearway.models.regions import HouseNumberRow, PlaceRow, RegionRow, SearchTermRow
 from clearway.services.regions.osm.addresses import read_addresses
-from clearway.services.search import terms
-from clearway.services.search.house_numbers import parse_house_number
 from clearway.services.search.indexing.address_formatter import AddressFormatter
 from clearway.services.search.indexing.localities import LocalityIndex
 from clearway.services.search.indexing.named_places import create_places, read_place_features
 from clearway.services.search.indexing.place import Place, Street
 from clearway.services.search.indexing.postcodes import create_postcodes
 from clearway.services.search.indexing.streets import read_streets
-from clearway.services.search.words import get_synonyms, normalize_text, split_words
+from clearway.services.search.vocabulary import terms
+from clearway.services.search.vocabulary.house_numbers import parse_house_number
+from clearway.services.search.vocabulary.words import get_synonyms, normalize_text, split_words
 
 # A place this important is found from any distance, even by a very common word.
 MIN_PROMINENT_IMPORTANCE = 0.55

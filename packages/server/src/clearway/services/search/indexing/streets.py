@@ -23,9 +23,9 @@ from clearway.services.search.indexing.place import (
     get_middle_point,
     get_most_common,
 )
-from clearway.services.search.place_kinds import PLACE_KINDS, STREET_KIND
-from clearway.services.search.terms import Cell, get_cell, get_surrounding_cells
-from clearway.services.search.words import normalize_text
+from clearway.services.search.vocabulary.place_kinds import PLACE_KINDS, STREET_KIND
+from clearway.services.search.vocabulary.terms import Cell, get_cell, get_surrounding_cells
+from clearway.services.search.vocabulary.words import normalize_text
 
 PATH_HIGHWAYS = frozenset({"footway", "cycleway", "track", "service"})
 SEARCHABLE_HIGHWAYS = DRIVABLE_HIGHWAYS | PATH_HIGHWAYS | {"pedestrian"}

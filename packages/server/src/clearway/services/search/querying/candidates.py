@@ -8,12 +8,12 @@ from sqlalchemy import text
 from sqlalchemy.orm import Session
 
 from clearway.services.geometry import METERS_PER_DEGREE, Coordinate
-from clearway.services.search import terms
-from clearway.services.search.query_words import (
+from clearway.services.search.querying.query_words import (
     QueryWord,
     count_places_by_term,
     list_matching_keywords,
 )
+from clearway.services.search.vocabulary import terms
 
 MAX_CANDIDATE_COUNT = 50
 # When every word is in more places than this, the search starts near the driver and widens

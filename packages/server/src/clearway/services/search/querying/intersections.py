@@ -6,10 +6,10 @@ from itertools import islice
 from sqlalchemy import text
 
 from clearway.services.geometry import Coordinate
-from clearway.services.search.place_kinds import STREET_KIND
-from clearway.services.search.ranking import Match, Matcher
+from clearway.services.search.querying.ranking import Match, Matcher
 from clearway.services.search.reverse import describe_position
-from clearway.services.search.words import split_words
+from clearway.services.search.vocabulary.place_kinds import STREET_KIND
+from clearway.services.search.vocabulary.words import split_words
 
 MAX_STREET_COUNT = 3
 MAX_CONJUNCTION_COUNT = 2

@@ -8,15 +8,15 @@ from sqlalchemy.orm import Session
 
 from clearway.schemas.navigation.search import SearchResult
 from clearway.services.geometry import Coordinate
-from clearway.services.search.candidates import Candidate, find_candidates
-from clearway.services.search.place_kinds import PLACE_KINDS
-from clearway.services.search.query_words import (
+from clearway.services.search.querying.candidates import Candidate, find_candidates
+from clearway.services.search.querying.query_words import (
     QueryWord,
     list_matching_keywords,
     parse_leniently,
     parse_strictly,
 )
-from clearway.services.search.words import is_generic_word
+from clearway.services.search.vocabulary.place_kinds import PLACE_KINDS
+from clearway.services.search.vocabulary.words import is_generic_word
 
 MAX_WORD_COUNT = 12
 GENERIC_WORD_WEIGHT = 0.25

@@ -10,9 +10,9 @@ from sqlalchemy import any_, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from clearway.models.regions import SearchTermRow
-from clearway.services.search import terms
-from clearway.services.search.place_kinds import PLACE_KINDS
-from clearway.services.search.words import STOP_WORDS, get_synonyms, is_generic_word
+from clearway.services.search.vocabulary import terms
+from clearway.services.search.vocabulary.place_kinds import PLACE_KINDS
+from clearway.services.search.vocabulary.words import STOP_WORDS, get_synonyms, is_generic_word
 
 MIN_TYPO_WORD_LENGTH = 4
 MIN_KEYWORD_PREFIX_LENGTH = 3

@@ -7,7 +7,7 @@ from importlib.resources import files
 from pydantic import BaseModel, TypeAdapter
 
 from clearway.schemas.navigation.search import PlaceCategory
-from clearway.services.search.words import split_words
+from clearway.services.search.vocabulary.words import split_words
 
 STREET_KIND = "street"
 POSTCODE_KIND = "postcode"

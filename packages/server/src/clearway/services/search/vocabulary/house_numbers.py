@@ -4,7 +4,7 @@ import re
 from itertools import takewhile
 from typing import NamedTuple
 
-from clearway.services.search.words import STOP_WORDS, normalize_text
+from clearway.services.search.vocabulary.words import STOP_WORDS, normalize_text
 
 _NUMBER_PART = re.compile(r"\d+|[a-z]+")
 _NUMBER_WORD = re.compile(r"\d{1,6}(?!\d)[a-z0-9]*")

@@ -6,10 +6,10 @@ from sqlalchemy import text
 
 from clearway.schemas.navigation.search import SearchResult
 from clearway.services.countries import format_street_address
-from clearway.services.search.house_numbers import AddressQuery
-from clearway.services.search.place_kinds import POSTCODE_KIND, STREET_KIND
-from clearway.services.search.ranking import Match, Matcher
-from clearway.services.search.words import split_words
+from clearway.services.search.querying.ranking import Match, Matcher
+from clearway.services.search.vocabulary.house_numbers import AddressQuery
+from clearway.services.search.vocabulary.place_kinds import POSTCODE_KIND, STREET_KIND
+from clearway.services.search.vocabulary.words import split_words
 
 MAX_STREET_COUNT = 8
 MAX_SUGGESTION_COUNT = 3

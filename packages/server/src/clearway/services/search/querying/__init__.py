@@ -1,0 +1,1 @@
+"""Matches a query against the index, and ranks places, addresses and intersections."""
