@@ -108,6 +108,7 @@ export function RootStack({
       <Stack.Screen name="PriceImport" component={PriceImportScreen} />
       <Stack.Screen name="VoicePackUpload" component={VoicePackUploadScreen} />
 
+      {/* `useIsScreenVisible` lists these routes too. */}
       <Stack.Group
         screenOptions={{ presentation: 'transparentModal', animation: 'none' }}
       >

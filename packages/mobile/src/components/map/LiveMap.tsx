@@ -1,47 +1,20 @@
 // The map of a screen: it shows the live alerts of its viewport, opens Alert
 // Detail, and stops updating while another screen covers it.
 
-import {
-  useNavigation,
-  useNavigationState,
-  useRoute,
-} from '@react-navigation/native';
-import { memo, useCallback, useMemo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useCallback } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEnabledHazards } from '../../hooks/map/useEnabledHazards';
+import { useIsScreenVisible } from '../../hooks/map/useIsScreenVisible';
 import { useOpenRouteParams } from '../../hooks/map/useOpenRouteParams';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { RootRoutes } from '../../navigation/types';
 import type { BoundingBox } from '../../services/api.generated';
 import { viewportChanged } from '../../store/alerts/live/realtimeSlice';
-import {
-  selectIsAlertEnabled,
-  selectVisibleReports,
-} from '../../store/alerts/selectors';
-import { selectIsForeground } from '../../store/device/deviceSlice';
+import { selectVisibleReports } from '../../store/alerts/selectors';
 import { mapSizes } from '../../theme/map';
 import { RoadMap, type RoadMapProps } from './RoadMap';
 
 const SELECTED_REPORT_ZOOM = 16;
-
-/** The routes that leave the screen under them visible. */
-const SHEET_ROUTES: string[] = [
-  'Menu',
-  'DepartureTime',
-  'DroppedPin',
-  'Report',
-  'AlertDetail',
-] satisfies (keyof RootRoutes)[];
-
-function useIsScreenVisible(): boolean {
-  const { key } = useRoute();
-  const isForeground = useAppSelector(selectIsForeground);
-  const topScreenKey = useNavigationState(
-    state =>
-      state.routes.filter(({ name }) => !SHEET_ROUTES.includes(name)).at(-1)
-        ?.key
-  );
-  return isForeground && topScreenKey === key;
-}
 
 const PausableRoadMap = memo<RoadMapProps & { isPaused: boolean }>(
   RoadMap,
@@ -56,15 +29,9 @@ export function LiveMap(props: RoadMapProps) {
   const isVisible = useIsScreenVisible();
   const openReportId = useOpenRouteParams('AlertDetail')?.reportId;
   const visibleReports = useAppSelector(selectVisibleReports);
-  const isAlertEnabled = useAppSelector(selectIsAlertEnabled);
-
   const reports = props.reports ?? visibleReports;
   const openReport = reports.find(({ id }) => id === openReportId);
-  const allHazards = props.hazards ?? props.route?.hazards;
-  const hazards = useMemo(
-    () => allHazards?.filter(({ kind }) => isAlertEnabled(kind)),
-    [allHazards, isAlertEnabled]
-  );
+  const hazards = useEnabledHazards(props.hazards ?? props.route?.hazards);
   const subscribeToArea = useCallback(
     (bounds: BoundingBox) => dispatch(viewportChanged(bounds)),
     [dispatch]

@@ -1,14 +1,11 @@
-// Guides the driver along the active route, and sums up the trip on arrival.
+// Guides the driver along the active route, and shows a summary on arrival.
 
-import { usePreventRemove } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DriveControls } from '../../../components/drive/controls/DriveControls';
-import { DriveBanners } from '../../../components/drive/DriveBanners';
 import { DriveMap } from '../../../components/drive/DriveMap';
-import { EndDriveDialog } from '../../../components/drive/EndDriveDialog';
+import { GuidancePanels } from '../../../components/drive/GuidancePanels';
 import { ArrivalSheet } from '../../../components/drive/sheet/ArrivalSheet';
-import { DriveSheet } from '../../../components/drive/sheet/DriveSheet';
 import { useCameraMode } from '../../../hooks/drive/useCameraMode';
 import { useDriveLayout } from '../../../hooks/drive/useDriveLayout';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
@@ -18,37 +15,30 @@ import {
   selectTripSummary,
   tripSummaryDismissed,
 } from '../../../store/driving/guidanceSlice';
-import { spacing } from '../../../theme';
 import { driveSizes } from '../../../theme/drive';
-import { mapSizes } from '../../../theme/map';
 
 export function DriveScreen({ navigation }: ScreenProps<'Drive'>) {
   const dispatch = useAppDispatch();
   const isDriving = useAppSelector(selectIsDriving);
   const summary = useAppSelector(selectTripSummary);
-  const isAudioAppLinked = useAppSelector(
-    state => state.preferences.isAudioAppLinked
-  );
-  const { coveredLeft, height, isCompact, margins, sidePanel } =
-    useDriveLayout();
+  const isFocused = useIsFocused();
+  const { coveredLeft, margins, sidePanel } = useDriveLayout();
   const [cameraMode, setCameraMode] = useCameraMode();
-  const [isAudioShown, setIsAudioShown] = useState(
-    isAudioAppLinked && !isCompact
-  );
-  const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
   const [bannerHeight, setBannerHeight] = useState(
     driveSizes.initialBannerHeight
   );
   const [sheetHeight, setSheetHeight] = useState(driveSizes.initialSheetHeight);
 
-  usePreventRemove(isDriving, () => setIsConfirmingEnd(true));
+  // A screen above Drive can prevent its own removal, so Drive closes on focus.
   useEffect(() => {
-    if (!isDriving && !summary) navigation.popTo('Map');
-  }, [isDriving, navigation, summary]);
+    if (isDriving || summary) return;
+    if (isFocused) navigation.goBack();
+    else navigation.popTo('Drive');
+  }, [isDriving, isFocused, navigation, summary]);
   useEffect(() => () => void dispatch(tripSummaryDismissed()), [dispatch]);
 
   const bannerBottom = margins.top + bannerHeight;
-  const covered = sidePanel
+  const coveredEdges = sidePanel
     ? {
         top: 0,
         right: margins.right,
@@ -66,37 +56,18 @@ export function DriveScreen({ navigation }: ScreenProps<'Drive'>) {
     <View style={styles.screen}>
       <DriveMap
         cameraMode={cameraMode}
-        covered={covered}
+        coveredEdges={coveredEdges}
         onUserMove={() => setCameraMode(isDriving ? 'free' : 'following')}
       />
       {isDriving && (
-        <>
-          <DriveControls
-            edges={{
-              left: covered.left + spacing.md,
-              right: margins.right,
-              bottom: covered.bottom + mapSizes.attribution,
-            }}
-            isFollowing={cameraMode === 'following'}
-            isAudioShown={isAudioShown}
-            onRecenter={() => setCameraMode('following')}
-            onToggleAudio={() => setIsAudioShown(!isAudioShown)}
-          />
-          <DriveBanners onManeuverHeightChange={setBannerHeight} />
-          <DriveSheet
-            collapsedHeight={sheetHeight}
-            expandedHeight={
-              height - (sidePanel ? margins.top : bannerBottom + spacing.sm)
-            }
-            isAudioShown={isAudioShown}
-            onCollapsedHeightChange={setSheetHeight}
-            onShowOverview={() => setCameraMode('overview')}
-            onEnd={() => setIsConfirmingEnd(true)}
-          />
-          {isConfirmingEnd && (
-            <EndDriveDialog onCancel={() => setIsConfirmingEnd(false)} />
-          )}
-        </>
+        <GuidancePanels
+          coveredEdges={coveredEdges}
+          sheetHeight={sheetHeight}
+          cameraMode={cameraMode}
+          onCameraModeChange={setCameraMode}
+          onBannerHeightChange={setBannerHeight}
+          onSheetHeightChange={setSheetHeight}
+        />
       )}
       {summary && (
         <ArrivalSheet
