@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { PickedFile, SystemAdapter } from '../../platform/types';
 import { borderWidths, icons, radii, spacing } from '../../theme';
 import { AppText } from '../base/AppText';
@@ -11,6 +12,7 @@ import { Icon } from '../base/Icon';
 import { IconBadge } from '../base/IconBadge';
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
+import { ErrorLine } from '../feedback/ErrorLine';
 import { ListRow } from '../lists/ListRow';
 import { ListSection } from '../lists/ListSection';
 
@@ -49,6 +51,8 @@ export function FilePicker({
     onChange([...filesByName.values()]);
   }
 
+  const selection = useAsyncAction(addFiles);
+
   function renderFile(file: PickedFile) {
     const problem = problems?.get(file);
     return (
@@ -84,7 +88,7 @@ export function FilePicker({
   return (
     <View style={styles.container}>
       <Touchable
-        onPress={() => void addFiles()}
+        onPress={() => void selection.run()}
         style={[
           styles.target,
           {
@@ -108,6 +112,7 @@ export function FilePicker({
           {error}
         </AppText>
       ) : null}
+      <ErrorLine error={selection.error} />
       {files.length > 0 && (
         <ListSection title={t('admin.files.count', { count: files.length })}>
           {files.map(renderFile)}
