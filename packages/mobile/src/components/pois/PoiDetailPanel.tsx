@@ -14,9 +14,9 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { RoutePoi } from '../../services/api.generated';
-import { MAX_STOP_COUNT } from '../../store/planning/planSlice';
 import {
   addPoiAsStop,
+  selectIsTripFull,
   selectTripItinerary,
   setPoiAsDestination,
 } from '../../store/pois/tripChanges';
@@ -24,11 +24,11 @@ import { icons, sizes, spacing } from '../../theme';
 import { IconBadge } from '../base/IconBadge';
 import { Tag } from '../base/Tag';
 import { Button } from '../controls/Button';
-import { Notice } from '../feedback/Notice';
 import { SheetHeader } from '../layout/SheetHeader';
 import { CATEGORY_ICONS } from '../search/placeCategories';
 import { PoiFacts } from './PoiFacts';
 import { PriceUpdateButton } from './prices/PriceUpdateButton';
+import { TripFullNotice } from './TripFullNotice';
 
 interface PoiDetailPanelProps {
   poi: RoutePoi;
@@ -50,7 +50,7 @@ export function PoiDetailPanel({
     isPriceOutdated(price, timeMs)
   );
   const isStop = stops.some(stop => isSamePosition(stop, poi));
-  const isTripFull = stops.length >= MAX_STOP_COUNT;
+  const isTripFull = useAppSelector(selectIsTripFull);
   const addition = useAsyncAction(async () => {
     if (await dispatch(addPoiAsStop(poi))) onTripChange();
   });
@@ -90,9 +90,7 @@ export function PoiDetailPanel({
         <PoiFacts poi={poi} />
         {poi.kind === 'fuel' && <PriceUpdateButton station={poi} />}
       </View>
-      {isTripFull && (
-        <Notice text={t('pois.tripFull', { limit: MAX_STOP_COUNT })} />
-      )}
+      <TripFullNotice />
       <View style={styles.actions}>
         <Button
           label={t('pois.replaceDestination')}

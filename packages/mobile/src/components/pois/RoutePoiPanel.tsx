@@ -11,6 +11,7 @@ import {
   poiFiltersChanged,
   selectPoiFilters,
 } from '../../store/pois/poiFiltersSlice';
+import { selectIsTripFull } from '../../store/pois/tripChanges';
 import { icons, spacing } from '../../theme';
 import { Button } from '../controls/Button';
 import { SegmentedControl } from '../controls/SegmentedControl';
@@ -21,6 +22,7 @@ import { ListSkeleton } from '../lists/ListSkeleton';
 import { CATEGORY_ICONS } from '../search/placeCategories';
 import { PoiFilterBar } from './PoiFilterBar';
 import { PoiList } from './PoiList';
+import { TripFullNotice } from './TripFullNotice';
 
 interface RoutePoiPanelProps {
   /** Undefined before the first result. */
@@ -46,6 +48,7 @@ export function RoutePoiPanel({
   const dispatch = useAppDispatch();
   const formatter = useFormatter();
   const { kind } = useAppSelector(selectPoiFilters);
+  const isTripFull = useAppSelector(selectIsTripFull);
   const searchAction = {
     label: t('pois.searchOther'),
     icon: icons.magnify,
@@ -68,7 +71,7 @@ export function RoutePoiPanel({
           icon={icon}
           title={t(`pois.emptyTitle.${kind}`)}
           text={t('pois.emptyText')}
-          action={searchAction}
+          action={isTripFull ? undefined : searchAction}
         />
       );
     }
@@ -90,7 +93,7 @@ export function RoutePoiPanel({
           describePoi={poi => describeDetour(poi, formatter)}
           onPressPoi={poi => onPressPoi(poi.id)}
         />
-        <Button variant="secondary" {...searchAction} />
+        {!isTripFull && <Button variant="secondary" {...searchAction} />}
       </>
     );
   }
@@ -98,6 +101,7 @@ export function RoutePoiPanel({
   return (
     <>
       <SheetHeader title={t('pois.title')} onClose={onClose} />
+      <TripFullNotice />
       <SegmentedControl
         options={POI_KINDS.map(value => ({
           value,

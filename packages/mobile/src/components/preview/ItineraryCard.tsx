@@ -10,11 +10,8 @@ import {
   selectFix,
   selectManualPosition,
 } from '../../store/driving/locationSlice';
-import {
-  MAX_STOP_COUNT,
-  selectItinerary,
-  stopsChanged,
-} from '../../store/planning/planSlice';
+import { selectItinerary, stopsChanged } from '../../store/planning/planSlice';
+import { selectIsTripFull } from '../../store/pois/tripChanges';
 import {
   icons,
   iconSizes,
@@ -49,6 +46,7 @@ export function ItineraryCard() {
   const frame = useSafeAreaFrame();
   const { destination, stops } = useAppSelector(selectItinerary);
   const originName = useOriginName();
+  const isTripFull = useAppSelector(selectIsTripFull);
 
   return (
     <View style={[styles.card, { backgroundColor: colors.card }]}>
@@ -107,7 +105,7 @@ export function ItineraryCard() {
       <IconButton
         icon={icons.plus}
         label={t('preview.addStop')}
-        disabled={stops.length >= MAX_STOP_COUNT}
+        disabled={isTripFull}
         onPress={() =>
           navigation.navigate('Search', { purpose: 'stop', source: 'preview' })
         }

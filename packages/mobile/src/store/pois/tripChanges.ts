@@ -21,6 +21,7 @@ import { selectRouteOffsetM } from '../driving/selectors';
 import { planDirectDrive } from '../planning/planDirectDrive';
 import {
   destinationReplaced,
+  MAX_STOP_COUNT,
   selectItinerary,
   selectSelectedRoute,
   stopsChanged,
@@ -33,6 +34,9 @@ export const selectTripRoute = (state: RootState): Route | null =>
 
 export const selectTripItinerary = (state: RootState) =>
   selectDriveItinerary(state) ?? selectItinerary(state);
+
+export const selectIsTripFull = (state: RootState): boolean =>
+  selectTripItinerary(state).stops.length >= MAX_STOP_COUNT;
 
 export const selectTripOffsetM = (state: RootState): number =>
   selectIsDriving(state) ? selectRouteOffsetM(state) : 0;

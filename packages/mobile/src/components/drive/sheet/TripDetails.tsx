@@ -9,7 +9,7 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { selectDriveItinerary } from '../../../store/driving/driveSlice';
 import { changeDriveItinerary } from '../../../store/driving/driveThunks';
 import { selectIsItineraryChanging } from '../../../store/driving/rerouting/reroutingSlice';
-import { MAX_STOP_COUNT } from '../../../store/planning/planSlice';
+import { selectIsTripFull } from '../../../store/pois/tripChanges';
 import { icons, iconSizes, palette, radii, spacing } from '../../../theme';
 import { AppText } from '../../base/AppText';
 import { Icon } from '../../base/Icon';
@@ -31,6 +31,7 @@ export function TripDetails({ onShowOverview, onAddStop }: TripDetailsProps) {
   const time = useEtaText();
   const itinerary = useAppSelector(selectDriveItinerary);
   const isChanging = useAppSelector(selectIsItineraryChanging);
+  const isTripFull = useAppSelector(selectIsTripFull);
   if (!itinerary) return null;
 
   const { destination, stops } = itinerary;
@@ -45,7 +46,7 @@ export function TripDetails({ onShowOverview, onAddStop }: TripDetailsProps) {
         <ActionTile
           icon={icons.mapMarkerPlus}
           label={t('drive.trip.addStop')}
-          disabled={stops.length >= MAX_STOP_COUNT}
+          disabled={isTripFull}
           onPress={onAddStop}
         />
         <ActionTile

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { DEMO_POSES } from '../../../../../dev/device/demoPoses';
+import { buildPlace } from '../../../../../dev/fixtures/drawnRoutes';
 import { buildFuelPrice, buildPoi } from '../../../../../dev/fixtures/pois';
 import { Failure } from '../../../../../dev/testing/FixedJsonServer';
 import {
@@ -19,6 +20,10 @@ import {
 } from '../../../../../dev/testing/testAccount';
 import { pickPosition } from '../../../../helpers/positions';
 import type { RoutePoi } from '../../../../services/api.generated';
+import {
+  MAX_STOP_COUNT,
+  stopsChanged,
+} from '../../../../store/planning/planSlice';
 
 const STATION_AT_CAR = buildPoi('Corner station', {
   ...pickPosition(DEMO_POSES.pocitos),
@@ -26,7 +31,7 @@ const STATION_AT_CAR = buildPoi('Corner station', {
   fuelPrices: [buildFuelPrice('1.8')],
 });
 
-async function renderAlongRoute(pois: RoutePoi[]): Promise<TestApp> {
+async function renderPreview(pois: RoutePoi[]): Promise<TestApp> {
   const app = await renderApp();
   serveAccount(app.server);
   app.server.respondTo('GET /poi', ({ params }) => ({
@@ -35,8 +40,17 @@ async function renderAlongRoute(pois: RoutePoi[]): Promise<TestApp> {
   await act(() => signInTestUser(app));
   await pressText('Where to?');
   await choosePlace('Teatro Solís');
+  return app;
+}
+
+async function openAlongRoute(): Promise<void> {
   await pressLabel('Along your route');
   await advanceTimers();
+}
+
+async function renderAlongRoute(pois: RoutePoi[]): Promise<TestApp> {
+  const app = await renderPreview(pois);
+  await openAlongRoute();
   return app;
 }
 
@@ -94,4 +108,16 @@ test('a failed save shows its error and keeps the typed price', async () => {
 
   expect(screen.getByText(/Can’t reach Clearway/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Petrol')).toHaveDisplayValue('1,85');
+});
+
+test('a trip with the maximum stop count offers no search for another', async () => {
+  const app = await renderPreview([STATION_AT_CAR]);
+  const stops = Array(MAX_STOP_COUNT).fill(buildPlace('Bakery', '0,500'));
+  act(() => void app.store.dispatch(stopsChanged(stops)));
+  await advanceTimers();
+
+  await openAlongRoute();
+
+  expect(screen.getByText(/^A trip can have up to 8/)).toBeOnTheScreen();
+  expect(screen.queryByText('Search for another stop')).not.toBeOnTheScreen();
 });
