@@ -4,18 +4,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PLACE_KIND_ICONS } from '../../config/account';
-import { useAppDispatch } from '../../hooks/useStore';
 import {
-  useDeleteSavedPlaceMutation,
   useRenameSavedPlaceMutation,
   type SavedPlace,
 } from '../../services/api.generated';
-import { toastShown } from '../../store/toastSlice';
 import { icons, spacing } from '../../theme';
 import { IconBadge } from '../base/IconBadge';
 import { IconButton } from '../controls/IconButton';
-import { DestructiveDialog } from '../feedback/DestructiveDialog';
 import { ListRow } from '../lists/ListRow';
+import { DeletePlaceDialog } from './DeletePlaceDialog';
 import { RenameDialog } from './RenameDialog';
 
 interface SavedPlaceRowProps {
@@ -25,17 +22,10 @@ interface SavedPlaceRowProps {
 
 export function SavedPlaceRow({ place, onPress }: SavedPlaceRowProps) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const [renamePlace] = useRenameSavedPlaceMutation();
-  const [deletePlace] = useDeleteSavedPlaceMutation();
   const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
   const closeDialog = () => setDialog(null);
   const { id: placeId, label } = place;
-
-  async function confirmDeletion() {
-    await deletePlace({ placeId }).unwrap();
-    dispatch(toastShown(t('places.deleted', { label })));
-  }
 
   return (
     <>
@@ -74,13 +64,7 @@ export function SavedPlaceRow({ place, onPress }: SavedPlaceRowProps) {
         />
       )}
       {dialog === 'delete' && (
-        <DestructiveDialog
-          title={t('places.deleteTitle', { label })}
-          text={t('places.deleteText')}
-          confirmLabel={t('common.delete')}
-          onConfirm={confirmDeletion}
-          onClose={closeDialog}
-        />
+        <DeletePlaceDialog place={place} onClose={closeDialog} />
       )}
     </>
   );

@@ -1,4 +1,4 @@
-// Shows the store's toast on the focused screen and dismisses it after a while.
+// Shows the store's toast on the focused screen until its timeout.
 
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type PropsWithChildren } from 'react';
@@ -11,6 +11,7 @@ import {
   type ToastArea,
 } from '../../context/ToastAreaContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { toastDismissed, type Toast } from '../../store/toastSlice';
 import { icons, radii, shadows, sizes, spacing } from '../../theme';
@@ -29,17 +30,29 @@ export function ToastHost({ children }: PropsWithChildren) {
   const isFocused = useIsFocused();
   const toast = useAppSelector(state => state.toast.current);
   const [area, setArea] = useState<ToastArea>({});
+  const keyboardHeight = useKeyboardHeight();
   return (
     <>
       <ToastAreaContext value={setArea}>{children}</ToastAreaContext>
       {isFocused && toast && (
-        <ToastView key={toast.id} toast={toast} area={area} />
+        <ToastView
+          key={toast.id}
+          toast={toast}
+          area={area}
+          keyboardHeight={keyboardHeight}
+        />
       )}
     </>
   );
 }
 
-function ToastView({ toast, area }: { toast: Toast; area: ToastArea }) {
+interface ToastViewProps {
+  toast: Toast;
+  area: ToastArea;
+  keyboardHeight: number;
+}
+
+function ToastView({ toast, area, keyboardHeight }: ToastViewProps) {
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -58,7 +71,13 @@ function ToastView({ toast, area }: { toast: Toast; area: ToastArea }) {
   }, [dispatch]);
 
   return (
-    <View style={[styles.container, { bottom, left, right }]}>
+    <View
+      testID="toast"
+      style={[
+        styles.container,
+        { bottom: bottom + keyboardHeight, left, right },
+      ]}
+    >
       <Animated.View
         role="status"
         entering={FadeInDown}

@@ -1,49 +1,55 @@
-// A star that saves a place. Once filled, it leads to Saved Places.
+// A star that saves a place. Once filled, it deletes the place after confirmation.
 
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isSamePosition } from '../../helpers/positions';
 import { useRequireSignIn } from '../../hooks/account/useRequireSignIn';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { SearchResult } from '../../services/api.generated';
 import { selectSavedPlaces } from '../../store/account/savedPlacesSlice';
 import { savePlace } from '../../store/account/savePlace';
 import { icons } from '../../theme';
+import { DeletePlaceDialog } from '../account/DeletePlaceDialog';
 import { IconButton } from '../controls/IconButton';
 
 export function SavePlaceButton({ place }: { place: SearchResult }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
-  const [isSaving, setIsSaving] = useState(false);
-  const isSaved = useAppSelector(selectSavedPlaces).some(saved =>
+  const [isConfirming, setIsConfirming] = useState(false);
+  const savedPlace = useAppSelector(selectSavedPlaces).find(saved =>
     isSamePosition(saved, place)
   );
+  const saving = useAsyncAction(() => dispatch(savePlace(place, 'custom')));
 
-  async function saveAsCustomPlace() {
-    setIsSaving(true);
-    await dispatch(savePlace(place, 'custom'));
-    setIsSaving(false);
+  if (!savedPlace) {
+    return (
+      <IconButton
+        icon={icons.starOutline}
+        label={t('search.savePlace', { name: place.name })}
+        variant="plain"
+        color="secondaryText"
+        disabled={saving.isRunning}
+        onPress={() => requireSignIn('place', saving.run)}
+      />
+    );
   }
-
-  return isSaved ? (
-    <IconButton
-      icon={icons.star}
-      label={t('search.isSaved', { name: place.name })}
-      variant="plain"
-      color="primaryText"
-      onPress={() => navigation.navigate('SavedPlaces')}
-    />
-  ) : (
-    <IconButton
-      icon={icons.starOutline}
-      label={t('search.savePlace', { name: place.name })}
-      variant="plain"
-      color="secondaryText"
-      disabled={isSaving}
-      onPress={() => requireSignIn('place', saveAsCustomPlace)}
-    />
+  return (
+    <>
+      <IconButton
+        icon={icons.star}
+        label={t('search.isSaved', { name: place.name })}
+        variant="plain"
+        color="primaryText"
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <DeletePlaceDialog
+          place={savedPlace}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
   );
 }

@@ -1,0 +1,71 @@
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+import { buildPlace } from '../../../../../dev/fixtures/drawnRoutes';
+import { Failure } from '../../../../../dev/testing/FixedJsonServer';
+import { typeQuery } from '../../../../../dev/testing/mapScreenActions';
+import { renderApp } from '../../../../../dev/testing/renderApp';
+import {
+  pressLabel,
+  pressText,
+} from '../../../../../dev/testing/screenActions';
+import type { TestApp } from '../../../../../dev/testing/startTestApp';
+import {
+  serveAccount,
+  signInTestUser,
+} from '../../../../../dev/testing/testAccount';
+import { spacing } from '../../../../theme';
+
+const BAKERY = buildPlace('Bakery', '0,500');
+
+async function searchForBakery(savedPlaces: object[] = []): Promise<TestApp> {
+  const app = await renderApp();
+  serveAccount(app.server);
+  app.server.respondTo('GET /places', () => ({ places: savedPlaces }));
+  app.server.respondTo('GET /search', () => ({ results: [BAKERY] }));
+  await act(() => signInTestUser(app));
+  await pressText('Where to?');
+  await typeQuery('bak');
+  return app;
+}
+
+function showKeyboard(height: number): void {
+  act(() =>
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height } })
+  );
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+test('a failed search keeps the last results, with an error line', async () => {
+  const { device } = await searchForBakery();
+
+  act(() => device.isOnline.set(false));
+  await typeQuery('bakery');
+
+  expect(screen.getByText(/Can’t reach Clearway/)).toBeOnTheScreen();
+  expect(screen.getByText('Bakery')).toBeOnTheScreen();
+});
+
+test('the star of a saved result deletes that place', async () => {
+  const { server } = await searchForBakery([
+    { ...BAKERY, id: 'place-1', kind: 'custom', label: 'Bread' },
+  ]);
+  server.respondTo('DELETE /places/*', () => null);
+
+  await pressLabel(/^Bakery is saved/);
+  await pressText('Delete');
+
+  expect(server.listRequests('DELETE /places/place-1')).toHaveLength(1);
+});
+
+test('the toast of a failed save is above the keyboard', async () => {
+  const { server } = await searchForBakery();
+  server.respondTo('POST /places', () => new Failure());
+  showKeyboard(300);
+
+  await pressLabel('Save Bakery');
+
+  const toast = screen.getByTestId('toast');
+  expect(toast).toHaveTextContent(/Can’t reach Clearway/);
+  expect(toast).toHaveStyle({ bottom: 300 + spacing.lg });
+});
