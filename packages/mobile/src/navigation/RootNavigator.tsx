@@ -1,4 +1,4 @@
-// The navigation container: theme, status bar and the first screen.
+// The navigation container, with its theme and the first screen.
 
 import {
   DarkTheme,
@@ -6,7 +6,6 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { StatusBar } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { useAppSelector } from '../hooks/useStore';
 import { selectHasStarted } from '../store/device/deviceSlice';
@@ -33,7 +32,6 @@ export function RootNavigator() {
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <RootStack initialRoute={hasCompletedOnboarding ? 'Map' : 'Onboarding'} />
     </NavigationContainer>
   );

@@ -4,7 +4,8 @@
 import { useState } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../components/controls/Button';
 import { Dialog } from '../components/feedback/Dialog';
 import { EmptyState } from '../components/feedback/EmptyState';
@@ -25,19 +26,23 @@ export function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {
   }
 
   return (
-    <View style={[styles.screen, { backgroundColor: colors.background }]}>
-      <EmptyState
-        icon={icons.trafficCone}
-        color={palette.orange}
-        title={t('recovery.title')}
-        text={t('recovery.text')}
-        action={{ label: t('common.retry'), onPress: resetErrorBoundary }}
-      />
-      <Button
-        label={t('recovery.reset')}
-        variant="link"
-        onPress={() => setIsConfirming(true)}
-      />
+    <SafeAreaView
+      style={[styles.screen, { backgroundColor: colors.background }]}
+    >
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyState
+          icon={icons.trafficCone}
+          color={palette.orange}
+          title={t('recovery.title')}
+          text={t('recovery.text')}
+          action={{ label: t('common.retry'), onPress: resetErrorBoundary }}
+        />
+        <Button
+          label={t('recovery.reset')}
+          variant="link"
+          onPress={() => setIsConfirming(true)}
+        />
+      </ScrollView>
       {isConfirming && (
         <Dialog
           title={t('recovery.confirmTitle')}
@@ -48,10 +53,11 @@ export function RecoveryScreen({ resetErrorBoundary }: FallbackProps) {
           onCancel={() => setIsConfirming(false)}
         />
       )}
-    </View>
+    </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, justifyContent: 'center', padding: spacing.lg },
+  screen: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
 });
