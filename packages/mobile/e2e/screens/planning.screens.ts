@@ -139,6 +139,9 @@ test('small phone with large text', async ({ openPhone }) => {
   await captureScreen(page, 'preview-small');
   await openTimeSheet(page);
   await expect(getTimeSheet(page).getByRole('status')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Set time' })).toBeInViewport({
+    ratio: 1,
+  });
   await captureScreen(page, 'preview-time-small');
 });
 

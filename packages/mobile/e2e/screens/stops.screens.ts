@@ -1,3 +1,5 @@
+// Stops along the route, parking and prices, in each of their states.
+
 import { DEMO_POSES } from '../../dev/device/demoPoses';
 import { driveToOffset, startAirportDrive } from '../driving/driveSteps';
 import { chooseDestination } from '../planning/planningSteps';

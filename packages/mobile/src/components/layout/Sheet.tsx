@@ -6,25 +6,28 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   type BottomSheetProps,
 } from '@gorhom/bottom-sheet';
-import type { PropsWithChildren, Ref } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { useSheetPosition } from '../../hooks/useSheetPosition';
 import { radii, shadows, sizes, spacing } from '../../theme';
+import { SheetFooter, SheetFooterContext } from './SheetFooter';
 
 export interface SheetProps extends Omit<
   BottomSheetProps,
-  'children' | 'onChange'
+  'children' | 'footerComponent' | 'onChange'
 > {
   ref?: Ref<BottomSheet>;
   maxHeight?: number;
+  footer?: ReactNode;
   /** Reports the visible height whenever the sheet settles. */
   onHeightChange?(height: number): void;
 }
 
 export function Sheet({
   maxHeight,
+  footer,
   onHeightChange,
   children,
   ...props
@@ -32,34 +35,35 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const position = useSheetPosition(onHeightChange);
   return (
-    <BottomSheet
-      // By default the sheet is one accessibility element that hides its content.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      topInset={insets.top}
-      maxDynamicContentSize={maxHeight}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-      animatedPosition={position}
-      {...props}
-    >
-      <BottomSheetScrollView
-        keyboardShouldPersistTaps="handled"
-        enableFooterMarginAdjustment={Boolean(props.footerComponent)}
+    <SheetFooterContext value={footer}>
+      <BottomSheet
+        // By default the sheet is one accessibility element that hides its content.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        topInset={insets.top}
+        maxDynamicContentSize={maxHeight}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        footerComponent={footer ? SheetFooter : undefined}
+        animatedPosition={position}
+        {...props}
       >
-        <View
-          style={[
-            styles.content,
-            !props.footerComponent && {
-              paddingBottom: insets.bottom + spacing.lg,
-            },
-          ]}
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          enableFooterMarginAdjustment={Boolean(footer)}
         >
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheet>
+          <View
+            style={[
+              styles.content,
+              !footer && { paddingBottom: insets.bottom + spacing.lg },
+            ]}
+          >
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </SheetFooterContext>
   );
 }
 

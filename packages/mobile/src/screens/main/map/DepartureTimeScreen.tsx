@@ -46,7 +46,16 @@ export function DepartureTimeScreen({
   }
 
   return (
-    <ModalSheet label={t('preview.timeTitle')}>
+    <ModalSheet
+      label={t('preview.timeTitle')}
+      footer={
+        <Button
+          label={t('preview.setTime')}
+          disabled={errorCode !== null}
+          onPress={() => applyTime(draft)}
+        />
+      }
+    >
       <SheetHeader
         title={t('preview.timeTitle')}
         subtitle={t('preview.timeSubtitle', { name: destination?.name })}
@@ -74,11 +83,6 @@ export function DepartureTimeScreen({
       ) : (
         <ForecastPanel plannedTime={draft} onChangeTime={changeTime} />
       )}
-      <Button
-        label={t('preview.setTime')}
-        disabled={errorCode !== null}
-        onPress={() => applyTime(draft)}
-      />
     </ModalSheet>
   );
 }

@@ -72,7 +72,7 @@ export function RoutePreviewScreen({
       <MapSheet
         collapsedHeight={insets.bottom + mapSizes.collapsedPreviewSheet}
         maxHeight={maxSheetHeight}
-        footerComponent={PreviewFooter}
+        footer={<PreviewFooter />}
         onHeightChange={setSheetHeight}
         rightControl={
           hasRoute && (
