@@ -41,3 +41,7 @@ export function roundDistance(meters: number, units: Units): RoundedDistance {
 export function convertSpeed(speedMps: number, units: Units): number {
   return (speedMps * 3600) / (units === 'imperial' ? METERS_PER_MILE : 1000);
 }
+
+/** Rounds up to one decimal, so that a small file is not shown as 0 MB. */
+export const convertToMegabytes = (sizeBytes: number): number =>
+  Math.ceil(sizeBytes / 100_000) / 10;

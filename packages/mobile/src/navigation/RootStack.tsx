@@ -6,6 +6,7 @@ import { ToastHost } from '../components/feedback/ToastHost';
 import { useAppSelector } from '../hooks/useStore';
 import { ModerationQueueScreen } from '../screens/admin/ModerationQueueScreen';
 import { PriceImportScreen } from '../screens/admin/PriceImportScreen';
+import { VoicePacksScreen } from '../screens/admin/VoicePacksScreen';
 import { VoicePackUploadScreen } from '../screens/admin/VoicePackUploadScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { MenuScreen } from '../screens/main/account/MenuScreen';
@@ -106,6 +107,7 @@ export function RootStack({
       <Stack.Screen name="Credits" component={CreditsScreen} />
       <Stack.Screen name="ModerationQueue" component={ModerationQueueScreen} />
       <Stack.Screen name="PriceImport" component={PriceImportScreen} />
+      <Stack.Screen name="VoicePacks" component={VoicePacksScreen} />
       <Stack.Screen name="VoicePackUpload" component={VoicePackUploadScreen} />
 
       {/* `useIsScreenVisible` lists these routes too. */}

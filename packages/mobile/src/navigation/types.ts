@@ -4,7 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LatLng, PlaceKind, Poi } from '../services/api.generated';
 
 /** The trip that a screen changes: the one in Route Preview or in Drive. */
-export type TripSource = 'preview' | 'drive';
+type TripSource = 'preview' | 'drive';
 
 export type SignInReason =
   'report' | 'vote' | 'flag' | 'place' | 'pass' | 'price';
@@ -48,6 +48,7 @@ export type RootRoutes = {
 
   ModerationQueue: undefined;
   PriceImport: undefined;
+  VoicePacks: undefined;
   VoicePackUpload: undefined;
 };
 

@@ -39,4 +39,4 @@ export const shadows = {
 
 export const opacities = { pressed: 0.6, disabled: 0.4 };
 
-export const durationsMs = { fast: 150, normal: 250, slow: 700 };
+export const durationsMs = { fast: 150, slow: 700 };

@@ -37,15 +37,13 @@ export function SavedPlaceRow({ place, onPress }: SavedPlaceRowProps) {
         action={
           <View style={styles.actions}>
             <IconButton
-              variant="plain"
-              color="secondaryText"
+              variant="secondary"
               icon={icons.pencil}
               label={t('places.rename', { label })}
               onPress={() => setDialog('rename')}
             />
             <IconButton
-              variant="plain"
-              color="secondaryText"
+              variant="secondary"
               icon={icons.trashCan}
               label={t('places.delete', { label })}
               onPress={() => setDialog('delete')}

@@ -1,7 +1,6 @@
 // A planned or past trip. A tap opens it in Route Preview.
 
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -9,9 +8,8 @@ import type { Trip, TripStatus } from '../../services/api.generated';
 import { openPlannedTrip } from '../../store/planning/plannedTrips';
 import { icons, palette } from '../../theme';
 import { IconBadge } from '../base/IconBadge';
-import { IconButton } from '../controls/IconButton';
 import { ListRow } from '../lists/ListRow';
-import { CancelTripDialog } from '../preview/CancelTripDialog';
+import { CancelTripButton } from '../preview/CancelTripButton';
 
 const STATUS_BADGES: Record<TripStatus, { icon: string; color: string }> = {
   planned: { icon: icons.calendarClock, color: palette.blue },
@@ -37,7 +35,6 @@ export function TripRow({ trip }: { trip: Trip }) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { formatDate, formatDistance, formatTime } = useFormatter();
-  const [isConfirming, setIsConfirming] = useState(false);
   const name = trip.destinationName || t('map.droppedPin');
   const { event, instant } = findKeyTime(trip);
   const timeText = t(`privacy.trips.times.${event}`, {
@@ -46,34 +43,19 @@ export function TripRow({ trip }: { trip: Trip }) {
   });
 
   return (
-    <>
-      <ListRow
-        title={name}
-        detail={`${timeText} · ${formatDistance(trip.distanceM)}`}
-        leading={<IconBadge {...STATUS_BADGES[trip.status]} />}
-        onPress={() => {
-          dispatch(openPlannedTrip(trip));
-          navigation.navigate('RoutePreview');
-        }}
-        action={
-          trip.status === 'planned' && (
-            <IconButton
-              variant="plain"
-              color="secondaryText"
-              icon={icons.close}
-              label={t('map.cancelTrip', { name })}
-              onPress={() => setIsConfirming(true)}
-            />
-          )
-        }
-      />
-      {isConfirming && (
-        <CancelTripDialog
-          tripId={trip.id}
-          destinationName={name}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ListRow
+      title={name}
+      detail={`${timeText} · ${formatDistance(trip.distanceM)}`}
+      leading={<IconBadge {...STATUS_BADGES[trip.status]} />}
+      onPress={() => {
+        dispatch(openPlannedTrip(trip));
+        navigation.navigate('RoutePreview');
+      }}
+      action={
+        trip.status === 'planned' && (
+          <CancelTripButton tripId={trip.id} destinationName={name} />
+        )
+      }
+    />
   );
 }

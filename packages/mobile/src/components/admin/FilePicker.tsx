@@ -75,8 +75,7 @@ export function FilePicker({
         action={
           <IconButton
             icon={icons.close}
-            variant="plain"
-            color="secondaryText"
+            variant="secondary"
             label={t('admin.files.remove', { name: file.name })}
             onPress={() => onChange(files.filter(other => other !== file))}
           />

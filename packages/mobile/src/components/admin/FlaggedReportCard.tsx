@@ -19,11 +19,11 @@ import {
 import { toastShown } from '../../store/toastSlice';
 import { icons, radii, spacing } from '../../theme';
 import { AppText } from '../base/AppText';
+import { FigureRow } from '../base/FigureRow';
 import { Tag } from '../base/Tag';
 import { Button } from '../controls/Button';
 import { Dialog } from '../feedback/Dialog';
 import { Notice } from '../feedback/Notice';
-import { ReportFigures } from '../reports/detail/ReportFigures';
 import { ReportBadge } from '../reports/ReportBadge';
 
 interface FlaggedReportCardProps {
@@ -89,7 +89,7 @@ export function FlaggedReportCard({ report, nowMs }: FlaggedReportCardProps) {
           <Tag icon={icons.account} label={report.reporterName} />
         )}
       </View>
-      <ReportFigures
+      <FigureRow
         background="groupedBackground"
         figures={[
           {

@@ -2,7 +2,8 @@
 
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isSameLanguage, VOICE_LANGUAGES } from '../../config/voices';
+import { convertToMegabytes } from '../../helpers/units';
+import { getVoiceLanguageName } from '../../helpers/voiceLanguageName';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppDispatch } from '../../hooks/useStore';
 import {
@@ -13,25 +14,17 @@ import { toastShown } from '../../store/toastSlice';
 import { icons, palette } from '../../theme';
 import { IconBadge } from '../base/IconBadge';
 import { IconButton } from '../controls/IconButton';
-import { Dialog } from '../feedback/Dialog';
-import { ErrorLine } from '../feedback/ErrorLine';
+import { DestructiveDialog } from '../feedback/DestructiveDialog';
 import { ListRow } from '../lists/ListRow';
-
-/** Rounds up to one decimal, so that a small pack is not shown as 0 MB. */
-const convertToMegabytes = (sizeBytes: number): number =>
-  Math.ceil(sizeBytes / 100_000) / 10;
 
 export function VoicePackRow({ pack }: { pack: VoicePack }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const dispatch = useAppDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [deleteVoicePack, deletion] = useDeleteVoicePackMutation();
-  const language = VOICE_LANGUAGES.find(({ tag }) =>
-    isSameLanguage(tag, pack.language)
-  );
+  const [deleteVoicePack] = useDeleteVoicePackMutation();
   const detail = [
-    language?.name ?? pack.language,
+    getVoiceLanguageName(pack.language),
     t('admin.voicePacks.clips', { count: pack.clips.length }),
     t('admin.voicePacks.size', {
       megabytes: formatNumber(convertToMegabytes(pack.sizeBytes)),
@@ -39,15 +32,8 @@ export function VoicePackRow({ pack }: { pack: VoicePack }) {
   ].join(' · ');
 
   async function deletePack() {
-    const { error } = await deleteVoicePack({ packId: pack.id });
-    if (error) return;
-    setIsConfirming(false);
+    await deleteVoicePack({ packId: pack.id }).unwrap();
     dispatch(toastShown(t('admin.voicePacks.deleted')));
-  }
-
-  function cancelDeletion() {
-    setIsConfirming(false);
-    deletion.reset();
   }
 
   return (
@@ -73,17 +59,13 @@ export function VoicePackRow({ pack }: { pack: VoicePack }) {
         }
       />
       {isConfirming && (
-        <Dialog
-          isDestructive
+        <DestructiveDialog
           title={t('admin.voicePacks.deleteTitle', { name: pack.name })}
           text={t('admin.voicePacks.deleteText')}
           confirmLabel={t('common.delete')}
-          isLoading={deletion.isLoading}
-          onConfirm={() => void deletePack()}
-          onCancel={cancelDeletion}
-        >
-          <ErrorLine error={deletion.error} />
-        </Dialog>
+          onConfirm={deletePack}
+          onClose={() => setIsConfirming(false)}
+        />
       )}
     </>
   );

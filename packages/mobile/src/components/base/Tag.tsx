@@ -14,11 +14,9 @@ const TONES = {
   error: { background: 'errorTint', text: 'error' },
 } as const;
 
-export type TagTone = keyof typeof TONES;
-
 interface TagProps {
   label: string;
-  tone?: TagTone;
+  tone?: keyof typeof TONES;
   icon?: string;
 }
 

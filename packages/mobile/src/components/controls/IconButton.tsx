@@ -11,6 +11,7 @@ const VARIANTS = {
   floating: { background: 'card', icon: 'text' },
   destructive: { background: 'errorTint', icon: 'error' },
   plain: { background: null, icon: 'text' },
+  secondary: { background: null, icon: 'secondaryText' },
 } as const;
 
 interface IconButtonProps {

@@ -7,7 +7,7 @@ import { computeRenewedExpiry } from '../../helpers/passes/passExpiry';
 import { useToday } from '../../hooks/account/useToday';
 import { radii, spacing } from '../../theme';
 import { AppText } from '../base/AppText';
-import { Chip } from '../controls/Chip';
+import { RadioChips } from '../controls/RadioChips';
 import { PassStatusTag } from './PassStatusTag';
 
 const RENEWAL_PERIODS = [
@@ -36,28 +36,15 @@ export function PassRenewalCard({
         <AppText variant="row">{t('passes.editor.renew')}</AppText>
         <PassStatusTag validUntil={value} today={today} />
       </View>
-      <View
-        role="radiogroup"
-        aria-label={t('passes.editor.renew')}
-        style={styles.chips}
-      >
-        {RENEWAL_PERIODS.map(({ name, period }) => {
-          const renewedExpiry = computeRenewedExpiry(
-            savedExpiry,
-            today,
-            period
-          );
-          return (
-            <Chip
-              key={name}
-              role="radio"
-              label={t(`passes.editor.periods.${name}`)}
-              isSelected={value === renewedExpiry}
-              onPress={() => onChange(renewedExpiry)}
-            />
-          );
-        })}
-      </View>
+      <RadioChips
+        label={t('passes.editor.renew')}
+        options={RENEWAL_PERIODS.map(({ name, period }) => ({
+          value: computeRenewedExpiry(savedExpiry, today, period),
+          label: t(`passes.editor.periods.${name}`),
+        }))}
+        value={value}
+        onChange={onChange}
+      />
     </View>
   );
 }
@@ -70,5 +57,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -7,23 +7,16 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import {
-  selectFix,
+  selectHasFix,
   selectManualPosition,
 } from '../../store/driving/locationSlice';
 import { selectItinerary, stopsChanged } from '../../store/planning/planSlice';
 import { selectIsTripFull } from '../../store/pois/tripChanges';
-import {
-  icons,
-  iconSizes,
-  palette,
-  radii,
-  shadows,
-  sizes,
-  spacing,
-} from '../../theme';
+import { icons, palette, radii, shadows, sizes, spacing } from '../../theme';
 import { mapHeightRatios, mapSizes } from '../../theme/map';
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
+import { BackButton } from '../controls/BackButton';
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
 import { StopList } from './StopList';
@@ -31,7 +24,7 @@ import { StopList } from './StopList';
 function useOriginName(): string {
   const { t } = useTranslation();
   const { origin } = useAppSelector(selectItinerary);
-  const hasFix = useAppSelector(state => selectFix(state) !== null);
+  const hasFix = useAppSelector(selectHasFix);
   const manualPosition = useAppSelector(selectManualPosition);
   if (origin) return origin.name;
   if (hasFix) return t('preview.yourLocation');
@@ -50,13 +43,7 @@ export function ItineraryCard() {
 
   return (
     <View style={[styles.card, { backgroundColor: colors.card }]}>
-      <IconButton
-        icon={icons.chevronLeft}
-        iconSize={iconSizes.lg}
-        label={t('common.back')}
-        variant="plain"
-        onPress={() => navigation.goBack()}
-      />
+      <BackButton />
       <ScrollView
         alwaysBounceVertical={false}
         style={{ maxHeight: frame.height * mapHeightRatios.itineraryCard }}

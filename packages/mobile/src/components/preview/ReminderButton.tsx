@@ -3,6 +3,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import {
   savePlannedTrip,
@@ -18,14 +19,8 @@ export function ReminderButton({ style }: { style: StyleProp<ViewStyle> }) {
   const dispatch = useAppDispatch();
   const route = useAppSelector(selectCurrentRoute);
   const savedTrip = useAppSelector(selectSavedTripOfPlan);
-  const [isSaving, setIsSaving] = useState(false);
+  const saving = useAsyncAction(() => dispatch(savePlannedTrip()));
   const [isConfirming, setIsConfirming] = useState(false);
-
-  async function saveTrip() {
-    setIsSaving(true);
-    await dispatch(savePlannedTrip());
-    setIsSaving(false);
-  }
 
   if (!savedTrip) {
     return (
@@ -33,8 +28,8 @@ export function ReminderButton({ style }: { style: StyleProp<ViewStyle> }) {
         label={t('preview.remindMe')}
         icon={icons.bell}
         disabled={!route}
-        isLoading={isSaving}
-        onPress={saveTrip}
+        isLoading={saving.isRunning}
+        onPress={saving.run}
         style={style}
       />
     );

@@ -1,8 +1,7 @@
 // Avoid tolls, Avoid highways and Use HOV. They are settings, so they persist.
 
 import { useTranslation } from 'react-i18next';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { preferencesChanged } from '../../store/preferencesSlice';
+import { usePreferences } from '../../hooks/settings/usePreferences';
 import { Chip } from '../controls/Chip';
 import { ChipRow } from '../controls/ChipRow';
 
@@ -10,8 +9,7 @@ const TOGGLES = ['avoidTolls', 'avoidHighways', 'useHov'] as const;
 
 export function RouteToggles() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const preferences = useAppSelector(state => state.preferences);
+  const [preferences, changePreferences] = usePreferences();
   return (
     <ChipRow>
       {TOGGLES.map(name => (
@@ -19,9 +17,7 @@ export function RouteToggles() {
           key={name}
           label={t(`preview.${name}`)}
           isSelected={preferences[name]}
-          onPress={() =>
-            dispatch(preferencesChanged({ [name]: !preferences[name] }))
-          }
+          onPress={() => changePreferences({ [name]: !preferences[name] })}
         />
       ))}
     </ChipRow>

@@ -43,8 +43,7 @@ export function StopList({ stops, onChange }: StopListProps) {
           icon={icons.arrowUp}
           iconSize={iconSizes.sm}
           label={t('preview.moveStopEarlier', { name: stop.name })}
-          variant="plain"
-          color="secondaryText"
+          variant="secondary"
           onPress={() => moveEarlier(stop, index)}
         />
       )}
@@ -52,8 +51,7 @@ export function StopList({ stops, onChange }: StopListProps) {
         icon={icons.close}
         iconSize={iconSizes.sm}
         label={t('preview.removeStop', { name: stop.name })}
-        variant="plain"
-        color="secondaryText"
+        variant="secondary"
         onPress={() => onChange(omitStop(index))}
       />
     </View>

@@ -3,7 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { selectFix } from '../../store/driving/locationSlice';
+import { selectHasFix } from '../../store/driving/locationSlice';
 import { originChosen } from '../../store/planning/planSlice';
 import { icons } from '../../theme';
 import { IconBadge } from '../base/IconBadge';
@@ -13,7 +13,7 @@ export function CurrentLocationRow() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const hasFix = useAppSelector(state => selectFix(state) !== null);
+  const hasFix = useAppSelector(selectHasFix);
   if (!hasFix) return null;
   return (
     <ListRow

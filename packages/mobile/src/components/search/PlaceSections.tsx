@@ -56,8 +56,7 @@ export function RecentPlaceSection({
               icon={icons.close}
               iconSize={iconSizes.sm}
               label={t('search.removeRecent', { name: place.name })}
-              variant="plain"
-              color="secondaryText"
+              variant="secondary"
               onPress={() => dispatch(recentPlaceRemoved(place))}
             />
           }

@@ -28,8 +28,7 @@ export function SavePlaceButton({ place }: { place: SearchResult }) {
       <IconButton
         icon={icons.starOutline}
         label={t('search.savePlace', { name: place.name })}
-        variant="plain"
-        color="secondaryText"
+        variant="secondary"
         disabled={saving.isRunning}
         onPress={() => requireSignIn('place', saving.run)}
       />

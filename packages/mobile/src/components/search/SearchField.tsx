@@ -1,6 +1,5 @@
 // The Search screen's text input, with its back and clear buttons.
 
-import { useNavigation } from '@react-navigation/native';
 import { useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
@@ -8,13 +7,13 @@ import { useTheme } from '../../context/ThemeContext';
 import {
   fonts,
   icons,
-  iconSizes,
   MAX_FONT_SCALE,
   radii,
   sizes,
   spacing,
   typography,
 } from '../../theme';
+import { BackButton } from '../controls/BackButton';
 import { IconButton } from '../controls/IconButton';
 
 const MAX_QUERY_LENGTH = 200;
@@ -34,7 +33,6 @@ export function SearchField({
 }: SearchFieldProps) {
   const { t } = useTranslation();
   const { colors, colorScheme } = useTheme();
-  const navigation = useNavigation();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
 
   function clearText() {
@@ -44,13 +42,7 @@ export function SearchField({
 
   return (
     <View style={[styles.field, { backgroundColor: colors.surface }]}>
-      <IconButton
-        icon={icons.chevronLeft}
-        iconSize={iconSizes.lg}
-        label={t('common.back')}
-        variant="plain"
-        onPress={() => navigation.goBack()}
-      />
+      <BackButton />
       <TextInput
         ref={inputRef}
         role="searchbox"
@@ -78,8 +70,7 @@ export function SearchField({
         <IconButton
           icon={icons.closeCircle}
           label={t('search.clear')}
-          variant="plain"
-          color="secondaryText"
+          variant="secondary"
           onPress={clearText}
         />
       )}

@@ -54,10 +54,6 @@ export function useChoosePlace(params: RootRoutes['Search']) {
         return closeOnSuccess(dispatch(changeDriveItinerary({ stops })));
       }
       case 'destination':
-        if (drive) {
-          const change = changeDriveItinerary({ destination: place });
-          return closeOnSuccess(dispatch(change));
-        }
         return hasPlan
           ? dispatchAndClose(destinationReplaced(place))
           : openPreview(place);

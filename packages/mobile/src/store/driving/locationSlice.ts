@@ -52,6 +52,7 @@ export const locationSlice = createSlice({
     }),
   selectors: {
     selectFix: state => state.fix,
+    selectHasFix: state => state.fix !== null,
     selectLocationPermission: state => state.permission,
     /** The permission, but also `denied` while the system-wide setting is off. */
     selectLocationAccess: ({ permission, isEnabled }): PermissionStatus =>
@@ -69,6 +70,7 @@ export const {
 } = locationSlice.actions;
 export const {
   selectFix,
+  selectHasFix,
   selectLocationPermission,
   selectLocationAccess,
   selectManualPosition,

@@ -1,18 +1,16 @@
 // The summary of a drive that has reached its destination, and parking nearby.
 
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { POI_KINDS } from '../../../config/pois';
-import { useTheme } from '../../../context/ThemeContext';
 import { convertSpeed } from '../../../helpers/units';
 import { useDriveLayout } from '../../../hooks/drive/useDriveLayout';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { TripSummary } from '../../../store/driving/driveSlice';
-import { icons, palette, radii, sizes, spacing } from '../../../theme';
+import { icons, palette, sizes } from '../../../theme';
 import { poiHeightRatios } from '../../../theme/pois';
-import { AppText } from '../../base/AppText';
+import { FigureRow } from '../../base/FigureRow';
 import { IconBadge } from '../../base/IconBadge';
 import { Button } from '../../controls/Button';
 import { Sheet } from '../../layout/Sheet';
@@ -32,17 +30,16 @@ export function ArrivalSheet({
 }: ArrivalSheetProps) {
   const { destination, distanceM, durationS } = summary;
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { height, sidePanel } = useDriveLayout();
   const { formatDistance, formatDuration, speedUnit, units } = useFormatter();
   const averageSpeed = Math.round(
     convertSpeed(distanceM / Math.max(1, durationS), units)
   );
   const figures = [
-    { label: t('drive.arrival.duration'), value: formatDuration(durationS) },
-    { label: t('drive.arrival.distance'), value: formatDistance(distanceM) },
+    { caption: t('drive.arrival.duration'), value: formatDuration(durationS) },
+    { caption: t('drive.arrival.distance'), value: formatDistance(distanceM) },
     {
-      label: t('drive.arrival.averageSpeed'),
+      caption: t('drive.arrival.averageSpeed'),
       value: `${averageSpeed} ${speedUnit}`,
     },
   ];
@@ -69,29 +66,9 @@ export function ArrivalSheet({
         }
         onClose={onDone}
       />
-      <View style={[styles.figures, { backgroundColor: colors.surface }]}>
-        {figures.map(({ label, value }) => (
-          <View key={label} accessible style={styles.figure}>
-            <AppText variant="figure" tabular centered>
-              {value}
-            </AppText>
-            <AppText variant="detail" color="secondaryText" centered>
-              {label}
-            </AppText>
-          </View>
-        ))}
-      </View>
+      <FigureRow figures={figures} />
       {needsParking && <NearbyParkingCard destination={destination} />}
       <Button label={t('common.done')} onPress={onDone} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  figures: {
-    flexDirection: 'row',
-    paddingVertical: spacing.md,
-    borderRadius: radii.lg,
-  },
-  figure: { flex: 1, justifyContent: 'space-between' },
-});

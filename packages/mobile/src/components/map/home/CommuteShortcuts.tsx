@@ -1,6 +1,6 @@
 // Home and Work with their live durations, or the prompt to add each.
 
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import {
   isRouteSlow,
 } from '../../../helpers/planning/routeComparison';
 import { toDestination } from '../../../helpers/planning/savedPlaces';
-import { useRequireSignIn } from '../../../hooks/account/useRequireSignIn';
+import { useAddSavedPlace } from '../../../hooks/account/useAddSavedPlace';
 import { useSavedPlaces } from '../../../hooks/account/useSavedPlaces';
 import { useCoarsePosition } from '../../../hooks/planning/useCoarsePosition';
 import { useOpenPreview } from '../../../hooks/planning/useOpenPreview';
@@ -34,23 +34,20 @@ const COMMUTE_KINDS = ['home', 'work'] as const;
 
 export function CommuteShortcuts() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const requireSignIn = useRequireSignIn();
+  const addPlace = useAddSavedPlace();
   const openPreview = useOpenPreview();
   const savedPlaces = useSavedPlaces();
 
   function renderShortcut(kind: (typeof COMMUTE_KINDS)[number]) {
     const place = savedPlaces[kind];
-    const addPlace = () =>
-      requireSignIn('place', () =>
-        navigation.navigate('Search', { purpose: 'savedPlace', kind })
-      );
     return (
       <Shortcut
         key={kind}
         icon={PLACE_KIND_ICONS[kind]}
         title={place?.label ?? t(`places.add.${kind}`)}
-        onPress={place ? () => openPreview(toDestination(place)) : addPlace}
+        onPress={
+          place ? () => openPreview(toDestination(place)) : () => addPlace(kind)
+        }
       >
         {place ? (
           <LiveDuration key={place.id} place={place} />

@@ -1,7 +1,6 @@
 // The upcoming planned trips. A tap opens one; its button cancels it.
 
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatSchedule } from '../../../helpers/planning/plannedTime';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
@@ -12,12 +11,11 @@ import {
   selectPlannedTrips,
   type PlannedTrip,
 } from '../../../store/planning/plannedTripsSlice';
-import { icons, iconSizes } from '../../../theme';
+import { icons } from '../../../theme';
 import { IconBadge } from '../../base/IconBadge';
-import { IconButton } from '../../controls/IconButton';
 import { ListRow } from '../../lists/ListRow';
 import { ListSection } from '../../lists/ListSection';
-import { CancelTripDialog } from '../../preview/CancelTripDialog';
+import { CancelTripButton } from '../../preview/CancelTripButton';
 
 export function PlannedTripList() {
   const { t } = useTranslation();
@@ -28,7 +26,6 @@ export function PlannedTripList() {
   const trips = useAppSelector(selectPlannedTrips).filter(
     ({ arriveAtMs }) => arriveAtMs > nowMs
   );
-  const [tripToCancel, setTripToCancel] = useState<PlannedTrip | null>(null);
 
   function openTrip({ id, itinerary, plannedTime, departAtMs }: PlannedTrip) {
     dispatch(openSavedPlan({ itinerary, plannedTime, tripId: id }, departAtMs));
@@ -37,38 +34,22 @@ export function PlannedTripList() {
 
   if (trips.length === 0) return null;
   return (
-    <>
-      <ListSection title={t('map.plannedTrips')} variant="plain">
-        {trips.map(trip => {
-          const { name } = trip.itinerary.destination;
-          return (
-            <ListRow
-              key={trip.id}
-              leading={<IconBadge icon={icons.calendarClock} />}
-              title={name}
-              detail={formatSchedule(trip, nowMs, formatter)}
-              onPress={() => openTrip(trip)}
-              action={
-                <IconButton
-                  icon={icons.close}
-                  iconSize={iconSizes.sm}
-                  label={t('map.cancelTrip', { name })}
-                  variant="plain"
-                  color="secondaryText"
-                  onPress={() => setTripToCancel(trip)}
-                />
-              }
-            />
-          );
-        })}
-      </ListSection>
-      {tripToCancel && (
-        <CancelTripDialog
-          tripId={tripToCancel.id}
-          destinationName={tripToCancel.itinerary.destination.name}
-          onClose={() => setTripToCancel(null)}
-        />
-      )}
-    </>
+    <ListSection title={t('map.plannedTrips')} variant="plain">
+      {trips.map(trip => {
+        const { name } = trip.itinerary.destination;
+        return (
+          <ListRow
+            key={trip.id}
+            leading={<IconBadge icon={icons.calendarClock} />}
+            title={name}
+            detail={formatSchedule(trip, nowMs, formatter)}
+            onPress={() => openTrip(trip)}
+            action={
+              <CancelTripButton tripId={trip.id} destinationName={name} />
+            }
+          />
+        );
+      })}
+    </ListSection>
   );
 }

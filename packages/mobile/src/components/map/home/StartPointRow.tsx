@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../hooks/useStore';
 import {
-  selectFix,
+  selectHasFix,
   selectManualPosition,
 } from '../../../store/driving/locationSlice';
 import { icons } from '../../../theme';
@@ -14,7 +14,7 @@ import { ListRow } from '../../lists/ListRow';
 export function StartPointRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasFix = useAppSelector(state => selectFix(state) !== null);
+  const hasFix = useAppSelector(selectHasFix);
   const startPoint = useAppSelector(selectManualPosition);
   if (hasFix) return null;
   return (

@@ -53,7 +53,7 @@ export const BLOCKS: Block[] = PLAN.flatMap((row, rowIndex) =>
   })
 ).sort((first, second) => first.x + first.y - (second.x + second.y));
 
-export function projectPoint([x, y, height = 0]: GridPoint): {
+function projectPoint([x, y, height = 0]: GridPoint): {
   x: number;
   y: number;
 } {

@@ -3,7 +3,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../../context/ThemeContext';
 import {
   findNearestSample,
   getSampleTimeMs,
@@ -13,8 +12,9 @@ import { type PlannedTime } from '../../../helpers/planning/plannedTime';
 import { useRouteRequest } from '../../../hooks/planning/useRouteRequest';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useForecastRouteQuery } from '../../../services/api.generated';
-import { opacities, radii, spacing } from '../../../theme';
+import { opacities, spacing } from '../../../theme';
 import { AppText } from '../../base/AppText';
+import { FigureRow } from '../../base/FigureRow';
 import { ErrorLine } from '../../feedback/ErrorLine';
 import { Notice } from '../../feedback/Notice';
 import { ListSkeleton } from '../../lists/ListSkeleton';
@@ -33,7 +33,6 @@ export function ForecastPanel({
   onChangeTime,
 }: ForecastPanelProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { formatDuration, formatTime } = useFormatter();
   const routeRequest = useRouteRequest({ plannedTime });
   const { data, error, isFetching, refetch } = useForecastRouteQuery(
@@ -45,27 +44,24 @@ export function ForecastPanel({
   if (!data) return <ListSkeleton />;
 
   const sample = findNearestSample(data.samples, plannedTime);
-  const figures = {
-    leave: formatTime(getSampleTimeMs(sample, 'departAt')),
-    drive: formatDuration(sample.durationS),
-    arrive: formatTime(getSampleTimeMs(sample, 'arriveBy')),
-  };
+  const figures = [
+    {
+      caption: t('preview.figures.leave'),
+      value: formatTime(getSampleTimeMs(sample, 'departAt')),
+    },
+    {
+      caption: t('preview.figures.drive'),
+      value: formatDuration(sample.durationS),
+    },
+    {
+      caption: t('preview.figures.arrive'),
+      value: formatTime(getSampleTimeMs(sample, 'arriveBy')),
+    },
+  ];
   return (
     <View style={[styles.panel, isFetching && styles.outdated]}>
-      <View
-        role="status"
-        style={[styles.figures, { backgroundColor: colors.surface }]}
-      >
-        {(['leave', 'drive', 'arrive'] as const).map(name => (
-          <View key={name} accessible style={styles.figure}>
-            <AppText variant="detail" color="secondaryText" centered>
-              {t(`preview.figures.${name}`)}
-            </AppText>
-            <AppText variant="figure" centered tabular>
-              {figures[name]}
-            </AppText>
-          </View>
-        ))}
+      <View role="status">
+        <FigureRow figures={figures} />
       </View>
       {data.hasTrafficHistory ? (
         <>
@@ -90,10 +86,4 @@ export function ForecastPanel({
 const styles = StyleSheet.create({
   panel: { gap: spacing.md },
   outdated: { opacity: opacities.pressed },
-  figures: {
-    flexDirection: 'row',
-    paddingVertical: spacing.md,
-    borderRadius: radii.lg,
-  },
-  figure: { flex: 1 },
 });

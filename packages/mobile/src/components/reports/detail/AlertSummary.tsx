@@ -11,10 +11,10 @@ import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { Report } from '../../../services/api.generated';
 import { icons, sizes, spacing } from '../../../theme';
+import { FigureRow } from '../../base/FigureRow';
 import { Tag } from '../../base/Tag';
 import { SheetHeader } from '../../layout/SheetHeader';
 import { ReportBadge } from '../ReportBadge';
-import { ReportFigures } from './ReportFigures';
 
 interface AlertSummaryProps {
   report: Report;
@@ -35,7 +35,7 @@ export function AlertSummary({ report, onClose }: AlertSummaryProps) {
         leading={<ReportBadge kind={report.type} size={sizes.badgeLarge} />}
         onClose={onClose}
       />
-      <ReportFigures
+      <FigureRow
         figures={[
           ageMs < MINUTE_MS
             ? {

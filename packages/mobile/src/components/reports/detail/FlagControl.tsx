@@ -11,8 +11,7 @@ import { icons, iconSizes, sizes, spacing } from '../../../theme';
 import { AppText } from '../../base/AppText';
 import { Icon } from '../../base/Icon';
 import { Touchable } from '../../controls/Touchable';
-import { Dialog } from '../../feedback/Dialog';
-import { ErrorLine } from '../../feedback/ErrorLine';
+import { DestructiveDialog } from '../../feedback/DestructiveDialog';
 
 interface FlagControlProps {
   reportId: string;
@@ -26,11 +25,6 @@ export function FlagControl({ reportId, hasFlagged }: FlagControlProps) {
   const [isConfirming, setIsConfirming] = useState(false);
   const [flagReport, flag] = useFlagReportMutation();
   useAnnouncement(flag.isSuccess ? t('reports.detail.flagged') : null);
-
-  function cancelFlag() {
-    setIsConfirming(false);
-    flag.reset();
-  }
 
   if (hasFlagged || flag.isSuccess) {
     return (
@@ -58,17 +52,13 @@ export function FlagControl({ reportId, hasFlagged }: FlagControlProps) {
         </AppText>
       </Touchable>
       {isConfirming && (
-        <Dialog
+        <DestructiveDialog
           title={t('reports.detail.flagTitle')}
           text={t('reports.detail.flagText')}
           confirmLabel={t('reports.detail.flagConfirm')}
-          isDestructive
-          isLoading={flag.isLoading}
-          onConfirm={() => void flagReport({ reportId })}
-          onCancel={cancelFlag}
-        >
-          <ErrorLine error={flag.error} />
-        </Dialog>
+          onConfirm={() => flagReport({ reportId }).unwrap()}
+          onClose={() => setIsConfirming(false)}
+        />
       )}
     </>
   );

@@ -21,7 +21,7 @@ import { icons, sizes, spacing } from '../../../theme';
 import { reportSizes } from '../../../theme/reports';
 import { AppText } from '../../base/AppText';
 import { Button } from '../../controls/Button';
-import { Chip } from '../../controls/Chip';
+import { RadioChips } from '../../controls/RadioChips';
 import { SheetHeader } from '../../layout/SheetHeader';
 import { CountdownBar } from '../CountdownBar';
 import { ReportBadge } from '../ReportBadge';
@@ -53,7 +53,7 @@ export function ReportRefinement({
   const { t } = useTranslation();
   const [subtype, setSubtype] = useState<ReportSubtype | null>(null);
   const [lane, setLane] = useState<ReportLane | null>(null);
-  // A driver who pulls away keeps the report, but has nothing left to tap.
+  // If the speed lock starts now, the options are hidden and the report is still sent.
   const isLocked = useAppSelector(selectIsReportingLocked);
   const { subtypes, lanes } = REPORT_TYPE_CONFIG[type];
   const name = getAlertLabel(type);
@@ -108,21 +108,18 @@ export function ReportRefinement({
           <AppText role="heading" variant="section" color="secondaryText">
             {t('reports.sheet.lane')}
           </AppText>
-          <View role="radiogroup" style={styles.chips}>
-            {[null, ...lanes].map(option => (
-              <Chip
-                key={option ?? 'own'}
-                role="radio"
-                label={
-                  option
-                    ? t(`reports.lanes.${option}`)
-                    : t('reports.sheet.ownSide')
-                }
-                isSelected={option === lane}
-                onPress={() => setLane(option)}
-              />
-            ))}
-          </View>
+          <RadioChips
+            label={t('reports.sheet.lane')}
+            options={[
+              { value: null, label: t('reports.sheet.ownSide') },
+              ...lanes.map(value => ({
+                value,
+                label: t(`reports.lanes.${value}`),
+              })),
+            ]}
+            value={lane}
+            onChange={setLane}
+          />
         </View>
       )}
       {!isCompact && buttons}
@@ -145,7 +142,6 @@ function SendCountdown({ onElapsed }: { onElapsed(): void }) {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm, marginTop: spacing.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   cancel: { flexGrow: 1, minHeight: sizes.driveTouchTarget },
   send: { flexGrow: 2, flexShrink: 1, minHeight: sizes.driveTouchTarget },

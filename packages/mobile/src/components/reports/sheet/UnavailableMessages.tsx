@@ -3,12 +3,9 @@
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../../context/AdaptersContext';
 import { useCountdown } from '../../../hooks/reports/useCountdown';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useLocationPermissionAction } from '../../../hooks/useLocationPermissionAction';
+import { useAppDispatch } from '../../../hooks/useStore';
 import { passengerDeclared } from '../../../store/alerts/reporting/passengerSlice';
-import {
-  requestLocationPermission,
-  selectLocationAccess,
-} from '../../../store/driving/locationSlice';
 import { icons } from '../../../theme';
 import { QueuedReportsNotice } from './QueuedReportsNotice';
 import { SheetMessage } from './SheetMessage';
@@ -59,10 +56,8 @@ export function CooldownMessage({
 
 export function NoPositionMessage({ onClose }: MessageProps) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { location } = useAdapters();
-  const access = useAppSelector(selectLocationAccess);
-  if (access === 'granted') {
+  const permissionAction = useLocationPermissionAction();
+  if (!permissionAction) {
     return (
       <SheetMessage
         icon={icons.crosshairsQuestion}
@@ -72,22 +67,12 @@ export function NoPositionMessage({ onClose }: MessageProps) {
       />
     );
   }
-  const action =
-    access === 'denied'
-      ? {
-          label: t('common.openSettings'),
-          onPress: () => location.openSettings(),
-        }
-      : {
-          label: t('reports.sheet.allowLocation'),
-          onPress: () => void dispatch(requestLocationPermission()),
-        };
   return (
     <SheetMessage
       icon={icons.mapMarkerOff}
       title={t('reports.sheet.noPermissionTitle')}
       text={t('reports.sheet.noPermissionText')}
-      action={action}
+      action={permissionAction}
       onClose={onClose}
     />
   );

@@ -3,6 +3,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from '../../../context/ThemeContext';
+import { convertToMegabytes } from '../../../helpers/units';
 import { getVoiceLanguageName } from '../../../helpers/voiceLanguageName';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -16,8 +17,6 @@ import { IconBadge } from '../../base/IconBadge';
 import { IconButton } from '../../controls/IconButton';
 import { RadioRow } from '../../controls/RadioRow';
 import { ListRow } from '../../lists/ListRow';
-
-const BYTES_PER_MEGABYTE = 1_000_000;
 
 interface RecordedPackRowProps {
   pack: VoicePack;
@@ -39,9 +38,7 @@ export function RecordedPackRow({
     title: pack.name,
     detail: t('settings.voice.recordedDetail', {
       language: getVoiceLanguageName(pack.language),
-      megabytes: formatNumber(
-        Math.ceil((pack.sizeBytes / BYTES_PER_MEGABYTE) * 10) / 10
-      ),
+      megabytes: formatNumber(convertToMegabytes(pack.sizeBytes)),
     }),
     leading: <IconBadge icon={icons.microphone} color={palette.pink} />,
     onPress: choice.run,
@@ -55,8 +52,7 @@ export function RecordedPackRow({
         action={
           !isSelected && (
             <IconButton
-              variant="plain"
-              color="secondaryText"
+              variant="secondary"
               icon={icons.trashCan}
               label={t('settings.voice.removePack', { name: pack.name })}
               onPress={() => dispatch(removeVoicePack(pack.id))}

@@ -24,7 +24,7 @@ const DRIVER_PAGES = [
 const MODERATOR_PAGES = [
   { name: 'ModerationQueue', icon: icons.flag, color: palette.red },
   { name: 'PriceImport', icon: icons.fileUpload, color: palette.teal },
-  { name: 'VoicePackUpload', icon: icons.microphone, color: palette.violet },
+  { name: 'VoicePacks', icon: icons.microphone, color: palette.violet },
 ] as const;
 
 type MenuPage = (typeof DRIVER_PAGES | typeof MODERATOR_PAGES)[number];

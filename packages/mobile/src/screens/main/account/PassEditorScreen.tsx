@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { TextField } from '../../../components/controls/TextField';
-import { Dialog } from '../../../components/feedback/Dialog';
+import { DiscardDialog } from '../../../components/feedback/DiscardDialog';
 import { ErrorLine } from '../../../components/feedback/ErrorLine';
 import { Notice } from '../../../components/feedback/Notice';
 import { Page } from '../../../components/layout/Page';
@@ -16,10 +16,10 @@ import { PassKindPicker } from '../../../components/passes/PassKindPicker';
 import { PassRegionField } from '../../../components/passes/PassRegionField';
 import { PassRenewalCard } from '../../../components/passes/PassRenewalCard';
 import { MAX_LABEL_LENGTH } from '../../../config/account';
-import { useDiscardGuard } from '../../../hooks/account/useDiscardGuard';
 import { usePassDraft } from '../../../hooks/account/usePassDraft';
 import { useRequireSignIn } from '../../../hooks/account/useRequireSignIn';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import type { ScreenProps } from '../../../navigation/types';
 import { selectPasses } from '../../../store/account/passes/passesSlice';
@@ -102,17 +102,11 @@ export function PassEditorScreen({ route }: ScreenProps<'PassEditor'>) {
       </ListSection>
       <PassExpiryField value={draft.validUntil} onChange={changeExpiry} />
       {pass && <DeletePassButton pass={pass} onDeleted={guard.closeScreen} />}
-      {guard.needsConfirmation && (
-        <Dialog
-          isDestructive
-          title={t('passes.editor.discardTitle')}
-          text={t('passes.editor.discardText')}
-          confirmLabel={t('passes.editor.discard')}
-          cancelLabel={t('passes.editor.keepEditing')}
-          onConfirm={guard.discardChanges}
-          onCancel={guard.keepEditing}
-        />
-      )}
+      <DiscardDialog
+        guard={guard}
+        title={t('passes.editor.discardTitle')}
+        text={t('passes.editor.discardText')}
+      />
     </Page>
   );
 }

@@ -12,31 +12,19 @@ import { ListSection } from '../../../components/lists/ListSection';
 import { ListSkeleton } from '../../../components/lists/ListSkeleton';
 import { PLACE_KIND_ICONS } from '../../../config/account';
 import { toDestination } from '../../../helpers/planning/savedPlaces';
-import { useRequireSignIn } from '../../../hooks/account/useRequireSignIn';
+import { useAddSavedPlace } from '../../../hooks/account/useAddSavedPlace';
 import { useSavedPlaces } from '../../../hooks/account/useSavedPlaces';
-import { useAppDispatch } from '../../../hooks/useStore';
-import type { ScreenProps } from '../../../navigation/types';
-import type { PlaceKind, SavedPlace } from '../../../services/api.generated';
-import { destinationChosen } from '../../../store/planning/planSlice';
+import { useOpenPreview } from '../../../hooks/planning/useOpenPreview';
+import type { PlaceKind } from '../../../services/api.generated';
 import { icons } from '../../../theme';
 
-export function SavedPlacesScreen({ navigation }: ScreenProps<'SavedPlaces'>) {
+export function SavedPlacesScreen() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const requireSignIn = useRequireSignIn();
+  const addPlace = useAddSavedPlace();
+  const openPreview = useOpenPreview();
   const { places, home, work, isLoading, isEmpty, error, refetch } =
     useSavedPlaces();
   const hasPlaces = places.length > 0;
-
-  const addPlace = (kind: PlaceKind) =>
-    requireSignIn('place', () =>
-      navigation.navigate('Search', { purpose: 'savedPlace', kind })
-    );
-
-  function planDrive(place: SavedPlace) {
-    dispatch(destinationChosen(toDestination(place)));
-    navigation.navigate('RoutePreview');
-  }
 
   const renderAddRow = (kind: PlaceKind) => (
     <ListRow
@@ -87,7 +75,7 @@ export function SavedPlacesScreen({ navigation }: ScreenProps<'SavedPlaces'>) {
             <SavedPlaceRow
               key={place.id}
               place={place}
-              onPress={() => planDrive(place)}
+              onPress={() => openPreview(toDestination(place))}
             />
           ))}
           {!home && renderAddRow('home')}

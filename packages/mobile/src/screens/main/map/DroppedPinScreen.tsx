@@ -18,7 +18,7 @@ import {
 } from '../../../services/api.generated';
 import {
   manualPositionSet,
-  selectFix,
+  selectHasFix,
 } from '../../../store/driving/locationSlice';
 import { destinationChosen } from '../../../store/planning/planSlice';
 import { recentPlaceAdded } from '../../../store/planning/recentPlacesSlice';
@@ -32,7 +32,7 @@ export function DroppedPinScreen({
   const dispatch = useAppDispatch();
   const { formatDistance } = useFormatter();
   const driverPosition = useCoarsePosition();
-  const hasFix = useAppSelector(state => selectFix(state) !== null);
+  const hasFix = useAppSelector(selectHasFix);
   const { data: nearest } = useFindNearestAddressQuery(params.position);
   const place: SearchResult = {
     name: t('map.droppedPin'),

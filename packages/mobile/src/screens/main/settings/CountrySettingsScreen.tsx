@@ -9,19 +9,13 @@ import { ErrorLine } from '../../../components/feedback/ErrorLine';
 import { Page } from '../../../components/layout/Page';
 import { ListSection } from '../../../components/lists/ListSection';
 import { ListSkeleton } from '../../../components/lists/ListSkeleton';
+import { matchesQuery } from '../../../helpers/planning/placeMatching';
 import { useCountries } from '../../../hooks/settings/useCountries';
 import { usePreferences } from '../../../hooks/settings/usePreferences';
 import type { ScreenProps } from '../../../navigation/types';
 import { icons } from '../../../theme';
 
 const MAX_MATCH_COUNT = 30;
-
-const normalizeName = (name: string): string =>
-  name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .trim()
-    .toLowerCase();
 
 export function CountrySettingsScreen({
   navigation,
@@ -31,9 +25,7 @@ export function CountrySettingsScreen({
   const { countries, getCountryName, error, isLoading, refetch } =
     useCountries();
   const [query, setQuery] = useState('');
-  const matches = countries.filter(({ name }) =>
-    normalizeName(name).includes(normalizeName(query))
-  );
+  const matches = countries.filter(({ name }) => matchesQuery(name, query));
 
   const renderChoice = (
     code: string | null,

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
-import { Dialog } from '../../../components/feedback/Dialog';
+import { DiscardDialog } from '../../../components/feedback/DiscardDialog';
 import { ErrorLine } from '../../../components/feedback/ErrorLine';
 import { Notice } from '../../../components/feedback/Notice';
 import { Page } from '../../../components/layout/Page';
@@ -12,9 +12,9 @@ import { FuelPriceField } from '../../../components/pois/prices/FuelPriceField';
 import { FUEL_TYPES } from '../../../config/pois';
 import { listSoldFuelTypes } from '../../../helpers/pois/fuelPrices';
 import { getPoiName } from '../../../helpers/pois/poiText';
-import { useDiscardGuard } from '../../../hooks/account/useDiscardGuard';
 import { useRequireSignIn } from '../../../hooks/account/useRequireSignIn';
 import { useFuelPriceDraft } from '../../../hooks/pois/useFuelPriceDraft';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import type { ScreenProps } from '../../../navigation/types';
 import { selectPriceUpdateBlocker } from '../../../store/pois/priceUpdates';
@@ -82,17 +82,11 @@ export function FuelPriceEditorScreen({
           />
         )}
       </View>
-      {guard.needsConfirmation && (
-        <Dialog
-          isDestructive
-          title={t('pois.editor.discardTitle')}
-          text={t('pois.editor.discardText')}
-          confirmLabel={t('pois.editor.discard')}
-          cancelLabel={t('pois.editor.keepEditing')}
-          onConfirm={guard.discardChanges}
-          onCancel={guard.keepEditing}
-        />
-      )}
+      <DiscardDialog
+        guard={guard}
+        title={t('pois.editor.discardTitle')}
+        text={t('pois.editor.discardText')}
+      />
     </Page>
   );
 }

@@ -1,19 +1,16 @@
-// A row of figures about a report, each with its caption.
+// A row of figures, each with its caption.
 
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../../context/ThemeContext';
-import { radii, spacing, type Colors } from '../../../theme';
-import { AppText } from '../../base/AppText';
+import { useTheme } from '../../context/ThemeContext';
+import { radii, spacing, type Colors } from '../../theme';
+import { AppText } from './AppText';
 
-interface ReportFiguresProps {
+interface FigureRowProps {
   figures: { value: string | number; caption: string }[];
   background?: keyof Colors;
 }
 
-export function ReportFigures({
-  figures,
-  background = 'surface',
-}: ReportFiguresProps) {
+export function FigureRow({ figures, background = 'surface' }: FigureRowProps) {
   const { colors } = useTheme();
   return (
     <View style={[styles.row, { backgroundColor: colors[background] }]}>

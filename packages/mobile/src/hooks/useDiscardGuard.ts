@@ -1,4 +1,5 @@
-// Holds back the closing of a screen that has unsaved changes.
+// Prevents the removal of a screen with unsaved changes until `DiscardDialog`
+// confirms it.
 
 import {
   useNavigation,
@@ -32,3 +33,5 @@ export function useDiscardGuard(hasChanges: boolean) {
     closeScreen: () => setIsFinished(true),
   };
 }
+
+export type DiscardGuard = ReturnType<typeof useDiscardGuard>;
