@@ -2,10 +2,9 @@
 
 import { defineConfig } from '@playwright/test';
 import { createBaseConfig } from './support/baseConfig';
+import type { SuiteOptions } from './support/fixtures';
 
-export default defineConfig(
+export default defineConfig<SuiteOptions>(
   createBaseConfig({ SIMULATE_DRIVERS: '0', SEED_REPORTS: '0' }),
-  {
-    testMatch: '*.spec.ts',
-  }
+  { testMatch: '*.spec.ts', use: { hasBlankBasemap: true } }
 );

@@ -7,6 +7,7 @@ import type {
   MapLayer,
   MapViewProps,
 } from '../../src/platform/map/types';
+import { FIRST_LABEL_LAYER_ID, STYLE_URLS } from './basemapStyles';
 import { BrowserPuck } from './BrowserPuck';
 import { watchLongPress } from './watchLongPress';
 
@@ -16,8 +17,6 @@ export interface MapContainer extends HTMLElement {
 
 export const OVERLAY_FONT = 'Inter SemiBold';
 
-const STYLE_URLS = { light: '/basemap-day.json', dark: '/basemap-night.json' };
-const FIRST_LABEL_LAYER_ID = 'street-label';
 const PRESS_TOLERANCE_PX = 8;
 
 const toCameraOptions = (camera: CameraMove) => ({

@@ -6,14 +6,15 @@ import { PMTiles, Protocol } from 'pmtiles';
 const BASEMAP_URL = '/basemap.pmtiles';
 
 export function createBasemapProtocol(): Protocol {
-  const archive = fetch(BASEMAP_URL).then(response => response.arrayBuffer());
+  let archive: Promise<ArrayBuffer> | undefined;
   const protocol = new Protocol();
   protocol.add(
     new PMTiles({
       getKey: () => BASEMAP_URL,
-      getBytes: async (offset, length) => ({
-        data: (await archive).slice(offset, offset + length),
-      }),
+      async getBytes(offset, length) {
+        archive ??= fetch(BASEMAP_URL).then(response => response.arrayBuffer());
+        return { data: (await archive).slice(offset, offset + length) };
+      },
     })
   );
   return protocol;

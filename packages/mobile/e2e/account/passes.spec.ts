@@ -1,12 +1,12 @@
 import { expect, test } from '../support/fixtures';
 import {
-  answerDialog,
   findButton,
   findHeading,
   openMenuPage,
+  tapButton,
 } from '../support/screenSteps';
 import { createEmail } from '../support/sessions';
-import { addPass } from './accountSteps';
+import { addPass, deletePass } from './passSteps';
 
 test('a pass is added, renewed, renamed and deleted', async ({ openPhone }) => {
   const { page } = await openPhone({ signedInAs: createEmail() });
@@ -22,12 +22,11 @@ test('a pass is added, renewed, renamed and deleted', async ({ openPhone }) => {
   await addedPass.click();
   await page.getByRole('radio', { name: '1 year' }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Annual vignette');
-  await findButton(page, 'Save pass').click();
-  const renewedPass = findButton(page, /^Annual vignette/);
-  await expect(renewedPass).toContainText('Valid until');
+  await tapButton(page, 'Save pass');
+  await expect(findButton(page, /^Annual vignette/)).toContainText(
+    'Valid until'
+  );
 
-  await renewedPass.click();
-  await findButton(page, 'Delete pass').click();
-  await answerDialog(page, 'Delete');
+  await deletePass(page, /^Annual vignette/);
   await expect(findHeading(page, 'Unlock faster routes')).toBeVisible();
 });

@@ -17,7 +17,7 @@ export async function completeSignIn(
 ): Promise<string> {
   await requestCode(page, email);
   const codeField = page.getByLabel('6-digit code');
-  await codeField.fill(await readMailedCode(page, email));
+  await codeField.fill(await readMailedCode(page.request, email));
   await expect(codeField).toBeHidden();
   return email;
 }

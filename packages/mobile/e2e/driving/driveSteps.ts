@@ -41,9 +41,6 @@ async function fetchAirportPlan(
 
 /** Skips Search and Route Preview. The car then waits for the test to drive it. */
 export async function startAirportDrive(phone: Phone): Promise<void> {
-  await phone.page.waitForFunction(
-    () => window.clearway?.device.positionWatchers.size
-  );
   await phone.driveFor(1);
   const fix = await phone.evaluate(
     ({ store }) => store.getState().location.fix!

@@ -3,7 +3,7 @@ import { DEMO_POSES } from '../../dev/device/demoPoses';
 import type { LatLng } from '../../src/services/api.generated';
 import { expect, test } from '../support/fixtures';
 import { projectPosition } from '../support/mapSteps';
-import { findButton } from '../support/screenSteps';
+import { findButton, tapButton } from '../support/screenSteps';
 import { chooseFirstResult, openPreview } from './planningSteps';
 
 /** The puck lies on the road, a few metres from the fix. */
@@ -32,7 +32,7 @@ test('without location permission, routes start at a manual point and Go is disa
   openPhone,
 }) => {
   const { page } = await openPhone({ permission: 'denied' });
-  await findButton(page, /^Set a start point/).click();
+  await tapButton(page, /^Set a start point/);
   await chooseFirstResult(page, 'Estadio Centenario');
 
   await openPreview(page, 'Teatro Solis');

@@ -1,9 +1,10 @@
 // Steps from Map to a drive: search a place, preview its routes, tap Go.
 
 import { expect, type Locator, type Page } from '@playwright/test';
-import { goBack } from '../support/screenSteps';
+import { goBack, tapButton } from '../support/screenSteps';
 
 export const AIRPORT_QUERY = 'Aeropuerto de Carrasco';
+export const ZONE_DESTINATION_QUERY = 'Plaza Cagancha';
 
 export const getSearchResults = (page: Page): Locator =>
   page.getByRole('group', { name: 'Results' });
@@ -53,7 +54,7 @@ export async function openPreview(page: Page, query: string): Promise<void> {
 
 /** A signed-in driver's first drive then shows the sharing card. */
 export async function tapGo(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Go', exact: true }).click();
+  await tapButton(page, 'Go');
 }
 
 export async function driveTo(page: Page, query: string): Promise<void> {

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { findButton } from '../support/screenSteps';
+import { findButton, tapButton } from '../support/screenSteps';
 import { createEmail } from '../support/sessions';
 import { getTimeSheet, openTimeSheet, pickTime } from './plannedTimeSteps';
 import { AIRPORT_QUERY, getRouteCards, openPreview } from './planningSteps';
@@ -40,7 +40,7 @@ test('a departure tomorrow at 08:00 shows a planned ETA', async ({
   await openTimeSheet(page);
 
   await pickTime(page, 1, '08:00');
-  await findButton(page, 'Set time').click();
+  await tapButton(page, 'Set time');
 
   await expect(
     page.getByText(/^Leave tomorrow 08:00 · arrive 08:[1-5]\d$/)

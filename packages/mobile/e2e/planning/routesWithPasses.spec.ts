@@ -1,27 +1,29 @@
 import type { Page } from '@playwright/test';
 import { DEMO_POSES } from '../../dev/device/demoPoses';
+import { deletePass } from '../account/passSteps';
 import { completeSignIn } from '../account/signInSteps';
 import { expect, test } from '../support/fixtures';
 import {
-  answerDialog,
   findButton,
   goBack,
   openMenuPage,
+  tapButton,
 } from '../support/screenSteps';
 import {
   chooseDestination,
   getRouteCards,
   openPreview,
   returnToMap,
+  ZONE_DESTINATION_QUERY,
 } from './planningSteps';
 
 const HOV_DESTINATION_QUERY = 'Fortaleza General Artigas';
 
 /** From the note on a hidden route, as a guest, back to Route Preview. */
 async function addMissingPass(page: Page): Promise<void> {
-  await findButton(page, 'Add pass').click();
+  await tapButton(page, 'Add pass');
   await completeSignIn(page);
-  await findButton(page, 'Save pass').click();
+  await tapButton(page, 'Save pass');
 }
 
 test('an HOV route is selectable with a pass, and hidden once the pass is deleted', async ({
@@ -41,9 +43,7 @@ test('an HOV route is selectable with a pass, and hidden once the pass is delete
 
   await returnToMap(page);
   await openMenuPage(page, 'Passes');
-  await findButton(page, /^Carpool permit/).click();
-  await findButton(page, 'Delete pass').click();
-  await answerDialog(page, 'Delete');
+  await deletePass(page, /^Carpool permit/);
   await expect(findButton(page, 'Add a pass')).toBeVisible();
   await goBack(page);
   await openPreview(page, HOV_DESTINATION_QUERY);
@@ -55,7 +55,7 @@ test('a zone pass opens the routes into a restricted zone', async ({
   openPhone,
 }) => {
   const { page } = await openPhone({ pose: DEMO_POSES.tresCruces });
-  await chooseDestination(page, 'Plaza Cagancha');
+  await chooseDestination(page, ZONE_DESTINATION_QUERY);
   await expect(findButton(page, 'Park at its edge')).toBeVisible();
   await expect(findButton(page, 'Go')).toBeDisabled();
 

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { getManeuverBanner } from '../driving/driveSteps';
 import { expect, test } from '../support/fixtures';
 import { tapButton } from '../support/screenSteps';
 import { createEmail } from '../support/sessions';
@@ -6,9 +7,7 @@ import { reportPoliceAhead, startSignedInDrive } from './reportsOnDriveSteps';
 import { listServerReports, sendReport } from './reportSteps';
 
 async function readManeuverDistanceKm(page: Page): Promise<number> {
-  const distance = page
-    .getByRole('region', { name: 'Next maneuver' })
-    .getByText(/^[\d.]+\skm$/);
+  const distance = getManeuverBanner(page).getByText(/^[\d.]+\skm$/);
   return parseFloat(await distance.innerText());
 }
 

@@ -14,6 +14,7 @@ export async function startSignedInDrive(phone: Phone): Promise<void> {
   await expect.poll(() => phone.listSpokenTexts()).not.toEqual([]);
 }
 
+/** Resolves once the phone has received the report. */
 export async function reportPoliceAhead(
   phone: Phone,
   distanceM: number
@@ -22,5 +23,12 @@ export async function reportPoliceAhead(
     ({ car }, value) => car.getPoseAhead(value),
     distanceM
   );
-  await reportAsAnotherDriver(phone.page, { type: 'police', ...pose });
+  const report = await reportAsAnotherDriver(phone.page, {
+    type: 'police',
+    ...pose,
+  });
+  await phone.page.waitForFunction(
+    id => id in window.clearway.store.getState().reports.byId,
+    report.id
+  );
 }

@@ -2,11 +2,11 @@
 
 import { DEMO_POSES } from '../../dev/device/demoPoses';
 import {
-  addPass,
   choosePlaceToSave,
   openSetting,
   readAuthorization,
 } from '../account/accountSteps';
+import { addPass } from '../account/passSteps';
 import { requestCode } from '../account/signInSteps';
 import { AIRPORT_QUERY, openPreview } from '../planning/planningSteps';
 import { captureScreen, scaleText, VIEWPORTS } from '../support/captureScreen';

@@ -2,7 +2,7 @@
 
 import type { Page } from '@playwright/test';
 import { openSetting } from '../account/accountSteps';
-import { chooseClips } from '../account/voicePackSteps';
+import { chooseClips } from '../moderation/voicePackSteps';
 import {
   reportPoliceAhead,
   startSignedInDrive,

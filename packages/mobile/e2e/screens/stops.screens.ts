@@ -2,7 +2,10 @@
 
 import { DEMO_POSES } from '../../dev/device/demoPoses';
 import { driveToOffset, startAirportDrive } from '../driving/driveSteps';
-import { chooseDestination } from '../planning/planningSteps';
+import {
+  chooseDestination,
+  ZONE_DESTINATION_QUERY,
+} from '../planning/planningSteps';
 import {
   arriveNearParking,
   chooseStationPriceFile,
@@ -14,7 +17,6 @@ import {
   openPriceImport,
   savePetrolPrice,
   STATION_POSE,
-  ZONE_DESTINATION_QUERY,
 } from '../stops/stopSteps';
 import { captureScreen, scaleText, VIEWPORTS } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';

@@ -5,12 +5,11 @@ import { completeSignIn, signIn } from '../account/signInSteps';
 import { driveToOffset, getManeuverBanner } from '../driving/driveSteps';
 import { AIRPORT_QUERY, openPreview, tapGo } from '../planning/planningSteps';
 import type { Phone } from '../support/Phone';
-import { findButton, openMenuPage } from '../support/screenSteps';
+import { chooseFiles, openMenuPage, tapButton } from '../support/screenSteps';
 import { MODERATOR_EMAIL } from '../support/sessions';
 
 /** The forecourt of a station on 21 de Setiembre. */
 export const STATION_POSE = { lat: -34.91361, lng: -56.16169, headingDeg: 90 };
-export const ZONE_DESTINATION_QUERY = 'Plaza Cagancha';
 /** A short drive from Pocitos, with several parking lots around it. */
 const NEARBY_DESTINATION_QUERY = 'Marco Bruto 1400';
 
@@ -23,7 +22,7 @@ export const getParkingRows = (page: Page): Locator =>
 /** From Map to the fuel stations on the way to the airport. */
 export async function openAlongRoute(page: Page): Promise<void> {
   await openPreview(page, AIRPORT_QUERY);
-  await findButton(page, 'Along your route').click();
+  await tapButton(page, 'Along your route');
   await expect(getStopRows(page).first()).toBeVisible();
 }
 
@@ -47,7 +46,7 @@ export async function savePetrolPrice(
   price: string
 ): Promise<void> {
   await page.getByRole('textbox', { name: 'Petrol', exact: true }).fill(price);
-  await findButton(page, 'Save prices').click();
+  await tapButton(page, 'Save prices');
 }
 
 /** From Map to the arrival summary. */
@@ -74,17 +73,14 @@ export async function chooseStationPriceFile(
   const rows = Object.entries(pricesByFuelType).map(([fuelType, price]) =>
     [lat, lng, fuelType, price, new Date().toISOString()].join(';')
   );
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /CSV, .* 20 MB/ }).click();
-  await (
-    await chooser
-  ).setFiles({
-    name: 'prices.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(
-      ['Lat;Lng;Fuel type;Price;Updated at', ...rows].join('\r\n')
-    ),
-  });
+  const lines = ['Lat;Lng;Fuel type;Price;Updated at', ...rows];
+  await chooseFiles(page, /CSV, .* 20 MB/, [
+    {
+      name: 'prices.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(lines.join('\r\n')),
+    },
+  ]);
 }
 
 export async function importStationPrices(
@@ -92,5 +88,5 @@ export async function importStationPrices(
   pricesByFuelType: Record<string, string>
 ): Promise<void> {
   await chooseStationPriceFile(page, pricesByFuelType);
-  await findButton(page, 'Import').click();
+  await tapButton(page, 'Import');
 }

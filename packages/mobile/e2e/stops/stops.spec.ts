@@ -6,7 +6,10 @@ import {
   getTripEstimate,
   startAirportDrive,
 } from '../driving/driveSteps';
-import { chooseDestination } from '../planning/planningSteps';
+import {
+  chooseDestination,
+  ZONE_DESTINATION_QUERY,
+} from '../planning/planningSteps';
 import { expect, test } from '../support/fixtures';
 import { tapLabel } from '../support/mapSteps';
 import {
@@ -15,6 +18,7 @@ import {
   findHeading,
   goBack,
   openMenuPage,
+  tapButton,
 } from '../support/screenSteps';
 import { createEmail, MODERATOR_EMAIL } from '../support/sessions';
 import {
@@ -26,7 +30,6 @@ import {
   requestPriceUpdate,
   savePetrolPrice,
   STATION_POSE,
-  ZONE_DESTINATION_QUERY,
 } from './stopSteps';
 
 const PRICE_PATTERN = /\$U\s[\d.]+/;
@@ -38,9 +41,9 @@ test('a fuel stop is added mid-drive', async ({ openPhone }) => {
   await driveToOffset(phone, 600);
   const previousRoute = await getActiveRoute(phone);
 
-  await findButton(page, 'Search along route').click();
+  await tapButton(page, 'Search along route');
   await getStopRows(page).first().click();
-  await findButton(page, 'Add stop').click();
+  await tapButton(page, 'Add stop');
 
   await expect(getTripEstimate(page)).toBeVisible();
   const plan = await phone.evaluate(
@@ -87,7 +90,7 @@ test('parking at the edge of a zone needs no pass', async ({ openPhone }) => {
   const { page } = await openPhone({ pose: DEMO_POSES.tresCruces });
   await chooseDestination(page, ZONE_DESTINATION_QUERY);
 
-  await findButton(page, 'Park at its edge').click();
+  await tapButton(page, 'Park at its edge');
   await getParkingRows(page).first().click();
 
   await expect(findButton(page, 'Go')).toBeEnabled();

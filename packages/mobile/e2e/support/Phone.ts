@@ -22,6 +22,10 @@ export class Phone {
 
   /** Freezes the device's clock, then drives `seconds`, one fix per second. */
   async driveFor(seconds: number): Promise<void> {
+    // A fix is lost until the app has started to watch the position.
+    await this.page.waitForFunction(
+      () => window.clearway?.device.positionWatchers.size
+    );
     await this.evaluate(async ({ car }, fixCount) => {
       car.timeRate.set(0);
       for (let index = 0; index < fixCount; index += 1) {

@@ -9,6 +9,18 @@ const PREVIEW_PORT = process.env.E2E_PREVIEW_PORT ?? '5174';
 const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 const MOBILE_DIRECTORY = path.resolve(__dirname, '../..');
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // Each of these starts an unused renderer process for every browser context.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // This list replaces Playwright's, which prevents these start-up requests.
+  'AimEnabled',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 export function createBaseConfig(
   serverEnvironment: Record<string, string>
 ): PlaywrightTestConfig {
@@ -19,8 +31,6 @@ export function createBaseConfig(
     timeout: 180_000,
     expect: { timeout: 20_000 },
     forbidOnly: Boolean(process.env.CI),
-    // The report lists a test that needed its retry as flaky.
-    retries: process.env.CI ? 1 : 0,
     reporter: 'list',
     use: {
       baseURL: PREVIEW_URL,
@@ -39,6 +49,7 @@ export function createBaseConfig(
           '--disable-gpu-compositing',
           '--font-render-hinting=none',
           '--disable-lcd-text',
+          `--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`,
         ],
       },
     },

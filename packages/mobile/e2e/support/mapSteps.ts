@@ -11,6 +11,13 @@ const MARKER_HEIGHT_PX = 26;
 export const getMap = (page: Page): Locator =>
   page.locator('[data-map-idle="true"]:visible');
 
+/** Returns `[lng, lat]`. */
+export function readMapCenter(page: Page): Promise<[number, number]> {
+  return getMap(page).evaluate(({ browserMap }: MapContainer) =>
+    browserMap!.map.getCenter().toArray()
+  );
+}
+
 /** Where `position` lies on the screen. */
 export function projectPosition(
   page: Page,

@@ -10,9 +10,10 @@ export const findButton = (
 export const findHeading = (page: Page, name: string): Locator =>
   page.getByRole('heading', { name, exact: true });
 
-export function tapButton(scope: Page | Locator, name: string): Promise<void> {
-  return findButton(scope, name).click();
-}
+export const tapButton = (
+  scope: Page | Locator,
+  name: string | RegExp
+): Promise<void> => findButton(scope, name).click();
 
 export const chooseOption = (page: Page, name: string): Promise<void> =>
   page.getByRole('radio', { name, exact: true }).click();
@@ -24,6 +25,19 @@ export async function answerDialog(page: Page, name: string): Promise<void> {
   const dialog = page.getByRole('dialog');
   await findButton(dialog, name).click();
   await expect(dialog).toBeHidden();
+}
+
+/** Taps the button that opens the file picker, and picks `files` there. */
+export async function chooseFiles(
+  page: Page,
+  buttonName: RegExp,
+  files: { name: string; mimeType: string; buffer: Buffer }[]
+): Promise<void> {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tapButton(page, buttonName),
+  ]);
+  await chooser.setFiles(files);
 }
 
 /** Starts on Map. */

@@ -12,7 +12,7 @@ export function createEmail(): string {
 }
 
 export async function readMailedCode(
-  { request }: { request: APIRequestContext },
+  request: APIRequestContext,
   email: string
 ): Promise<string> {
   const response = await request.get('/api/dev/mail', {
@@ -30,7 +30,7 @@ export async function createSession(
   await expect(
     await request.post('/api/auth/codes', { data: { email } })
   ).toBeOK();
-  const code = await readMailedCode({ request }, email);
+  const code = await readMailedCode(request, email);
   const response = await request.post('/api/auth/sessions', {
     data: { email, code },
   });

@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
-import { expect, test } from '../support/fixtures';
-import { openMenuPage, tapButton } from '../support/screenSteps';
-import { createEmail, MODERATOR_EMAIL } from '../support/sessions';
 import {
   countAlertPins,
   getAlertDetail,
   openAlertDetail,
   reportAsAnotherDriver,
-} from './reportSteps';
+} from '../reports/reportSteps';
+import { expect, test } from '../support/fixtures';
+import { openMenuPage, tapButton } from '../support/screenSteps';
+import { createEmail, MODERATOR_EMAIL } from '../support/sessions';
 
 async function flagNewReport(page: Page): Promise<void> {
   await openAlertDetail(page, await reportAsAnotherDriver(page));
