@@ -1,6 +1,10 @@
 // The RTK Query API that the generated endpoints extend.
 
-import { createAction } from '@reduxjs/toolkit';
+import {
+  createAction,
+  isRejectedWithValue,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { toApiError, type ApiError } from './apiError';
 import type { ServerConnection } from './serverConnection';
@@ -18,12 +22,21 @@ interface StateWithToken {
   session: { token: string | null };
 }
 
-/** The server answered 401 to the current session token. */
+/** The socket rejected the current session token, or the keychain has lost it. */
 export const tokenRejected = createAction('api/tokenRejected');
+
+/** Whether `action` ends a request whose session token the server rejected. */
+export function hasRejectedToken(action: UnknownAction): boolean {
+  if (!isRejectedWithValue(action)) return false;
+  const { baseQueryMeta } = action.meta as {
+    baseQueryMeta?: { isTokenRejected: boolean };
+  };
+  return baseQueryMeta?.isTokenRejected ?? false;
+}
 
 const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   { url, method, body, params },
-  { dispatch, extra, getState, signal }
+  { extra, getState, signal }
 ) => {
   const { httpClient } = (extra as { server: ServerConnection }).server;
   const getToken = () => (getState() as StateWithToken).session.token;
@@ -47,10 +60,9 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   } catch (cause) {
     const error = toApiError(cause);
     // A late 401 for a previous token must not end the current session.
-    if (error.status === 401 && token && token === getToken()) {
-      dispatch(tokenRejected());
-    }
-    return { error };
+    const isTokenRejected =
+      error.status === 401 && token !== null && token === getToken();
+    return { error, meta: { isTokenRejected } };
   }
 };
 

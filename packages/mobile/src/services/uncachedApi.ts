@@ -5,6 +5,7 @@
 import {
   api,
   type BoundingBox,
+  type ExportUserDataApiResponse,
   type Features,
   type GetFeaturesApiArg,
   type ReportList,
@@ -23,6 +24,9 @@ const { endpoints } = api.injectEndpoints({
     fetchRoutes: build.mutation<RouteOptions, RouteRequest>({
       query: body => ({ url: '/routes', method: 'POST', body }),
     }),
+    fetchUserData: build.mutation<ExportUserDataApiResponse, void>({
+      query: () => ({ url: '/me/export' }),
+    }),
   }),
 });
 
@@ -34,3 +38,6 @@ export const fetchFeatures = (params: GetFeaturesApiArg) =>
 
 export const fetchRoutes = (request: RouteRequest) =>
   endpoints.fetchRoutes.initiate(request, { track: false });
+
+export const fetchUserData = () =>
+  endpoints.fetchUserData.initiate(undefined, { track: false });

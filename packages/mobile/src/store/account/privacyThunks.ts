@@ -3,6 +3,7 @@
 import { describeError } from '../../helpers/describeError';
 import { i18n } from '../../locales/i18n';
 import { api } from '../../services/api.generated';
+import { fetchUserData } from '../../services/uncachedApi';
 import { historyDeleted } from '../appEvents';
 import { toastShown } from '../toastSlice';
 import type { AppThunk } from '../types';
@@ -39,12 +40,7 @@ export const deleteHistory =
 export const exportUserData =
   (): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { adapters }) => {
-    const userData = await dispatch(
-      api.endpoints.exportUserData.initiate(undefined, {
-        forceRefetch: true,
-        subscribe: false,
-      })
-    ).unwrap();
+    const userData = await dispatch(fetchUserData()).unwrap();
     const isSaved = await adapters.system.saveFile(
       'clearway-data.json',
       JSON.stringify(userData, null, 2)

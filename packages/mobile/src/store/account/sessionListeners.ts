@@ -3,7 +3,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { i18n } from '../../locales/i18n';
 import { api } from '../../services/api.generated';
-import { tokenRejected } from '../../services/baseApi';
+import { hasRejectedToken, tokenRejected } from '../../services/baseApi';
 import {
   appStarted,
   appStopped,
@@ -24,8 +24,10 @@ import { expireSession } from './sessionThunks';
 import { clearStoredToken } from './storedToken';
 
 export function addSessionListeners(startListening: StartListening): void {
+  // Signing out aborts pending requests, so the one with the 401 must settle first.
   startListening({
-    actionCreator: tokenRejected,
+    predicate: action =>
+      tokenRejected.match(action) || hasRejectedToken(action),
     effect: (_, { dispatch }) => dispatch(expireSession()),
   });
 

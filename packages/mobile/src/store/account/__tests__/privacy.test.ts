@@ -7,7 +7,11 @@ import {
   recentPlaceAdded,
   selectRecentPlaces,
 } from '../../planning/recentPlacesSlice';
-import { changePrivacySetting, deleteHistory } from '../privacyThunks';
+import {
+  changePrivacySetting,
+  deleteHistory,
+  exportUserData,
+} from '../privacyThunks';
 import {
   selectNeedsSharingConsent,
   selectUser,
@@ -70,4 +74,15 @@ describe('deleting history', () => {
 
     expect(selectRecentPlaces(store.getState())).toHaveLength(1);
   });
+});
+
+test('an export that gets a 401 saves no file', async () => {
+  const { device, server, store } = await startSignedInApp();
+  server.respondTo('GET /me/export', () => new Failure(401, 'session_expired'));
+
+  await expect(store.dispatch(exportUserData())).rejects.toMatchObject({
+    status: 401,
+  });
+
+  expect(device.savedFiles).toEqual([]);
 });

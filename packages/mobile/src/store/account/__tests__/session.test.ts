@@ -12,7 +12,8 @@ import {
 } from '../../../../dev/testing/startTestApp';
 import { TEST_TOKEN, TEST_USER } from '../../../../dev/testing/testAccount';
 import { api } from '../../../services/api.generated';
-import { selectIsSignedIn } from '../sessionSlice';
+import { sendQuickVote } from '../../alerts/reporting/sendQuickVote';
+import { selectIsSignedIn, tokenRestored } from '../sessionSlice';
 
 const rejectKeychainAccess = () =>
   Promise.reject(new Error('Keychain is unavailable'));
@@ -83,4 +84,37 @@ test('a 401 signs the user out with a notice', async () => {
   expect(selectIsSignedIn(store.getState())).toBe(false);
   expect(await adapters.secureStorage.readToken()).toBeNull();
   expect(store.getState().toast.current?.text).toMatch(/session ended/);
+});
+
+test('the action that got the 401 names the ended session as its reason', async () => {
+  const { store, server } = await startSignedInApp();
+  server.respondTo(
+    'POST /reports/*/votes',
+    () => new Failure(401, 'session_expired')
+  );
+
+  await store.dispatch(sendQuickVote('report-1', 'up'));
+
+  expect(store.getState().toast.current?.text).toMatch(/Sign in again/);
+});
+
+test('a 403 keeps the session', async () => {
+  const { store, server } = await startSignedInApp();
+  server.respondTo('GET /me/export', () => new Failure(403));
+
+  await store.dispatch(api.endpoints.exportUserData.initiate());
+
+  expect(selectIsSignedIn(store.getState())).toBe(true);
+});
+
+test('a late 401 for a previous token keeps the session', async () => {
+  const { store, server } = await startSignedInApp();
+  server.respondTo('GET /me/export', () => {
+    store.dispatch(tokenRestored('next-token'));
+    return new Failure(401, 'session_expired');
+  });
+
+  await store.dispatch(api.endpoints.exportUserData.initiate());
+
+  expect(selectIsSignedIn(store.getState())).toBe(true);
 });
