@@ -9,6 +9,9 @@ import type {
   ServerMessage,
 } from '../../src/services/api.generated';
 
+/** The real server's `CloseCode.SESSION_EXPIRED`. */
+export const SESSION_EXPIRED_CLOSE_CODE = 4401;
+
 export class ScriptedSocketServer {
   /** What each connection sent, in the order in which they were opened. */
   readonly messagesByConnection: ClientMessage[][] = [];

@@ -12,7 +12,7 @@ import { REQUEST_TIMEOUT_MS } from './serverConnection';
 export const PING_INTERVAL_MS = 15 * SECOND_MS;
 export const FIRST_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
-export const SESSION_EXPIRED_CLOSE_CODE = 4401;
+const SESSION_EXPIRED_CLOSE_CODE = 4401;
 
 export interface RealtimeHandlers {
   onMessage(message: ServerMessage): void;

@@ -126,6 +126,20 @@ test('at most one mapped hazard of a kind is announced per 500 m', () => {
   expect(events.map(({ alert }) => alert.offsetM)).toEqual([1000, 1100, 1600]);
 });
 
+test('two reports of one type within 500 m are both announced', () => {
+  const reports = [
+    buildReportAt('0,1000', 0, { id: 'first' }),
+    buildReportAt('0,1300', 0, { id: 'second' }),
+  ];
+  expect(driveLine(NORTHBOUND, reports).listEvents('alert')).toHaveLength(2);
+});
+
+test('a report beside the car, such as the driver’s own, is silent', () => {
+  expect(
+    driveLine(NORTHBOUND, [buildReportAt('0,15', 0)]).listEvents('alert')
+  ).toEqual([]);
+});
+
 test('passing a report, but not a mapped hazard, asks whether it is still there', () => {
   const report = buildReportAt('0,1000', 0);
   const replay = driveLine(NORTHBOUND, [report], {

@@ -35,6 +35,22 @@ test('an exit is spoken between 15 and 30 s before it at 120 km/h', () => {
   expect(leadsS.filter(leadS => leadS >= 15 && leadS <= 30)).toHaveLength(1);
 });
 
+test.each([
+  { speedKph: 65, expected: 'exit_right prepare' },
+  { speedKph: 70, expected: 'exit_right early' },
+])(
+  'at $speedKph km/h the first prompt is $expected',
+  ({ speedKph, expected }) => {
+    const route = buildRoute('0,0 0,2000 500,5000', {
+      steps: [buildStep('exit_right', 2000)],
+    });
+    const replay = new GuidanceReplay(route).feedFixes(
+      listFixesAlong('0,0 0,2000', speedKph / 3.6)
+    );
+    expect(listStages(replay)[0]).toBe(expected);
+  }
+);
+
 test('prompts that a gap in the fixes skipped are not played', () => {
   const replay = new GuidanceReplay(buildTurnRoute())
     .feedFixes(listFixesAlong('0,0 0,500'))

@@ -36,6 +36,16 @@ test('a loss of GPS after a minute of good signal is announced again', () => {
 });
 
 test.each([
+  { fixAgeS: 4, expected: false },
+  { fixAgeS: 5, expected: true },
+])(
+  'for a moving car, isGpsLost is $expected after $fixAgeS s without a fix',
+  ({ fixAgeS, expected }) => {
+    expect(startNorthbound().skipFixes(fixAgeS).state.isGpsLost).toBe(expected);
+  }
+);
+
+test.each([
   { fixAgeS: 29, expected: false },
   { fixAgeS: 30, expected: true },
 ])(

@@ -80,6 +80,13 @@ describe('the speed warning', () => {
     expect(replay.state.isSpeeding).toBe(true);
     expect(replay.listEvents('speeding')).toHaveLength(1);
   });
+
+  test('is announced again after 30 s within the limit', () => {
+    const replay = driveAt(20, [buildLimit(50)], { fixCount: 6 })
+      .feedFixes(listFixesAlong('0,110 0,400'))
+      .feedFixes(listFixesAlong('0,420 0,600', 20));
+    expect(replay.listEvents('speeding')).toHaveLength(2);
+  });
 });
 
 describe('the notice of a limit change', () => {

@@ -47,6 +47,19 @@ test('parking at the pin 70 m from the end of the route arrives without a rerout
   expect(replay.listEvents('offRoute')).toEqual([]);
 });
 
+test.each([
+  { durationS: 7, expectedCount: 0 },
+  { durationS: 8, expectedCount: 1 },
+])(
+  'standing 40 m before the end for $durationS s arrives $expectedCount times',
+  ({ durationS, expectedCount }) => {
+    const replay = new GuidanceReplay(buildRoute('0,0 0,500'))
+      .feedFixes(listFixesAlong('0,0 0,460'))
+      .feedFixes(listParkedFixes('0,460', durationS + 1));
+    expect(replay.listEvents('arrived')).toHaveLength(expectedCount);
+  }
+);
+
 describe('beside the pin, early in a route that returns to it', () => {
   const approachPin = () =>
     new GuidanceReplay(buildRoute('0,0 0,2000 30,2000 30,500')).feedFixes(

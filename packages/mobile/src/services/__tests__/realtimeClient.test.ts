@@ -1,12 +1,14 @@
 import { EventEmitter, once } from 'node:events';
-import { ScriptedSocketServer } from '../../../dev/realtime/ScriptedSocketServer';
+import {
+  ScriptedSocketServer,
+  SESSION_EXPIRED_CLOSE_CODE,
+} from '../../../dev/realtime/ScriptedSocketServer';
 import type { BoundingBox } from '../api.generated';
 import {
   computeRetryDelayMs,
   FIRST_RETRY_DELAY_MS,
   PING_INTERVAL_MS,
   RealtimeClient,
-  SESSION_EXPIRED_CLOSE_CODE,
 } from '../realtimeClient';
 import { REQUEST_TIMEOUT_MS } from '../serverConnection';
 

@@ -1,5 +1,11 @@
 import { configureStore, createSlice, Tuple } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
+import { TOKEN_KEY } from '../../../dev/device/simulatedAdapters';
+import { SimulatedDevice } from '../../../dev/device/SimulatedDevice';
+import {
+  STORAGE_VERSION_1,
+  STORED_AT_MS,
+} from '../../../dev/fixtures/storageVersion1';
 import { startTestApp } from '../../../dev/testing/startTestApp';
 import { createSlicePersister, STORAGE_VERSION } from '../persistence';
 import { preferencesChanged } from '../preferencesSlice';
@@ -17,6 +23,26 @@ test('a preference survives a restart', async () => {
   const { store } = await startTestApp({ device });
 
   expect(store.getState().preferences.appearance).toBe('dark');
+});
+
+test('storage of version 1 opens whole', async () => {
+  const device = new SimulatedDevice();
+  device.timeMs = STORED_AT_MS;
+  device.isOnline.set(false);
+  device.storedItems.set(TOKEN_KEY, 'token');
+  for (const [name, fields] of Object.entries(STORAGE_VERSION_1)) {
+    const entries = Object.entries({ ...fields, _persist: { version: 1 } }).map(
+      ([field, value]) => [field, JSON.stringify(value)]
+    );
+    device.storedItems.set(
+      `persist:${name}`,
+      JSON.stringify(Object.fromEntries(entries))
+    );
+  }
+
+  const { store } = await startTestApp({ device });
+
+  expect(store.getState()).toMatchObject(STORAGE_VERSION_1);
 });
 
 test('a stored slice carries the format version', async () => {

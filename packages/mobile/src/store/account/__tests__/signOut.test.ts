@@ -15,6 +15,7 @@ import {
   TEST_USER,
 } from '../../../../dev/testing/testAccount';
 import { api } from '../../../services/api.generated';
+import { preferencesChanged } from '../../preferencesSlice';
 import { selectSavedPlaces } from '../savedPlacesSlice';
 import { signOut } from '../sessionThunks';
 
@@ -49,6 +50,17 @@ describe('sign-out', () => {
     ]) {
       expect(remainingText).not.toContain(value);
     }
+  });
+
+  test('first uploads a setting that has just changed', async () => {
+    const { store, server } = await startSignedInApp();
+    store.dispatch(preferencesChanged({ speedOffsetPct: 5 }));
+
+    await store.dispatch(signOut());
+
+    expect(server.listRequests('PATCH /me').at(-1)?.body).toMatchObject({
+      speedOffsetPct: 5,
+    });
   });
 
   test('removes the revoked token from the keychain', async () => {

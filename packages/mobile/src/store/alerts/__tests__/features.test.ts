@@ -51,12 +51,20 @@ test('the rules follow the car into another country', async () => {
   expect(listEnabledKinds()).toEqual(['speed_bump']);
 });
 
-test('a short move causes no request', async () => {
-  await moveTo(START);
-  await moveTo(movePoint(START, 0, 500));
+test.each([
+  { distanceM: 990, expectedCount: 1 },
+  { distanceM: 1010, expectedCount: 2 },
+])(
+  'after a move of $distanceM m the rules were requested $expectedCount times',
+  async ({ distanceM, expectedCount }) => {
+    await moveTo(START);
+    await moveTo(movePoint(START, 0, distanceM));
 
-  expect(app.server.listRequests('GET /features')).toHaveLength(1);
-});
+    expect(app.server.listRequests('GET /features')).toHaveLength(
+      expectedCount
+    );
+  }
+);
 
 test('a country chosen in Settings applies at once', async () => {
   await moveTo(START);

@@ -1,6 +1,9 @@
 import { EventEmitter, once } from 'node:events';
 import { buildReport } from '../../../../dev/fixtures/reports';
-import { ScriptedSocketServer } from '../../../../dev/realtime/ScriptedSocketServer';
+import {
+  ScriptedSocketServer,
+  SESSION_EXPIRED_CLOSE_CODE,
+} from '../../../../dev/realtime/ScriptedSocketServer';
 import {
   advanceClock,
   listVisibleReportIds,
@@ -16,10 +19,7 @@ import {
 } from '../../../../dev/testing/startTestApp';
 import { MINUTE_MS } from '../../../helpers/units';
 import type { Report, ReportMessage } from '../../../services/api.generated';
-import {
-  FIRST_RETRY_DELAY_MS,
-  SESSION_EXPIRED_CLOSE_CODE,
-} from '../../../services/realtimeClient';
+import { FIRST_RETRY_DELAY_MS } from '../../../services/realtimeClient';
 import { viewportChanged } from '../live/realtimeSlice';
 import { selectIsTrafficLive, selectVisibleReports } from '../selectors';
 

@@ -115,6 +115,7 @@ test('a report in flight is not posted again when the network flaps', async () =
 
 test.each([
   ['a lost response', new Failure()],
+  ['a 429', new Failure(429)],
   ['a 503', new Failure(503, 'service_unavailable')],
 ])('the retry after %s repeats the idempotency key', async (_, failure) => {
   failReports(failure);

@@ -2,6 +2,7 @@ import { buildRoute, toPosition } from '../../../../dev/fixtures/drawnRoutes';
 import { buildReport } from '../../../../dev/fixtures/reports';
 import {
   buildTurnRoute,
+  driveAlong,
   emitFixes,
   respondToRefresh,
   respondWithRoutes,
@@ -124,6 +125,11 @@ describe('after the driver chose a route 5 minutes slower', () => {
       switches: false,
     },
     {
+      name: 'the choice stands until the saving has grown by 3 minutes',
+      offered: buildSouthernRoute(121),
+      switches: false,
+    },
+    {
       name: 'the declined route wins once it saves 3 minutes more',
       offered: buildSouthernRoute(120),
       switches: true,
@@ -184,6 +190,21 @@ describe('a closure', () => {
     const app = await startTestDrive();
     await receiveReport(app, { ...closure, ...toPosition('300,500') });
     expect(app.server.listRequests('POST /routes/*/refresh')).toEqual([]);
+  });
+
+  test('behind the car causes no request', async () => {
+    const app = await startTestDrive();
+    await driveAlong(app, '0,0 0,900', 20);
+    await receiveReport(app, closure);
+    expect(app.server.listRequests('POST /routes/*/refresh')).toEqual([]);
+  });
+
+  test('is not bypassed on a route that needs a missing pass', async () => {
+    const app = await startTestDrive();
+    const hovRoute = { ...detour, id: 'hov', missingPassTypes: ['hov:UY'] };
+    respondToRefresh(app, { isClosed: true }, hovRoute, detour);
+    await receiveReport(app, closure);
+    expect(getRouteId(app)).toBe(detour.id);
   });
 
   test('without a detour keeps the route and says so', async () => {

@@ -16,6 +16,7 @@ import {
   type TestApp,
 } from '../../../../dev/testing/startTestApp';
 import type { Route } from '../../../services/api.generated';
+import { preferencesChanged } from '../../preferencesSlice';
 import { selectActiveRoute, selectDriveItinerary } from '../driveSlice';
 import { changeDriveItinerary, endDrive } from '../driveThunks';
 import { selectRerouteFailure } from '../rerouting/reroutingSlice';
@@ -45,14 +46,19 @@ function holdRouteResponses({ server }: TestApp) {
 }
 
 describe('off route', () => {
-  test('the request carries the heading, and its route becomes active', async () => {
+  test('the new route becomes active', async () => {
     const app = await startTestDrive();
     respondWithRoutes(app, detour);
+    await leaveEastward(app);
+    expect(getRouteId(app)).toBe(detour.id);
+  });
+
+  test('the request carries the heading', async () => {
+    const app = await startTestDrive();
     await leaveEastward(app);
     expect(app.server.listRequests('POST /routes')).toMatchObject([
       { body: { headingDeg: 90 } },
     ]);
-    expect(getRouteId(app)).toBe(detour.id);
   });
 
   test('the request holds only the stops still ahead', async () => {
@@ -84,6 +90,26 @@ describe('off route', () => {
     respondWithRoutes(app, { ...detour, missingPassTypes: ['hov:UY'] });
     await leaveEastward(app);
     expect(selectRerouteFailure(app.store.getState())).toBe('passRequired');
+  });
+
+  test('the request carries the driver’s route settings', async () => {
+    const app = await startTestDrive();
+    const settings = { avoidTolls: true, avoidHighways: true, useHov: false };
+    app.store.dispatch(preferencesChanged(settings));
+    await leaveEastward(app);
+    expect(app.server.listRequests('POST /routes')).toMatchObject([
+      { body: settings },
+    ]);
+  });
+
+  test.each([
+    { status: 422, expected: 'noRoute' },
+    { status: 503, expected: 'unreachable' },
+  ])('a $status is explained as $expected', async ({ status, expected }) => {
+    const app = await startTestDrive();
+    app.server.respondTo('POST /routes', () => new Failure(status));
+    await leaveEastward(app);
+    expect(selectRerouteFailure(app.store.getState())).toBe(expected);
   });
 
   test('a failed request is retried every 10 s', async () => {

@@ -41,11 +41,19 @@ test('the name and the limit of the road show without a route', async () => {
   ]).toEqual(['Avenida Brasil', 45]);
 });
 
-test('the speed warning works without a route', async () => {
-  const app = await startOnRoad();
-  await driveAlong(app, '0,0 0,100', 20);
-  expect(selectIsSpeeding(app.store.getState())).toBe(true);
-});
+test.each([
+  { speedKph: 49, preferences: {}, expected: false },
+  { speedKph: 50, preferences: {}, expected: true },
+  { speedKph: 50, preferences: { speedOffsetPct: 20 }, expected: false },
+])(
+  'at $speedKph km/h under a limit of 45 with the settings $preferences, the warning is $expected',
+  async ({ speedKph, preferences, expected }) => {
+    const app = await startOnRoad();
+    app.store.dispatch(preferencesChanged(preferences));
+    await driveAlong(app, '0,0 0,100', speedKph / 3.6);
+    expect(selectIsSpeeding(app.store.getState())).toBe(expected);
+  }
+);
 
 test('the speed warning ends where no road is known', async () => {
   const app = await startOnRoad();

@@ -11,6 +11,8 @@ import {
   type TestApp,
 } from '../../../../dev/testing/startTestApp';
 import type { TripUpdate } from '../../../services/api.generated';
+import { socketConnected } from '../../alerts/live/realtimeSlice';
+import { signedOut } from '../../appEvents';
 import { endDrive } from '../driveThunks';
 
 async function startAppWithTrips() {
@@ -76,4 +78,23 @@ test('a Trip that the server refused is not sent again', async () => {
   app.store.dispatch(endDrive());
   await flushPromises();
   expect(app.server.listRequests('POST /trips')).toHaveLength(1);
+});
+
+test('a Trip is sent again when the server is back after an outage', async () => {
+  const app = await startAppWithTrips();
+  app.server.respondTo('POST /trips', () => new Failure(503));
+  await startTestDrive({ app });
+  app.store.dispatch(socketConnected());
+  await flushPromises();
+  expect(app.server.listRequests('POST /trips')).toHaveLength(2);
+});
+
+test('signing out discards a Trip that has not been sent', async () => {
+  const app = await startAppWithTrips();
+  app.device.isOnline.set(false);
+  await startTestDrive({ app });
+  app.store.dispatch(signedOut({ reason: 'requested' }));
+  app.device.isOnline.set(true);
+  await flushPromises();
+  expect(app.server.listRequests('POST /trips')).toEqual([]);
 });

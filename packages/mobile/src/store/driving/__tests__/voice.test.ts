@@ -102,6 +102,21 @@ describe('a waiting prompt', () => {
   });
 });
 
+test('a direction plays before an alert that was queued earlier', async () => {
+  const hazards = [
+    buildHazard('speed_bump', 600),
+    buildHazard('railway_crossing', 950),
+  ];
+  const app = await startTestDrive({ route: buildTurnRoute({ hazards }) });
+  const finishUtterance = holdNextUtterance(app);
+  await driveAlong(app, '0,0 0,730');
+  await finishUtterance();
+  expect(app.device.spokenTexts.slice(-2)).toEqual([
+    PROMPT_TEXT,
+    'In 200 meters, Railway crossing.',
+  ]);
+});
+
 test('a stop is followed by the direction in which to leave it', async () => {
   const steps = [
     buildStep('arrive_stop', 100),
@@ -191,6 +206,13 @@ describe('a recorded pack', () => {
       'voice-pack-pack-1/maneuver_right.mp3',
     ]);
     expect(app.device.spokenTexts).toEqual([ALERT_TEXT, 'In 250 meters,']);
+  });
+
+  test('plays no clip while another language is spoken', async () => {
+    const app = await startWithPack();
+    app.store.dispatch(preferencesChanged({ voiceLanguage: 'fr-FR' }));
+    await driveAlong(app, '0,0 0,800');
+    expect(app.device.playedClips).toEqual([]);
   });
 
   test('speaks a clip that cannot play', async () => {

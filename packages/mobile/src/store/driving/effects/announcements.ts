@@ -4,7 +4,7 @@
 import type { PathAlert } from '../../../guidance/alerts';
 import { isPromptCurrent, type Prompt } from '../../../guidance/prompts';
 import type { GuidanceEvent } from '../../../guidance/state';
-import { type Voice } from '../../../guidance/voice/playback';
+import type { Voice } from '../../../guidance/voice/playback';
 import {
   describeAlert,
   describeNotice,

@@ -130,6 +130,16 @@ test('a cancellation that the server refuses is dropped', async () => {
   expect(selectUnsentCancellations(app.store.getState())).toEqual([]);
 });
 
+test('a cancellation is kept while the server is down', async () => {
+  const app = await startWithTripServer();
+  app.server.respondTo('PATCH /trips/*', () => new Failure(503));
+
+  app.store.dispatch(cancelPlannedTrip('trip1'));
+  await flushPromises();
+
+  expect(selectUnsentCancellations(app.store.getState())).toEqual(['trip1']);
+});
+
 test('signing out removes the reminder', async () => {
   const app = await startWithTripServer();
   await saveTrip(app);

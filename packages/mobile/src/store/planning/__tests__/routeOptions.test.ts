@@ -15,6 +15,7 @@ import { preferencesChanged } from '../../preferencesSlice';
 import {
   planClosed,
   routeSelected,
+  selectItinerary,
   selectRoutes,
   selectRoutesError,
   selectSelectedRoute,
@@ -94,6 +95,16 @@ test('options that miss a new stop are not kept', async () => {
   await dispatchAndFlush(app, stopAdded(buildPlace('Bakery', '500,500')));
 
   expect(listRoads(app)).toEqual([]);
+});
+
+test('a ninth stop is not added', async () => {
+  const { store } = await startWithPlan();
+
+  for (let number = 1; number <= 9; number += 1) {
+    store.dispatch(stopAdded(buildPlace(`Stop ${number}`, `0,${number}00`)));
+  }
+
+  expect(selectItinerary(store.getState()).stops).toHaveLength(8);
 });
 
 test('a late response to an earlier request is dropped', async () => {
