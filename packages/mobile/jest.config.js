@@ -6,7 +6,7 @@ module.exports = {
   setupFilesAfterEnv: ['@rnmapbox/maps/setup-jest', './jest.setup.js'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@rnmapbox|@iternio|@gorhom|@notifee|@reduxjs|react-redux|immer|supercluster|kdbush|cheap-ruler)/)',
+    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@rnmapbox|@iternio|@gorhom|@notifee|@reduxjs|react-redux|immer|supercluster|kdbush)/)',
   ],
   // `src` is the package's own React Native entry; its CommonJS build fails in Jest.
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },

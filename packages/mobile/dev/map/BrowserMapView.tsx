@@ -59,12 +59,7 @@ export function BrowserMapView(props: MapViewProps) {
   const colors = colorScheme === 'dark' ? darkColors : lightColors;
   return (
     <>
-      <div
-        ref={containerRef}
-        data-testid="map"
-        data-map-idle="false"
-        style={styles.map}
-      />
+      <div ref={containerRef} data-map-idle="false" style={styles.map} />
       <small
         style={{
           ...styles.attribution,

@@ -2,8 +2,8 @@
 
 import type { Report } from '../../src/services/api.generated';
 import { selectVisibleReports } from '../../src/store/alerts/selectors';
-import { startDrive } from '../../src/store/driving/driveThunks';
-import { buildPlace, buildRoute, toPosition } from '../fixtures/drawnRoutes';
+import { buildRoute, toPosition } from '../fixtures/drawnRoutes';
+import { dispatchDriveStart } from './driveActions';
 import { flushPromises, type TestApp } from './startTestApp';
 import { serveAccount, signInTestUser } from './testAccount';
 
@@ -16,13 +16,12 @@ export async function signInAs(app: TestApp, id: string): Promise<void> {
 
 /** Starts a drive on a straight route that leads 50 km north from `START`. */
 export function startNorthboundDrive(
-  { store, device }: TestApp,
+  app: TestApp,
   reports: Report[] = []
 ): void {
   const route = buildRoute('0,0 0,50000', { reports });
-  const destination = buildPlace('North', '0,50000');
-  device.emitFix(START);
-  store.dispatch(startDrive({ route, origin: START, destination, stops: [] }));
+  app.device.emitFix(START);
+  dispatchDriveStart(app, { route });
 }
 
 /** Moves the clock forward by `durationMs` in total, ending with a fix at `START`. */

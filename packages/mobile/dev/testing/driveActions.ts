@@ -15,7 +15,7 @@ import {
   listFixesAlong,
   listParkedFixes,
   type UntimedFix,
-} from './simulateDrive';
+} from '../fixtures/drawnFixes';
 import { flushPromises, startTestApp, type TestApp } from './startTestApp';
 
 /** North for 1 km, then right and east for 5 km: 10 minutes in all. */
@@ -46,23 +46,30 @@ export const driveAlong = (
   speedMps?: number
 ): Promise<void> => emitFixes(app, listFixesAlong(line, speedMps));
 
-/** Starts a new app unless `app` is given. */
-export async function startTestDrive({
-  app,
-  route = buildTurnRoute(),
-  ...overrides
-}: Partial<DriveStart> & { app?: TestApp } = {}): Promise<TestApp> {
-  app ??= await startTestApp();
-  await emitFixes(app, listParkedFixes('0,0', 1));
+/** By default, on the turn route, from Home at 0,0 to Office at the route's end. */
+export function dispatchDriveStart(
+  { store }: TestApp,
+  { route = buildTurnRoute(), ...overrides }: Partial<DriveStart>
+): void {
   const origin = buildPlace('Home', '0,0');
   const destination = {
     ...origin,
     name: 'Office',
     ...decodePath(route.geometry).points.at(-1),
   };
-  app.store.dispatch(
+  store.dispatch(
     startDrive({ route, origin, destination, stops: [], ...overrides })
   );
+}
+
+/** Starts a new app unless `app` is given. */
+export async function startTestDrive({
+  app,
+  ...drive
+}: Partial<DriveStart> & { app?: TestApp } = {}): Promise<TestApp> {
+  app ??= await startTestApp();
+  await emitFixes(app, listParkedFixes('0,0', 1));
+  dispatchDriveStart(app, drive);
   await flushPromises();
   return app;
 }

@@ -1,5 +1,6 @@
 // Starts the real store on a simulated device and the fixed-JSON server.
 
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import { createElement } from 'react';
 import { View } from 'react-native';
 import type { DeviceAdapters } from '../../src/platform/types';
@@ -41,6 +42,10 @@ afterEach(() => {
   runningApps.forEach(app => void app.stop());
 });
 
+// The store notifies its subscribers in an animation frame, which is a timer in
+// Jest and fails the run if it fires after the test file's teardown.
+afterAll(() => setTimeout(0));
+
 function createPermittedDevice(): SimulatedDevice {
   const device = new SimulatedDevice();
   device.locationPermission.set('granted');
@@ -72,9 +77,7 @@ export function waitForState(
 
 /** Lets every pending promise settle, under real or fake timers. */
 export function flushPromises(): Promise<void> {
-  return new Promise(
-    jest.requireActual<typeof import('timers')>('timers').setImmediate
-  );
+  return setImmediate();
 }
 
 export async function startTestApp(

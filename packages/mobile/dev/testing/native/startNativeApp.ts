@@ -4,11 +4,9 @@ import { emitPosition } from './nativeMocks';
 import { clearAllMockStorages } from '@react-native-async-storage/async-storage/jest';
 import { createNativeAdapters } from '../../../src/platform/createNativeAdapters';
 import type { Route } from '../../../src/services/api.generated';
-import { startDrive } from '../../../src/store/driving/driveThunks';
 import { selectFix } from '../../../src/store/driving/locationSlice';
-import { buildPlace } from '../../fixtures/drawnRoutes';
-import { buildTurnRoute } from '../driveActions';
-import { listFixesAlong, type UntimedFix } from '../simulateDrive';
+import { dispatchDriveStart } from '../driveActions';
+import { listFixesAlong, type UntimedFix } from '../../fixtures/drawnFixes';
 import { flushPromises, startTestApp, type TestApp } from '../startTestApp';
 
 export async function emitPositions(
@@ -40,16 +38,9 @@ export async function startNativeApp(): Promise<TestApp> {
 }
 
 export async function startNativeDrive(
-  { store }: TestApp,
-  route: Route = buildTurnRoute()
+  app: TestApp,
+  route?: Route
 ): Promise<void> {
-  store.dispatch(
-    startDrive({
-      route,
-      origin: buildPlace('Home', '0,0'),
-      destination: buildPlace('Office', '5000,1000'),
-      stops: [],
-    })
-  );
+  dispatchDriveStart(app, { route });
   await flushPromises();
 }

@@ -4,8 +4,8 @@ import {
   toPosition,
 } from '../../../dev/fixtures/drawnRoutes';
 import { buildReport } from '../../../dev/fixtures/reports';
-import { GuidanceReplay } from '../../../dev/testing/GuidanceReplay';
-import { listFixesAlong } from '../../../dev/testing/simulateDrive';
+import { GuidanceReplay } from '../../../dev/testing/guidance/GuidanceReplay';
+import { listFixesAlong } from '../../../dev/fixtures/drawnFixes';
 import type { Report, Route } from '../../services/api.generated';
 
 const NORTHBOUND = '0,0 0,3000';

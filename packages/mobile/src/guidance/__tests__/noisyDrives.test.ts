@@ -1,10 +1,8 @@
 import fc from 'fast-check';
 import demoRoutes from '../../../dev/fixtures/guidanceRoutes.json';
-import { GuidanceReplay } from '../../../dev/testing/GuidanceReplay';
-import {
-  createRandom,
-  simulateDrive,
-} from '../../../dev/testing/simulateDrive';
+import { GuidanceReplay } from '../../../dev/testing/guidance/GuidanceReplay';
+import { createRandom } from '../../../dev/testing/guidance/random';
+import { simulateDrive } from '../../../dev/testing/guidance/simulateDrive';
 import type { Route } from '../../services/api.generated';
 import { isArrivalStep } from '../course';
 import { decodePath, getPointAt } from '../geometry';

@@ -1,6 +1,6 @@
 import { buildRoute, buildStep } from '../../../dev/fixtures/drawnRoutes';
-import { GuidanceReplay } from '../../../dev/testing/GuidanceReplay';
-import { listFixesAlong } from '../../../dev/testing/simulateDrive';
+import { GuidanceReplay } from '../../../dev/testing/guidance/GuidanceReplay';
+import { listFixesAlong } from '../../../dev/fixtures/drawnFixes';
 import type { Route } from '../../services/api.generated';
 
 const buildTurnRoute = (startNorthM = 0, overrides: Partial<Route> = {}) =>

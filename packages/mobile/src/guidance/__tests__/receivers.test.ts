@@ -1,9 +1,9 @@
 import { buildRoute } from '../../../dev/fixtures/drawnRoutes';
-import { GuidanceReplay } from '../../../dev/testing/GuidanceReplay';
+import { GuidanceReplay } from '../../../dev/testing/guidance/GuidanceReplay';
 import {
   listFixesAlong,
   listParkedFixes,
-} from '../../../dev/testing/simulateDrive';
+} from '../../../dev/fixtures/drawnFixes';
 
 const startNorthbound = () =>
   new GuidanceReplay(

@@ -1,6 +1,6 @@
 import { buildRoute } from '../../../dev/fixtures/drawnRoutes';
-import { GuidanceReplay } from '../../../dev/testing/GuidanceReplay';
-import { listFixesAlong } from '../../../dev/testing/simulateDrive';
+import { GuidanceReplay } from '../../../dev/testing/guidance/GuidanceReplay';
+import { listFixesAlong } from '../../../dev/fixtures/drawnFixes';
 import type { SpeedLimitInterval } from '../../services/api.generated';
 import { findLimitChange } from '../speed';
 

@@ -3,11 +3,11 @@ import {
   buildStep,
   toPositions,
 } from '../../../dev/fixtures/drawnRoutes';
-import { GuidanceReplay } from '../../../dev/testing/GuidanceReplay';
+import { GuidanceReplay } from '../../../dev/testing/guidance/GuidanceReplay';
 import {
   listFixesAlong,
   listParkedFixes,
-} from '../../../dev/testing/simulateDrive';
+} from '../../../dev/fixtures/drawnFixes';
 import { getBearingAt } from '../geometry';
 import { findManeuverIndex } from '../maneuvers';
 

@@ -15,7 +15,7 @@ import {
   startNativeApp,
   startNativeDrive,
 } from '../../../dev/testing/native/startNativeApp';
-import { listFixesAlong } from '../../../dev/testing/simulateDrive';
+import { listFixesAlong } from '../../../dev/fixtures/drawnFixes';
 import { flushPromises, type TestApp } from '../../../dev/testing/startTestApp';
 import { selectIsDriving } from '../../store/driving/driveSlice';
 import { recentPlaceAdded } from '../../store/planning/recentPlacesSlice';

@@ -13,7 +13,7 @@ import {
   startNativeApp,
   startNativeDrive,
 } from '../../../dev/testing/native/startNativeApp';
-import { listFixesAlong } from '../../../dev/testing/simulateDrive';
+import { listFixesAlong } from '../../../dev/fixtures/drawnFixes';
 import { flushPromises } from '../../../dev/testing/startTestApp';
 import { endDrive } from '../../store/driving/driveThunks';
 import { createBackgroundDrive } from '../backgroundDrive';

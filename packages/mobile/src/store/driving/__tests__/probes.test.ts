@@ -10,7 +10,7 @@ import {
   respondWithRoutes,
   startTestDrive,
 } from '../../../../dev/testing/driveActions';
-import { listFixesAlong } from '../../../../dev/testing/simulateDrive';
+import { listFixesAlong } from '../../../../dev/fixtures/drawnFixes';
 import {
   startTestApp,
   type TestApp,

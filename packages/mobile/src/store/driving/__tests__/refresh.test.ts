@@ -9,7 +9,7 @@ import {
   startTestDrive,
 } from '../../../../dev/testing/driveActions';
 import { Failure } from '../../../../dev/testing/FixedJsonServer';
-import { listParkedFixes } from '../../../../dev/testing/simulateDrive';
+import { listParkedFixes } from '../../../../dev/fixtures/drawnFixes';
 import {
   flushPromises,
   type TestApp,

@@ -4,7 +4,7 @@ import {
   emitFixes,
   startTestDrive,
 } from '../../../../dev/testing/driveActions';
-import { listParkedFixes } from '../../../../dev/testing/simulateDrive';
+import { listParkedFixes } from '../../../../dev/fixtures/drawnFixes';
 import {
   flushPromises,
   startTestApp,

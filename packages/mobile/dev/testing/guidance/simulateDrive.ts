@@ -1,19 +1,17 @@
-// Fixes of a simulated car: exact ones along a drawn line, and seeded ones with
-// a receiver's errors along any path.
+// The fixes of a simulated car along a path, with a GPS receiver's errors.
 
 import {
   clampValue,
-  createPath,
   getBearingAt,
   getPointAt,
   measureAngleDeg,
   type Path,
-} from '../../src/guidance/geometry';
-import { findInterval } from '../../src/guidance/intervals';
-import type { Fix } from '../../src/platform/types';
-import type { Interval, LatLng } from '../../src/services/api.generated';
-import { toPosition, toPositions } from '../fixtures/drawnRoutes';
-import { movePoint } from '../fixtures/movePoint';
+} from '../../../src/guidance/geometry';
+import { findInterval } from '../../../src/guidance/intervals';
+import type { Fix } from '../../../src/platform/types';
+import type { Interval, LatLng } from '../../../src/services/api.generated';
+import { movePoint } from '../../fixtures/movePoint';
+import type { Random } from './random';
 
 const CRUISE_SPEED_MPS = { highway: 30, other: 13 };
 const TURN_SPEED_MPS = 5;
@@ -28,45 +26,6 @@ const NOISE_CORRELATION_S = 20;
 const HEADING_NOISE_DEG = 6;
 const SPEED_NOISE_MPS = 0.25;
 const PARKED_DURATION_S = 60;
-
-export type UntimedFix = Omit<Fix, 'timestampMs'>;
-
-/** One exact fix per second from the start of `line` to its end. */
-export function listFixesAlong(line: string, speedMps = 10): UntimedFix[] {
-  const path = createPath(toPositions(line));
-  const fixCount = Math.round(path.lengthM / speedMps) + 1;
-  return Array.from({ length: fixCount }, (_, index) => ({
-    ...getPointAt(path, index * speedMps),
-    headingDeg: getBearingAt(path, index * speedMps),
-    speedMps,
-    accuracyM: 5,
-  }));
-}
-
-export const listParkedFixes = (point: string, count: number): UntimedFix[] =>
-  Array<UntimedFix>(count).fill({
-    ...toPosition(point),
-    headingDeg: null,
-    speedMps: 0,
-    accuracyM: 5,
-  });
-
-/** The Park-Miller generator. */
-export function createRandom(seed: number) {
-  const modulus = 2 ** 31 - 1;
-  let state = (Math.abs(seed) % (modulus - 1)) + 1;
-  function drawUniform(min = 0, max = 1): number {
-    state = (state * 48_271) % modulus;
-    return min + ((max - min) * state) / modulus;
-  }
-  const drawNormal = (deviation: number): number =>
-    deviation *
-    Math.sqrt(-2 * Math.log(drawUniform())) *
-    Math.cos(drawUniform(0, 2 * Math.PI));
-  return { drawUniform, drawNormal };
-}
-
-export type Random = ReturnType<typeof createRandom>;
 
 /** Counts down a running episode, or starts one with its probability. */
 function advanceEpisode(

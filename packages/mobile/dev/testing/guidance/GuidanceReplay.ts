@@ -1,17 +1,24 @@
 // Feeds fixes to the guidance machine at 1 Hz and records what it emits.
 
-import { createAlertLocator } from '../../src/guidance/alerts';
-import { advanceGuidance, advanceWithoutFix } from '../../src/guidance/advance';
-import { createRouteCourse, type Course } from '../../src/guidance/course';
-import { decodePath } from '../../src/guidance/geometry';
+import { createAlertLocator } from '../../../src/guidance/alerts';
+import {
+  advanceGuidance,
+  advanceWithoutFix,
+} from '../../../src/guidance/advance';
+import { createRouteCourse, type Course } from '../../../src/guidance/course';
+import { decodePath } from '../../../src/guidance/geometry';
 import {
   createGuidanceState,
   switchCourse,
   type GuidanceEvent,
   type Transition,
-} from '../../src/guidance/state';
-import type { LatLng, Report, Route } from '../../src/services/api.generated';
-import type { UntimedFix } from './simulateDrive';
+} from '../../../src/guidance/state';
+import type {
+  LatLng,
+  Report,
+  Route,
+} from '../../../src/services/api.generated';
+import type { UntimedFix } from '../../fixtures/drawnFixes';
 
 interface ReplayOptions {
   /** The stops and the destination; by default, the route's last point. */
