@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import { buildRoute } from '../../../dev/fixtures/drawnRoutes';
 import { startNorthboundDrive } from '../../../dev/testing/alertActions';
+import { driveAlong, startTestDrive } from '../../../dev/testing/driveActions';
 import { advanceTimers } from '../../../dev/testing/mapScreenActions';
 import { renderApp } from '../../../dev/testing/renderApp';
 
@@ -22,5 +24,15 @@ test('the app follows the phone’s orientation during a drive', async () => {
   act(() => void startNorthboundDrive(app));
   await advanceTimers();
 
+  expect(getTopOrientation()).toBe('default');
+});
+
+test('the arrival summary follows the phone’s orientation', async () => {
+  const app = await renderApp();
+  await act(() => startTestDrive({ app, route: buildRoute('0,0 0,200') }));
+
+  await act(() => driveAlong(app, '0,0 0,200'));
+
+  expect(screen.getByText('You’ve arrived')).toBeOnTheScreen();
   expect(getTopOrientation()).toBe('default');
 });

@@ -1,6 +1,13 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { startTestDrive } from '../../../../dev/testing/driveActions';
-import { toPosition } from '../../../../dev/fixtures/drawnRoutes';
+import {
+  buildTurnRoute,
+  startTestDrive,
+} from '../../../../dev/testing/driveActions';
+import { buildHazard, toPosition } from '../../../../dev/fixtures/drawnRoutes';
+import {
+  getMapProps,
+  getOverlay,
+} from '../../../../dev/testing/mapScreenActions';
 import { AppProviders } from '../../../context/AppProviders';
 import {
   preferencesChanged,
@@ -16,7 +23,8 @@ const INSETS = { top: 0, right: 0, bottom: 0, left: 160 };
 async function renderCarMap(
   preferences: Partial<PreferencesState> = {}
 ): Promise<void> {
-  const { adapters, store } = await startTestDrive();
+  const route = buildTurnRoute({ hazards: [buildHazard('camera_speed', 900)] });
+  const { adapters, store } = await startTestDrive({ route });
   store.dispatch(preferencesChanged(preferences));
   render(
     <AppProviders adapters={adapters} store={store}>
@@ -35,6 +43,25 @@ test('the map follows the car, clear of the maneuver card', async () => {
     padding: { left: INSETS.left },
   });
 });
+
+test('the camera centers the car in the lower third of the map', async () => {
+  await renderCarMap();
+
+  const carY = (getMapProps().camera.padding.top + 240) / 2;
+  expect(carY).toBeGreaterThan(160);
+});
+
+test.each([
+  { cameraAlerts: true, expectedCount: 1 },
+  { cameraAlerts: false, expectedCount: 0 },
+])(
+  'with cameraAlerts $cameraAlerts, the map has $expectedCount fixed cameras',
+  async ({ cameraAlerts, expectedCount }) => {
+    await renderCarMap({ cameraAlerts });
+
+    expect(getOverlay('hazards').data.features).toHaveLength(expectedCount);
+  }
+);
 
 test('the car’s night mode overrides the appearance setting', async () => {
   await renderCarMap({ appearance: 'light' });

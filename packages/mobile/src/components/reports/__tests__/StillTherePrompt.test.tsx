@@ -61,6 +61,7 @@ test.each([{ isOwn: true }, { ownVote: 'up' as const }])(
   async fields => {
     await renderPrompt(fields);
 
+    expect(screen.queryByText('Still there?')).not.toBeOnTheScreen();
     expect(onDone).toHaveBeenCalledTimes(1);
   }
 );
@@ -68,6 +69,14 @@ test.each([{ isOwn: true }, { ownVote: 'up' as const }])(
 test('a guest is not asked', async () => {
   app.store.dispatch(signedOut({ reason: 'requested' }));
   await renderPrompt();
+
+  expect(onDone).toHaveBeenCalledTimes(1);
+});
+
+test('going offline ends the prompt', async () => {
+  await renderPrompt();
+
+  act(() => app.device.isOnline.set(false));
 
   expect(onDone).toHaveBeenCalledTimes(1);
 });

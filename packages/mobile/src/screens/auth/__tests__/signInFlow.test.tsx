@@ -23,6 +23,17 @@ async function requestCode(email = TEST_USER.email) {
   await pressText('Send code');
 }
 
+async function advanceClockSeconds(seconds: number) {
+  app.device.timeMs += seconds * 1000;
+  await advanceSeconds(1);
+}
+
+async function requestSecondCode() {
+  await requestCode();
+  await advanceClockSeconds(30);
+  await pressText('Send a new code');
+}
+
 async function completeSignIn() {
   await requestCode();
   await fillField('6-digit code', '123456');
@@ -56,17 +67,25 @@ describe('a guest', () => {
     expect(app.server.listRequests('POST /auth/codes')).toEqual([]);
   });
 
-  test('can request a new code after 30 s', async () => {
+  test('cannot request a new code within 30 s', async () => {
     await requestCode();
-    expect(screen.getByText('Send a new code in 30 s')).toBeOnTheScreen();
-    app.device.timeMs += 30_000;
-    await advanceSeconds(1);
 
-    await pressText('Send a new code');
+    await advanceClockSeconds(29);
+
+    expect(screen.getByText('Send a new code in 1 s')).toBeOnTheScreen();
+  });
+
+  test('can request a new code after 30 s', async () => {
+    await requestSecondCode();
 
     expect(app.server.listRequests('POST /auth/codes')[1]?.body).toMatchObject({
       email: TEST_USER.email,
     });
+  });
+
+  test('waits another 30 s after requesting a new code', async () => {
+    await requestSecondCode();
+
     expect(screen.getByText('Send a new code in 30 s')).toBeOnTheScreen();
   });
 });

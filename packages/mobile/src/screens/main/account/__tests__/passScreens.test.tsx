@@ -105,6 +105,16 @@ test('leaving the editor asks before typed text is discarded', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Company car');
 });
 
+test('Discard closes the editor', async () => {
+  await renderSignedIn();
+  await typeNewPassName('Company car');
+  await pressLabel('Back');
+
+  await pressText('Discard');
+
+  expect(screen.queryByText('Save pass')).not.toBeOnTheScreen();
+});
+
 test('a failed save keeps the typed values for a retry', async () => {
   const { server } = await renderSignedIn();
   server.respondTo('POST /passes', () => new Failure());

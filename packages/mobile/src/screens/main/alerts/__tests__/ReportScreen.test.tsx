@@ -11,6 +11,7 @@ import {
 } from '../../../../../dev/testing/startTestApp';
 import { SEND_DELAY_S } from '../../../../components/reports/sheet/ReportRefinement';
 import { LOCK_VISIBLE_DURATION_S } from '../../../../components/reports/sheet/UnavailableMessages';
+import { HOUR_MS } from '../../../../helpers/units';
 import type { Fix } from '../../../../platform/types';
 
 let app: TestApp;
@@ -32,12 +33,22 @@ test('two taps send a report from where the sheet was opened', async () => {
   await emitFix({ headingDeg: 90.4 });
   openSheet();
   await pressText('Police');
-  await emitFix({ ...movePoint(START, 90, 80), headingDeg: 180, speedMps: 14 });
+  await emitFix({ ...movePoint(START, 90, 80), headingDeg: 180 });
   await advanceSeconds(SEND_DELAY_S);
 
   expect(listPostedReports()).toMatchObject([
     { type: 'police', ...START, headingDeg: 90 },
   ]);
+});
+
+test('accelerating during the countdown still sends the report', async () => {
+  openSheet();
+  await pressText('Police');
+
+  await emitFix({ speedMps: 14 });
+  await advanceSeconds(SEND_DELAY_S);
+
+  expect(listPostedReports()).toMatchObject([{ type: 'police' }]);
 });
 
 test('a report from a phone that has not moved has no heading', async () => {
@@ -122,6 +133,17 @@ test('a second report within a minute is refused at once while offline', async (
   openSheet();
 
   expect(screen.getByText(/You can report again in 60 s/)).toBeOnTheScreen();
+});
+
+test('setting the phone’s clock back does not extend the cooldown', async () => {
+  openSheet();
+  await pressText('Hazard');
+  await advanceSeconds(SEND_DELAY_S);
+  app.device.timeMs -= HOUR_MS;
+
+  openSheet();
+
+  expect(screen.getByText('What do you see?')).toBeOnTheScreen();
 });
 
 test('without location permission, the sheet leads to the system settings', async () => {

@@ -10,6 +10,7 @@ import {
   layOutMap,
 } from '../../../../../dev/testing/mapScreenActions';
 import { renderApp } from '../../../../../dev/testing/renderApp';
+import { HOUR_MS } from '../../../../helpers/units';
 
 async function previewTheatre() {
   fireEvent.press(screen.getByText('Where to?'));
@@ -70,6 +71,20 @@ test('a stop is removed', async () => {
   await advanceTimers();
 
   expect(listStopNames()).toEqual(['School']);
+});
+
+test('a departure in the past cannot be set', async () => {
+  const { device } = await renderApp();
+  await previewTheatre();
+  fireEvent.press(screen.getByText('Leave later'));
+
+  fireEvent(
+    screen.getByLabelText('Departure time'),
+    'change',
+    new Date(device.timeMs - HOUR_MS)
+  );
+
+  expect(screen.getByRole('button', { name: 'Set time' })).toBeDisabled();
 });
 
 test('a toll without a price is shown as unknown, not as free', async () => {
