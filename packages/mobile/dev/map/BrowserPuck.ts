@@ -1,8 +1,8 @@
-// The gliding marker as a DOM marker. A GeoJSON source updates in a worker, so
+// The animated marker as a DOM marker. A GeoJSON source updates in a worker, so
 // it would lag behind the camera.
 
 import { Marker, type Map as MapLibreMap } from 'maplibre-gl';
-import type { GlidingMarker } from '../../src/platform/map/types';
+import type { AnimatedMarker } from '../../src/platform/map/types';
 
 export class BrowserPuck {
   private readonly image = document.createElement('img');
@@ -19,7 +19,7 @@ export class BrowserPuck {
     this.image.style.pointerEvents = 'none';
   }
 
-  show(puck: GlidingMarker, imageUrl: string): void {
+  show(puck: AnimatedMarker, imageUrl: string): void {
     cancelAnimationFrame(this.frameId);
     const srcset = `${imageUrl} ${1 / puck.scale}x`;
     if (this.image.srcset !== srcset) this.image.srcset = srcset;
@@ -37,7 +37,7 @@ export class BrowserPuck {
     this.marker.remove();
   }
 
-  private glideTo({ position, durationMs }: GlidingMarker): void {
+  private glideTo({ position, durationMs }: AnimatedMarker): void {
     const start = this.marker.getLngLat();
     const startMs = performance.now();
     const drawFrame = () => {

@@ -1,4 +1,4 @@
-// Gives components the device adapters that the entry point handed in.
+// Provides the entry point's device adapters to components.
 
 import { createContext, useContext } from 'react';
 import type { DeviceAdapters } from '../platform/types';

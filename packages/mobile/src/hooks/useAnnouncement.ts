@@ -1,4 +1,4 @@
-// Has the screen reader speak `text` whenever it changes.
+// Announces `text` to screen readers whenever it changes.
 
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';

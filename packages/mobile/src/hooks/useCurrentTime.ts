@@ -1,4 +1,4 @@
-// The current time in milliseconds, for text that ages while it is on screen.
+// The current time in milliseconds, updated every `intervalMs`.
 
 import { useEffect, useState } from 'react';
 import { useAdapters } from '../context/AdaptersContext';

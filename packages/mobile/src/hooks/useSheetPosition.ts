@@ -1,4 +1,4 @@
-// A sheet's `animatedPosition`, and its height whenever it comes to rest. The
+// A sheet's `animatedPosition`, and its height whenever it stops moving. The
 // sheet's own `onChange` is not called when only its content's height changes.
 
 import {
@@ -12,18 +12,18 @@ import {
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-const REST_DELAY_MS = 80;
+const DEBOUNCE_MS = 80;
 
 export function useSheetPosition(
   onHeightChange?: (height: number) => void
 ): SharedValue<number> {
   const frameHeight = useSafeAreaFrame().height;
   const position = useSharedValue(frameHeight);
-  const restPosition = useDerivedValue(() =>
-    withDelay(REST_DELAY_MS, withTiming(position.get(), { duration: 0 }))
+  const debouncedPosition = useDerivedValue(() =>
+    withDelay(DEBOUNCE_MS, withTiming(position.get(), { duration: 0 }))
   );
   useAnimatedReaction(
-    () => Math.round(frameHeight - restPosition.get()),
+    () => Math.round(frameHeight - debouncedPosition.get()),
     (height, previousHeight) => {
       const isOnScreen = height > 0 && height < frameHeight;
       if (onHeightChange && isOnScreen && height !== previousHeight) {

@@ -37,7 +37,7 @@ export const driveSizes = {
   compactHeight: 640,
   /** Height of a sheet's handle with its padding. */
   sheetHandleHeight: 24,
-  /** Estimates that hold until the first layout. */
+  /** Initial values, used until the first layout. */
   initialBannerHeight: 98,
   initialSheetHeight: 136,
 };
@@ -49,7 +49,7 @@ export const signRatios = {
   rectangleBorder: 0.04,
   rectangleRadius: 0.12,
   value: 0.42,
-  crowdedValue: 0.33,
+  smallValue: 0.33,
   caption: 0.16,
   /** As a fraction of the font size. */
   lineHeight: 1.1,

@@ -20,7 +20,13 @@ const STATUS_BADGES: Record<TripStatus, { icon: string; color: string }> = {
 };
 
 /** The one time that the row shows: the trip's end, or else its plan. */
-function findKeyTime({ status, endedAt, departAt, arriveBy, etaAt }: Trip) {
+function getDisplayedTime({
+  status,
+  endedAt,
+  departAt,
+  arriveBy,
+  etaAt,
+}: Trip) {
   if (endedAt)
     return {
       event: status === 'arrived' ? 'arrived' : 'ended',
@@ -36,7 +42,7 @@ export function TripRow({ trip }: { trip: Trip }) {
   const navigation = useNavigation();
   const { formatDate, formatDistance, formatTime } = useFormatter();
   const name = trip.destinationName || t('map.droppedPin');
-  const { event, instant } = findKeyTime(trip);
+  const { event, instant } = getDisplayedTime(trip);
   const timeText = t(`privacy.trips.times.${event}`, {
     date: formatDate(instant),
     time: formatTime(instant),

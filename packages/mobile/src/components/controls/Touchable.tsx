@@ -1,4 +1,4 @@
-// A button without a look of its own that shows when it is pressed or disabled.
+// An unstyled button that shows when it is pressed or disabled.
 
 import {
   Pressable,

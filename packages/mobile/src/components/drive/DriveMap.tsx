@@ -19,7 +19,7 @@ import { LiveMap } from '../map/LiveMap';
 /** The overview refits the remaining route each time the car drives this far. */
 const OVERVIEW_STEP_M = 500;
 
-/** Extends southward, so that the route clears the controls at the bottom. */
+/** Extends southward, so that the route is above the controls at the bottom. */
 function computeOverviewBounds(path: Path, startM: number): BoundingBox {
   const [west, south, east, north] = computeBounds(
     slicePath(path, startM, path.lengthM)

@@ -26,7 +26,7 @@ interface LimitSignProps {
 export function LimitSign({ limit, country, units, size }: LimitSignProps) {
   const heading = RECTANGLE_HEADINGS[country];
   const showsUnit = (limit.unit === 'mph') !== (units === 'imperial');
-  const isCrowded = limit.value >= 100 || showsUnit;
+  const needsSmallDigits = limit.value >= 100 || showsUnit;
   const scaleText = (ratio: number) => [
     styles.text,
     {
@@ -57,7 +57,7 @@ export function LimitSign({ limit, country, units, size }: LimitSignProps) {
       <Text
         allowFontScaling={false}
         style={scaleText(
-          isCrowded ? signRatios.crowdedValue : signRatios.value
+          needsSmallDigits ? signRatios.smallValue : signRatios.value
         )}
       >
         {limit.value}

@@ -1,5 +1,5 @@
 // The sheet of a map screen. It opens as tall as its content, can be dragged
-// down to `collapsedHeight`, and carries the floating controls above it.
+// down to `collapsedHeight`, and moves the floating controls with it.
 
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

@@ -29,7 +29,7 @@ import { spacing } from '../../theme';
 import { mapColors } from '../../theme/map';
 import type { MapCamera, MapSize } from './camera';
 
-/** Below this zoom, a map with labels leaves out the pins that they would cover. */
+/** Below this zoom, a map with labels omits the pins that they would cover. */
 const MIN_ZOOM_FOR_PINS_AND_LABELS = 13;
 
 export interface RoadMapProps
@@ -42,7 +42,7 @@ export interface RoadMapProps
   puck?: Puck | null;
   onUserMove?(): void;
   onLongPress?(position: LatLng): void;
-  /** Gives an area that contains the viewport, whenever that area changes. */
+  /** Receives an area that contains the viewport, whenever that area changes. */
   onAreaChange?(bounds: BoundingBox): void;
 }
 
@@ -53,7 +53,7 @@ export function RoadMap(props: RoadMapProps) {
   const { colorScheme } = useTheme();
   const [size, setSize] = useState<MapSize | null>(null);
   const padding = { top: 0, right: 0, bottom: 0, left: 0, ...props.padding };
-  const { cameraMove, zoomTo } = useCameraMove(camera, padding, size);
+  const { cameraMove, moveCamera } = useCameraMove(camera, padding, size);
   const { viewport, handleViewportChange } = useGridViewport(
     props.onAreaChange
   );
@@ -66,14 +66,13 @@ export function RoadMap(props: RoadMapProps) {
   const routeLines = useRouteOverlays(props);
   const { hazards, places, labels } = useMarkerOverlays(props);
   const zoom = viewport?.zoom ?? 0;
-  const hasRoomForReports =
-    !props.labels || zoom >= MIN_ZOOM_FOR_PINS_AND_LABELS;
+  const showsReports = !props.labels || zoom >= MIN_ZOOM_FOR_PINS_AND_LABELS;
   const reports = useReportOverlay(
-    hasRoomForReports ? props : {},
+    showsReports ? props : {},
     zoom,
     (center, clusterZoom) => {
       onUserMove?.();
-      zoomTo(center, clusterZoom);
+      moveCamera(center, clusterZoom);
     }
   );
   const overlays = useMemo(

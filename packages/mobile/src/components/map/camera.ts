@@ -1,5 +1,5 @@
-// Turns the camera that a screen asks for into a move that both map views can
-// make. Bounds are fitted here, so that they come out the same everywhere.
+// Converts a screen's `MapCamera` to a `CameraMove`. Bounds are fitted here, so
+// that both map views show the same area.
 
 import { clampValue } from '../../guidance/geometry';
 import { pickPosition } from '../../helpers/positions';
@@ -9,7 +9,7 @@ import { durationsMs } from '../../theme';
 import { mapSizes } from '../../theme/map';
 
 /** The interval between GPS fixes, over which the camera and the puck move. */
-export const GLIDE_DURATION_MS = 1000;
+export const FIX_ANIMATION_MS = 1000;
 
 const WORLD_SIZE_AT_ZOOM_0 = 512;
 const MAX_FITTED_ZOOM = 16;
@@ -119,7 +119,7 @@ export function computeCameraMove(
     pitchDeg: camera.pitchDeg ?? 0,
     padding: limitPadding(padding, size),
     ...(camera.isFollowing
-      ? { durationMs: GLIDE_DURATION_MS, easing: 'linear' }
+      ? { durationMs: FIX_ANIMATION_MS, easing: 'linear' }
       : easedMove),
   };
 }

@@ -95,6 +95,6 @@ export function placeRouteLabels(
     placements[routeIndex] = placement;
     occupiedBoxes.push(box);
   }
-  // Labels on the alternatives alone would draw the eye from the best route.
+  // Labels on the alternatives alone would emphasize them over the best route.
   return placements[0] ? placements : paths.map(() => null);
 }

@@ -87,7 +87,7 @@ export function RouteCard({
   );
 }
 
-// The padding makes up for the border, so that selecting a card moves nothing.
+// The padding compensates for the border, so that selecting a card moves nothing.
 const createFrame = (borderWidth: number) => ({
   borderWidth,
   paddingHorizontal: spacing.lg - borderWidth,

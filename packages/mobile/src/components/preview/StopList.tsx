@@ -17,9 +17,10 @@ interface StopListProps {
 export function StopList({ stops, onChange }: StopListProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const omitStop = (index: number) => stops.filter((_, i) => i !== index);
+  const omitStop = (index: number) =>
+    stops.filter((_, otherIndex) => otherIndex !== index);
 
-  function moveEarlier(stop: SearchResult, index: number) {
+  function moveStopEarlier(stop: SearchResult, index: number) {
     const reordered = omitStop(index);
     reordered.splice(index - 1, 0, stop);
     onChange(reordered);
@@ -44,7 +45,7 @@ export function StopList({ stops, onChange }: StopListProps) {
           iconSize={iconSizes.sm}
           label={t('preview.moveStopEarlier', { name: stop.name })}
           variant="secondary"
-          onPress={() => moveEarlier(stop, index)}
+          onPress={() => moveStopEarlier(stop, index)}
         />
       )}
       <IconButton

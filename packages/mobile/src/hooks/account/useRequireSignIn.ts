@@ -7,7 +7,7 @@ import { useAppStore } from '../useStore';
 
 /**
  * The returned function runs `action` now, or once a guest has signed in and
- * is back on this screen. A guest who cancels drops the action.
+ * is back on this screen. If the guest cancels, `action` is not called.
  */
 export function useRequireSignIn(): (
   reason: SignInReason | undefined,

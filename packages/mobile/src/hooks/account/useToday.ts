@@ -1,5 +1,5 @@
 // Today's calendar date, such as `2027-06-30`, in the region's time zone, in
-// which the server judges passes. The phone's applies until the region loads.
+// which the server checks expiry. The phone's applies until the region loads.
 
 import { toCalendarDateInZone } from '../../helpers/calendarDates';
 import { MINUTE_MS } from '../../helpers/units';

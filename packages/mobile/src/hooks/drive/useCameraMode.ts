@@ -1,5 +1,6 @@
 // Whether Drive's camera follows the car, shows the route or stays where the
-// driver moved it. A moving car takes a moved camera back after a while.
+// driver moved it. While the car moves, `free` reverts to `following` after
+// `RECENTER_DELAY_MS`.
 
 import { useEffect, useState } from 'react';
 import { STOPPED_SPEED_MPS } from '../../guidance/tracking';

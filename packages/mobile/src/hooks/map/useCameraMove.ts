@@ -34,7 +34,7 @@ export function useCameraMove(
 
   return {
     cameraMove,
-    zoomTo: (center: LatLng, zoom: number) =>
+    moveCamera: (center: LatLng, zoom: number) =>
       setCameraMove(createMove({ center, zoom })),
   };
 }

@@ -1,5 +1,5 @@
 // The map's viewport, snapped to a grid and sampled a few times a second. A
-// following camera never comes to rest, so waiting for rest would not work.
+// following camera never stops, so a debounce would never fire.
 
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { shallowEqual } from 'react-redux';

@@ -2,12 +2,12 @@
 
 import { useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { GLIDE_DURATION_MS, type MapCamera } from '../../components/map/camera';
+import { FIX_ANIMATION_MS, type MapCamera } from '../../components/map/camera';
 import { MARKER_SCALE } from '../../components/map/overlays/features';
-import type { GlidingMarker } from '../../platform/map/types';
+import type { AnimatedMarker } from '../../platform/map/types';
 import type { LatLng } from '../../services/api.generated';
 
-/** Seen from above, the arrow needs less room than under a pitched camera. */
+/** Seen from above, the arrow is smaller than under a pitched camera. */
 const OVERHEAD_ARROW_SCALE = 0.6;
 
 export interface Puck {
@@ -19,7 +19,7 @@ export interface Puck {
 export function usePuckMarker(
   puck: Puck | null,
   camera: MapCamera | null
-): GlidingMarker | null {
+): AnimatedMarker | null {
   const isMotionReduced = useReducedMotion();
   const { lat, lng } = puck?.position ?? {};
   const variant = puck?.variant;
@@ -39,7 +39,7 @@ export function usePuckMarker(
       imageName: `puck_${variant}`,
       scale: MARKER_SCALE * (isOverheadArrow ? OVERHEAD_ARROW_SCALE : 1),
       headingDeg,
-      durationMs: isMotionReduced ? 0 : GLIDE_DURATION_MS,
+      durationMs: isMotionReduced ? 0 : FIX_ANIMATION_MS,
     };
   }, [lat, lng, variant, headingDeg, isHeadingUp, isMotionReduced]);
 }

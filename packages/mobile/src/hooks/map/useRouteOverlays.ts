@@ -28,17 +28,21 @@ export interface RouteLineProps {
 }
 
 /**
- * The puck glides from the previous offset to `drivenM`, so the line starts at
+ * The puck animates from the previous offset to `drivenM`, so the line starts at
  * the previous one. Otherwise a gap would open in front of the puck.
  */
 function useLineStartM(path: Path | null, drivenM: number): number {
   const isMotionReduced = useReducedMotion();
-  const [glide, setGlide] = useState({ path, fromM: drivenM, toM: drivenM });
-  if (glide.path !== path || glide.toM !== drivenM) {
-    const fromM = glide.path === path ? glide.toM : drivenM;
-    setGlide({ path, fromM, toM: drivenM });
+  const [animation, setAnimation] = useState({
+    path,
+    fromM: drivenM,
+    toM: drivenM,
+  });
+  if (animation.path !== path || animation.toM !== drivenM) {
+    const fromM = animation.path === path ? animation.toM : drivenM;
+    setAnimation({ path, fromM, toM: drivenM });
   }
-  return isMotionReduced ? drivenM : glide.fromM;
+  return isMotionReduced ? drivenM : animation.fromM;
 }
 
 function useSectionOverlay(
@@ -91,12 +95,13 @@ export function useRouteOverlays({
     }));
     return buildAlternativesOverlay(lines, theme);
   }, [alternatives, theme]);
-  const others = usePressableOverlay(alternativeLines, ({ id }) =>
-    onPressRoute?.(id)
+  const pressableAlternatives = usePressableOverlay(
+    alternativeLines,
+    ({ id }) => onPressRoute?.(id)
   );
 
   return useMemo(
-    () => [others, driven, far, near, turnArrow],
-    [others, driven, far, near, turnArrow]
+    () => [pressableAlternatives, driven, far, near, turnArrow],
+    [pressableAlternatives, driven, far, near, turnArrow]
   );
 }

@@ -18,7 +18,7 @@ const MIN_TRAFFIC_ZOOM = 10;
 interface TrafficOptions {
   /** Null draws no traffic and sends no request. */
   viewport: MapViewport | null;
-  /** False leaves out green roads, which would compete with a route line. */
+  /** False omits `free` segments, so that a route line is easier to see. */
   showsFreeFlow: boolean;
 }
 

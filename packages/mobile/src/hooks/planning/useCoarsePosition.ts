@@ -1,4 +1,4 @@
-// The driver's position, updated only once it has changed by a block.
+// The driver's position, updated only once it has changed by `MIN_CHANGE_M`.
 
 import { measureDistanceM } from '../../guidance/geometry';
 import type { LatLng } from '../../services/api.generated';

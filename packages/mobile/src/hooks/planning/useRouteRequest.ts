@@ -1,5 +1,5 @@
-// A route request that stays the same object until the car has moved a few
-// blocks, so that a query on it does not run for every GPS fix.
+// A route request that stays the same object until the car has moved
+// `MAX_ORIGIN_DISTANCE_M`, so that a query on it does not run for every GPS fix.
 
 import { measureDistanceM } from '../../guidance/geometry';
 import type { RouteRequest } from '../../services/api.generated';

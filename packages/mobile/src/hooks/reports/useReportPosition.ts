@@ -1,4 +1,4 @@
-// Holds the position at which the Report Sheet opened, while the car moves on.
+// The position at which the Report Sheet opened. Later fixes do not change it.
 
 import { useState } from 'react';
 import { useAdapters } from '../../context/AdaptersContext';
@@ -17,7 +17,7 @@ export interface ReportPosition extends LatLng {
 export function useReportPosition(): ReportPosition | null {
   const { clock } = useAdapters();
   const [position, setPosition] = useState<ReportPosition | null>(null);
-  // Once the position is held, later fixes cause no render.
+  // Once `position` is set, later fixes cause no render.
   const fix = useAppSelector(state =>
     position ? null : selectReportableFix(state, clock.getTimeMs())
   );

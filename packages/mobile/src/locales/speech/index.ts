@@ -1,5 +1,5 @@
-// What the app itself says in each spoken language. The server words the
-// maneuvers.
+// The app's own phrases in each spoken language. Maneuver instructions come from
+// the server.
 
 import { findVoiceLanguage, type VoiceLanguage } from '../../config/voices';
 import de from './de.json';

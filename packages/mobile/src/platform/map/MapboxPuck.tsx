@@ -5,7 +5,7 @@ import { Animated, AnimatedPoint, SymbolLayer } from '@rnmapbox/maps';
 import type { Point } from 'geojson';
 import { useEffect, useState } from 'react';
 import { Easing } from 'react-native';
-import type { GlidingMarker } from './types';
+import type { AnimatedMarker } from './types';
 
 export function MapboxPuck({
   position: { lat, lng },
@@ -13,7 +13,7 @@ export function MapboxPuck({
   scale,
   headingDeg,
   durationMs,
-}: GlidingMarker) {
+}: AnimatedMarker) {
   const [point] = useState(
     () => new AnimatedPoint({ type: 'Point', coordinates: [lng, lat] })
   );

@@ -43,7 +43,7 @@ export interface CameraMove {
 }
 
 /** An image that lies flat on the map and moves linearly to each position. */
-export interface GlidingMarker {
+export interface AnimatedMarker {
   position: LatLng;
   /** A key of `MapViewProps.images`. */
   imageName: string;
@@ -65,7 +65,7 @@ export interface MapViewProps {
   camera: CameraMove;
   /** From bottom to top. The overlay and layer ids never change. */
   overlays: MapOverlay[];
-  puck: GlidingMarker | null;
+  puck: AnimatedMarker | null;
   /** The images that layers name in `icon-image`. They never change. */
   images: Record<string, ImageSourcePropType>;
   /** Distances of the attribution from the map's edges. */

@@ -1,5 +1,5 @@
-// The arrival time, above the time and distance that remain. The time's color
-// tells how much of it is traffic delay.
+// The arrival time, above the time and distance that remain. The duration's
+// color indicates the traffic delay.
 
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

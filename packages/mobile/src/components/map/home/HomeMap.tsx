@@ -37,7 +37,7 @@ export function HomeMap({ target, padding, onUserMove }: HomeMapProps) {
   const position = carPose?.position ?? manualPosition;
   const isMoving = useAppSelector(selectIsMoving);
   const droppedPin = useOpenRouteParams('DroppedPin')?.position;
-  const { data: region, isError: isRegionUnknown } = useGetRegionQuery();
+  const { data: region, isError: hasRegionError } = useGetRegionQuery();
 
   function chooseCamera(): MapCamera | null {
     if (target === 'none') return null;
@@ -45,7 +45,7 @@ export function HomeMap({ target, padding, onUserMove }: HomeMapProps) {
       return { center: position, zoom: DRIVER_ZOOM, isFollowing: true };
     }
     if (region) return { center: region.center, zoom: REGION_ZOOM };
-    return isRegionUnknown ? WORLD_CAMERA : null;
+    return hasRegionError ? WORLD_CAMERA : null;
   }
 
   return (

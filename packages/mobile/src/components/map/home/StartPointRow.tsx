@@ -1,4 +1,4 @@
-// The manual start point that stands in for a position. Hidden with a fix.
+// The manual start point that replaces a missing position. Hidden with a fix.
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';

@@ -19,7 +19,7 @@ export interface MapLabel {
   position: LatLng;
   text: string;
   isSelected?: boolean;
-  /** Hangs below `position` instead of standing on it. */
+  /** Draws the label below `position` instead of above it. */
   isBelow?: boolean;
 }
 

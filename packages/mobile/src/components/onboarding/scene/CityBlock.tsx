@@ -2,7 +2,12 @@
 
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import type { CityColors } from '../../../theme/drawings/cityScene';
-import { tracePath, translateTo, type Block, type GridPoint } from './cityPlan';
+import {
+  tracePath,
+  createTranslation,
+  type Block,
+  type GridPoint,
+} from './cityPlan';
 
 const FLOOR_HEIGHT = 9;
 
@@ -85,7 +90,7 @@ function Building({
 
 function Tree({ point, colors }: { point: GridPoint; colors: CityColors }) {
   return (
-    <G transform={translateTo(point)}>
+    <G transform={createTranslation(point)}>
       <Ellipse cx={3} rx={7} ry={3} fill={colors.shadow} />
       <Rect x={-1} y={-7} width={2} height={7} fill={colors.trunk} />
       <Circle cy={-11} r={7} fill={colors.crown} />

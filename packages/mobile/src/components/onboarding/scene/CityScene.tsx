@@ -19,7 +19,7 @@ import { City } from './City';
 import {
   SCENE_HEIGHT,
   SCENE_WIDTH,
-  translateTo,
+  createTranslation,
   type GridPoint,
 } from './cityPlan';
 
@@ -32,7 +32,7 @@ export interface ScenePin {
 
 function Pin({ point, icon, color, iconColor = palette.white }: ScenePin) {
   return (
-    <G transform={translateTo(point)}>
+    <G transform={createTranslation(point)}>
       <Ellipse rx={8} ry={3.5} fill={palette.ink} opacity={0.25} />
       <Circle cy={-29} r={23.5} fill={palette.ink} opacity={0.12} />
       <Path d="M0 0L-9-11A22 22 0 1 1 9-11Z" fill={palette.white} />
@@ -48,7 +48,7 @@ function Pin({ point, icon, color, iconColor = palette.white }: ScenePin) {
 
 function Car() {
   return (
-    <G transform={translateTo([1, 2.6])}>
+    <G transform={createTranslation([1, 2.6])}>
       <Ellipse rx={36} ry={25} fill={palette.blue} opacity={0.16} />
       <Ellipse cy={3} rx={22} ry={16} fill={palette.ink} opacity={0.2} />
       <Ellipse rx={22} ry={16} fill={palette.white} />

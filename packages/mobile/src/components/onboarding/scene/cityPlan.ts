@@ -72,7 +72,7 @@ export function tracePath(...points: GridPoint[]): string {
 }
 
 /** Returns the SVG transform that moves a shape's origin to `point`. */
-export function translateTo(point: GridPoint): string {
+export function createTranslation(point: GridPoint): string {
   const { x, y } = projectPoint(point);
   return `translate(${x} ${y})`;
 }

@@ -1,4 +1,4 @@
-// What an alert is, where it is, how old it is and how many drivers back it.
+// An alert's type, position, age, reporter count and votes.
 
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

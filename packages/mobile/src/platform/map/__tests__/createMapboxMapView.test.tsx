@@ -7,7 +7,7 @@ import {
   flushPromises,
   startTestApp,
 } from '../../../../dev/testing/startTestApp';
-import { GLIDE_DURATION_MS } from '../../../components/map/camera';
+import { FIX_ANIMATION_MS } from '../../../components/map/camera';
 import { RoadMap, type RoadMapProps } from '../../../components/map/RoadMap';
 import { AppProviders } from '../../../context/AppProviders';
 import { createMapboxMapView } from '../createMapboxMapView';
@@ -165,7 +165,7 @@ describe('the puck', () => {
     updateMap({
       puck: { position: { ...CENTER, lat: -34.8 }, variant: 'dot' },
     });
-    act(() => jest.advanceTimersByTime(GLIDE_DURATION_MS / 2));
+    act(() => jest.advanceTimersByTime(FIX_ANIMATION_MS / 2));
 
     const { coordinates } = JSON.parse(
       findNativeProps('RNMBXShapeSource', 'puck').shape

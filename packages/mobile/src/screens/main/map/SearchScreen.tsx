@@ -57,14 +57,14 @@ export function SearchScreen({ route: { params } }: ScreenProps<'Search'>) {
     setCategoryQuery('');
   }
 
-  function chooseSavedPlace(place: SearchResult) {
+  function submitPlace(place: SearchResult) {
     Keyboard.dismiss();
     void choosePlace(place);
   }
 
-  function chooseAndRemember(place: SearchResult) {
+  function chooseResult(place: SearchResult) {
     if (!isSavingPlace) dispatch(recentPlaceAdded(place));
-    chooseSavedPlace(place);
+    submitPlace(place);
   }
 
   return (
@@ -102,18 +102,15 @@ export function SearchScreen({ route: { params } }: ScreenProps<'Search'>) {
             </ChipRow>
           )}
           {params.purpose === 'origin' && !query && <CurrentLocationRow />}
-          <SavedPlaceSection places={savedPlaces} onChoose={chooseSavedPlace} />
+          <SavedPlaceSection places={savedPlaces} onChoose={submitPlace} />
           {query ? (
             <SearchResultList
               query={query}
               canSave={!isSavingPlace}
-              onChoose={chooseAndRemember}
+              onChoose={chooseResult}
             />
           ) : (
-            <RecentPlaceSection
-              places={recentPlaces}
-              onChoose={chooseAndRemember}
-            />
+            <RecentPlaceSection places={recentPlaces} onChoose={chooseResult} />
           )}
           {!query && savedPlaces.length + recentPlaces.length === 0 && (
             <EmptyState

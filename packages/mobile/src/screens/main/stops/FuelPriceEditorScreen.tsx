@@ -36,7 +36,7 @@ export function FuelPriceEditorScreen({
   );
   const [fuelTypes, setFuelTypes] = useState(listSoldFuelTypes(station));
 
-  async function saveAndClose() {
+  async function submitPrices() {
     if (!(await draft.savePrices())) return;
     dispatch(toastShown(t('pois.editor.saved')));
     guard.closeScreen();
@@ -56,7 +56,7 @@ export function FuelPriceEditorScreen({
             label={t('pois.editor.save')}
             disabled={!draft.hasChanges || blocker !== null}
             isLoading={draft.isSaving}
-            onPress={() => requireSignIn('price', saveAndClose)}
+            onPress={() => requireSignIn('price', submitPrices)}
           />
         </>
       }
