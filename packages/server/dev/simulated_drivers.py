@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from itertools import batched
 from uuid import NAMESPACE_OID, uuid5
 
@@ -11,12 +11,13 @@ from apscheduler.schedulers.background import BackgroundScheduler
 from pydantic import SecretStr
 
 from clearway.runtime import Runtime
-from clearway.schemas.community.traffic import ProbeFix
+from clearway.services.engine.map_matching import Fix
 from clearway.services.geometry import Coordinate
 from clearway.services.traffic.probes.driver_hashes import DriverHasher
-from clearway.services.traffic.probes.ingestion import ingest_fixes
+from clearway.services.traffic.probes.ingestion import ingest_uploads
 from clearway.services.traffic.probes.matching import compute_duration_s
 from clearway.services.traffic.probes.speeds import MIN_DRIVER_COUNT
+from clearway.services.traffic.probes.uploads import Upload
 from dev.corridors import Corridor, list_corridors
 
 HASH_SECRET = SecretStr("simulated-drivers")
@@ -54,11 +55,14 @@ def drive_corridors(runtime: Runtime) -> None:
     ]
     for section_index, section in enumerate(sections):
         now = runtime.clock()
+        track = _create_fixes(section, now)
+        hashers = [
+            DriverHasher(HASH_SECRET, uuid5(NAMESPACE_OID, f"{section_index}:{driver_index}"))
+            for driver_index in range(MIN_DRIVER_COUNT)
+        ]
+        uploads = [Upload(hasher, [track]) for hasher in hashers]
         with runtime.session_factory.begin() as session:
-            for driver_index in range(MIN_DRIVER_COUNT):
-                driver_id = uuid5(NAMESPACE_OID, f"{section_index}:{driver_index}")
-                hasher = DriverHasher(HASH_SECRET, driver_id)
-                ingest_fixes(session, now, region, hasher, _create_fixes(section, now))
+            ingest_uploads(session, now, region, uploads, closures_by_edge={})
 
 
 def _sample_positions(corridor: Corridor) -> list[Coordinate]:
@@ -75,8 +79,8 @@ def _sample_positions(corridor: Corridor) -> list[Coordinate]:
     return [corridor.line.interpolate(offset_m) for offset_m in offsets_m]
 
 
-def _create_fixes(positions: tuple[Coordinate, ...], end_at: datetime) -> list[ProbeFix]:
+def _create_fixes(positions: tuple[Coordinate, ...], end_at: datetime) -> list[Fix]:
     return [
-        ProbeFix(lat=lat, lng=lng, recorded_at=end_at + timedelta(seconds=index * FIX_INTERVAL_S))
-        for index, (lng, lat) in enumerate(positions, start=1 - len(positions))
+        Fix(end_at.timestamp() + index * FIX_INTERVAL_S, position)
+        for index, position in enumerate(positions, start=1 - len(positions))
     ]

@@ -1,6 +1,7 @@
 import { baseApi as api } from './baseApi';
 export const addTagTypes = [
   'health',
+  'traffic',
   'region',
   'search',
   'routes',
@@ -13,7 +14,6 @@ export const addTagTypes = [
   'features',
   'reports',
   'moderation',
-  'traffic',
   'pois',
   'voicePacks',
 ] as const;
@@ -34,6 +34,16 @@ const injectedRtkApi = api
         query: () => ({ url: `/ready` }),
         providesTags: ['health'],
       }),
+      uploadProbes: build.mutation<UploadProbesApiResponse, UploadProbesApiArg>(
+        {
+          query: queryArg => ({
+            url: `/traffic/probes`,
+            method: 'POST',
+            body: queryArg.probeBatch,
+          }),
+          invalidatesTags: [],
+        }
+      ),
       getRegion: build.query<GetRegionApiResponse, GetRegionApiArg>({
         query: () => ({ url: `/region` }),
         providesTags: ['region'],
@@ -335,16 +345,6 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['moderation'],
       }),
-      uploadProbes: build.mutation<UploadProbesApiResponse, UploadProbesApiArg>(
-        {
-          query: queryArg => ({
-            url: `/traffic/probes`,
-            method: 'POST',
-            body: queryArg.probeBatch,
-          }),
-          invalidatesTags: [],
-        }
-      ),
       getTraffic: build.query<GetTrafficApiResponse, GetTrafficApiArg>({
         query: queryArg => ({
           url: `/traffic`,
@@ -453,6 +453,10 @@ export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
 export type CheckReadinessApiResponse = unknown;
 export type CheckReadinessApiArg = void;
+export type UploadProbesApiResponse = /** status 202 Successful Response */ any;
+export type UploadProbesApiArg = {
+  probeBatch: ProbeBatch;
+};
 export type GetRegionApiResponse =
   /** status 200 Successful Response */ RegionInfo;
 export type GetRegionApiArg = void;
@@ -616,10 +620,6 @@ export type ModerateReportApiArg = {
   reportId: string;
   moderationDecision: ModerationDecision;
 };
-export type UploadProbesApiResponse = /** status 202 Successful Response */ any;
-export type UploadProbesApiArg = {
-  probeBatch: ProbeBatch;
-};
 export type GetTrafficApiResponse =
   /** status 200 Successful Response */ TrafficLayer;
 export type GetTrafficApiArg = {
@@ -746,6 +746,14 @@ export type ErrorBody = {
   /** Technical description. The app shows its own translation of `code` instead. */
   message: string;
   details: ErrorDetail[];
+};
+export type ProbeFix = {
+  lat: number;
+  lng: number;
+  recordedAt: string;
+};
+export type ProbeBatch = {
+  fixes: ProbeFix[];
 };
 export type DrivingSide = 'left' | 'right';
 export type BoundingBox = [number, number, number, number];
@@ -1336,14 +1344,6 @@ export type ModerationDecision = {
   /** Keeping a closure also confirms it. */
   action: 'keep' | 'remove';
 };
-export type ProbeFix = {
-  lat: number;
-  lng: number;
-  recordedAt: string;
-};
-export type ProbeBatch = {
-  fixes: ProbeFix[];
-};
 export type TrafficSegment = {
   /** Encoded polyline with precision 6, in the direction of travel. */
   geometry: string;
@@ -1523,6 +1523,7 @@ export const {
   useLazyCheckHealthQuery,
   useCheckReadinessQuery,
   useLazyCheckReadinessQuery,
+  useUploadProbesMutation,
   useGetRegionQuery,
   useLazyGetRegionQuery,
   useSearchPlacesQuery,
@@ -1576,7 +1577,6 @@ export const {
   useListFlaggedReportsQuery,
   useLazyListFlaggedReportsQuery,
   useModerateReportMutation,
-  useUploadProbesMutation,
   useGetTrafficQuery,
   useLazyGetTrafficQuery,
   useListRoutePoisQuery,

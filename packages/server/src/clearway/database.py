@@ -41,7 +41,7 @@ def create_database_engine(database_url: str) -> Engine:
 
 def enable_asynchronous_commit(session: Session) -> None:
     """Commit without waiting for the disk. A crash of PostgreSQL can then lose the transaction."""
-    session.execute(text("SET LOCAL synchronous_commit = off"))
+    session.connection().exec_driver_sql("SET LOCAL synchronous_commit = off")
 
 
 @contextmanager

@@ -9,6 +9,7 @@ from datetime import timedelta
 from urllib.parse import urlencode
 
 import pytest
+from structlog.testing import capture_logs
 
 from tests.traffic.support import GRID, MAP_BBOX, WAYS, TrafficScenario
 
@@ -164,4 +165,8 @@ def test_no_report_causes_a_server_error(check_request, road_map):
 def test_no_probe_causes_a_server_error(check_request, client, clock, sign_in, road_map, tmp_path):
     fixes = TrafficScenario(client, clock, sign_in, road_map, tmp_path).create_fixes("13", 40)
 
-    check_request("POST", "/traffic/probes", {"fixes": fixes})
+    with capture_logs() as log_entries:
+        check_request("POST", "/traffic/probes", {"fixes": fixes})
+        client.app.state.upload_queue.flush_uploads()
+
+    assert "probe_ingestion_failed" not in [entry["event"] for entry in log_entries]

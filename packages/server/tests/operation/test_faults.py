@@ -5,7 +5,7 @@ from contextlib import ExitStack, suppress
 from uuid import uuid4
 
 import httpx2
-import orjson
+import msgspec
 import pytest
 from sqlalchemy import delete, func, select, text
 
@@ -173,7 +173,7 @@ def test_a_socket_that_never_reads_is_dropped_while_another_receives_every_event
         with server.runtime.session_factory.begin() as session:
             for report_id in report_ids:
                 message = {"type": "report.updated", "report": report | {"id": report_id}}
-                publish_event(session, Channel.REPORTS, orjson.dumps(message).decode())
+                publish_event(session, Channel.REPORTS, msgspec.json.encode(message).decode())
         for report_id in report_ids:
             assert receive_message(reading_socket, "report.updated")["report"]["id"] == report_id
 

@@ -4,8 +4,10 @@ from datetime import datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 import numpy as np
+from sqlalchemy import select
 
 from clearway.events import Channel, publish_event
+from clearway.models.traffic import TraversalRow
 from clearway.services.geometry import Line
 from clearway.services.traffic.history.trace_import import import_traces, read_traces
 from tests.support.waiting import wait_until
@@ -25,6 +27,11 @@ TIME_ZONE = ZoneInfo("America/Montevideo")
 CRAWL_KPH = 12
 FREE_KPH = 58
 MONDAY, TUESDAY, SUNDAY = 0, 1, 6
+
+
+def list_stored_traversals(runtime):
+    with runtime.session_factory() as session:
+        return session.execute(select(TraversalRow.__table__)).all()
 
 
 class TrafficScenario:
@@ -49,7 +56,9 @@ class TrafficScenario:
 
     def upload_fixes(self, fixes, driver=None):
         headers = (driver or self.sign_in(share_location=True)).headers
-        return self.client.post("/traffic/probes", json={"fixes": fixes}, headers=headers)
+        response = self.client.post("/traffic/probes", json={"fixes": fixes}, headers=headers)
+        self.client.app.state.upload_queue.flush_uploads()
+        return response
 
     def drive_along(self, nodes, speed_kph, driver_count=3, end_at=None):
         for _ in range(driver_count):

@@ -3,22 +3,24 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import select
 
-from clearway.models.traffic import TraversalRow
-from clearway.services.traffic.probes.ingestion import UPLOAD_LIMIT
-from tests.traffic.support import CRAWL_KPH, FREE_KPH
-
-
-def list_stored_traversals(runtime):
-    with runtime.session_factory() as session:
-        return session.execute(select(TraversalRow.__table__)).all()
+from clearway.services.traffic.probes.uploads import UPLOAD_LIMIT
+from tests.traffic.support import CRAWL_KPH, FREE_KPH, list_stored_traversals
 
 
 def test_guest_cannot_upload(scenario, client):
     response = client.post("/traffic/probes", json={"fixes": scenario.create_fixes("13", 40)})
 
     assert response.status_code == 401
+
+
+def test_signed_out_token_cannot_upload(scenario, client, sign_in):
+    driver, fixes = sign_in(share_location=True), scenario.create_fixes("13", 40)
+    scenario.upload_fixes(fixes, driver).raise_for_status()
+
+    client.delete("/auth/sessions/current", headers=driver.headers).raise_for_status()
+
+    assert scenario.upload_fixes(fixes, driver).status_code == 401
 
 
 def test_driver_who_does_not_share_location_cannot_upload(scenario, sign_in):

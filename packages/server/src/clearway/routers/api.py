@@ -5,7 +5,7 @@ from pydantic.alias_generators import to_camel
 
 from clearway.routers import health
 from clearway.routers.account import auth, me, passes, places
-from clearway.routers.community import features, moderation, realtime, reports, traffic
+from clearway.routers.community import features, moderation, probes, realtime, reports, traffic
 from clearway.routers.limits import request_rates
 from clearway.routers.limits.body_size import MAX_BODY_BYTES
 from clearway.routers.navigation import (
@@ -27,6 +27,7 @@ api_router = APIRouter(
 )
 api_router.include_router(health.router)
 for module, rate_limit in (
+    (probes, request_rates.MAP_LIMIT),
     (region, request_rates.DEFAULT_LIMIT),
     (search, request_rates.SEARCH_LIMIT),
     (routes, request_rates.ROUTE_LIMIT),

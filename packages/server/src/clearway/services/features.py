@@ -22,6 +22,10 @@ FEATURE_BY_REPORT_TYPE: dict[ReportType, Feature] = {
     "police": Feature.POLICE_ALERTS,
 }
 
+_SELECT_DISABLED_FEATURES = select(
+    FeatureAvailabilityRow.feature, FeatureAvailabilityRow.country
+).where(~FeatureAvailabilityRow.enabled)
+
 
 class CountryRules:
     """A snapshot of the countries in which each feature is disabled."""
@@ -39,11 +43,7 @@ class CountryRules:
 
 def load_country_rules(session: Session) -> CountryRules:
     disabled_countries = defaultdict(set)
-    for feature, country in session.execute(
-        select(FeatureAvailabilityRow.feature, FeatureAvailabilityRow.country).where(
-            ~FeatureAvailabilityRow.enabled
-        )
-    ):
+    for feature, country in session.connection().execute(_SELECT_DISABLED_FEATURES):
         disabled_countries[feature].add(country)
     return CountryRules(disabled_countries)
 

@@ -65,6 +65,8 @@ class PointIndex[T]:
     def find_along(self, line: Line) -> list[tuple[float, T]]:
         """Return the offset and value of each point that `line` passes, in the line's order."""
         segment_indices, entry_indices = self._tree.query(line.segment_shapes)
+        if len(entry_indices) == 0:
+            return []
         projections = line.project_pairs(self._coordinates[entry_indices], segment_indices)
         projections_by_entry = defaultdict(list)
         for entry_index, projection in zip(entry_indices.tolist(), projections, strict=True):

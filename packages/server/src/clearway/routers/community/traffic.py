@@ -1,4 +1,4 @@
-"""Probe uploads and the traffic layer."""
+"""The traffic layer, and the monitor that keeps it current."""
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -8,18 +8,12 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, FastAPI, Request, Response
 
 from clearway.errors import ErrorCode, InvalidInputError
-from clearway.routers.authorization import UserDep
 from clearway.routers.dependencies import (
     BoundingBoxDep,
-    NowDep,
-    RuntimeDep,
-    SessionDep,
-    SettingsDep,
 )
 from clearway.runtime import Runtime
-from clearway.schemas.community.traffic import ProbeBatch, TrafficLayer
+from clearway.schemas.community.traffic import TrafficLayer
 from clearway.services.traffic.monitor import TrafficMonitor
-from clearway.services.traffic.probes.ingestion import UPLOAD_LIMIT, upload_fixes
 from clearway.services.traffic.snapshot import TrafficSnapshot
 
 LAYER_MAX_AGE_S = 5
@@ -45,21 +39,6 @@ def get_traffic_snapshot(request: Request) -> TrafficSnapshot:
 
 
 TrafficDep = Annotated[TrafficSnapshot, Depends(get_traffic_snapshot)]
-
-
-@router.post("/traffic/probes", status_code=202)
-def upload_probes(
-    body: ProbeBatch,
-    request: Request,
-    user: UserDep,
-    session: SessionDep,
-    now: NowDep,
-    runtime: RuntimeDep,
-    settings: SettingsDep,
-) -> None:
-    runtime.rate_limiter.consume(UPLOAD_LIMIT, str(user.id))
-    region, traffic = runtime.regions.get_active(), get_traffic_snapshot(request)
-    upload_fixes(session, now, region, traffic, settings.jwt_secret, user, body.fixes)
 
 
 @router.get(

@@ -7,7 +7,7 @@ from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import ColumnElement, bindparam, delete, select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from clearway.errors import ErrorCode, UnauthorizedError
@@ -18,10 +18,13 @@ SESSION_LIFETIME = timedelta(days=180)
 TOKEN_ALGORITHM = "HS256"
 MAX_CACHED_TOKEN_COUNT = 10_000
 
-_SELECT_SESSION_USER = (
-    select(UserRow)
-    .join(SessionRow)
-    .where(SessionRow.id == bindparam("session_id"), SessionRow.expires_at > bindparam("now"))
+_SELECT_SESSION_USERS = (
+    select(SessionRow.id, UserRow)
+    .join_from(SessionRow, UserRow)
+    .where(
+        SessionRow.id == any_(bindparam("session_ids", type_=ARRAY(Uuid))),
+        SessionRow.expires_at > bindparam("now"),
+    )
 )
 
 
@@ -51,22 +54,18 @@ def decode_session_id(secret: SecretStr, token: str) -> UUID:
 
 
 def get_session_user(session: Session, now: datetime, session_id: UUID) -> UserRow:
-    user = session.scalar(_SELECT_SESSION_USER, {"session_id": session_id, "now": now})
+    user = load_session_users(session, now, [session_id]).get(session_id)
     if user is None:
         raise SessionExpiredError
     return user
 
 
-def load_chosen_countries(
+def load_session_users(
     session: Session, now: datetime, session_ids: Collection[UUID]
-) -> dict[UUID, str | None]:
-    """Map each of `session_ids` that is still valid to the country that its user chose."""
-    rows = session.execute(
-        select(SessionRow.id, UserRow.country)
-        .join_from(SessionRow, UserRow)
-        .where(SessionRow.id.in_(session_ids), SessionRow.expires_at > now)
-    )
-    return {row.id: row.country for row in rows}
+) -> dict[UUID, UserRow]:
+    """Map each of `session_ids` that is still valid to its user."""
+    rows = session.execute(_SELECT_SESSION_USERS, {"session_ids": list(session_ids), "now": now})
+    return dict(rows.all())
 
 
 def revoke_session(session: Session, session_id: UUID) -> None:

@@ -1,14 +1,16 @@
 """Matches a sequence of GPS fixes to the graph, and times each edge that it covers."""
 
+import sys
 from collections.abc import Iterator, Sequence
 from typing import NamedTuple
 
 import numpy as np
+from msgspec import Struct, field
 
 from clearway.services.engine.edge_shapes import get_shape_reader
-from clearway.services.engine.path_edges import ANY_ROAD_COSTING_OPTIONS
+from clearway.services.engine.path_edges import ANY_ROAD_COSTING_OPTIONS, MIN_SPEED_KPH
 from clearway.services.engine.road_stretches import locate_nearest_road
-from clearway.services.engine.routing_engine import EngineError, JsonObject, RoutingEngine
+from clearway.services.engine.routing_engine import EngineError, RoutingEngine
 from clearway.services.geometry import Coordinate, measure_distances_m
 
 # Over a shorter distance, GPS noise can reverse the apparent direction of travel.
@@ -54,6 +56,31 @@ class Traversal(NamedTuple):
         return self.end_timestamp - self.start_timestamp
 
 
+class _MatchedNode(Struct):
+    transition_s: float = field(name="transition_time")
+
+
+class _MatchedEdge(Struct):
+    id: int
+    road_class: str
+    speed_kph: int = field(name="speed")
+    end_node: _MatchedNode
+
+
+class _FixMatch(Struct):
+    # Valhalla omits the index of an unmatched fix, or sets it to the largest integer.
+    edge_index: int = sys.maxsize
+    distance_along_edge: float = 0
+    begin_route_discontinuity: bool = False
+
+
+class MatchTrace(Struct):
+    """The engine's response for `MATCH_ATTRIBUTES`."""
+
+    matched_points: list[_FixMatch]
+    edges: list[_MatchedEdge] = field(default_factory=list)
+
+
 def match_fixes(engine: RoutingEngine, fixes: Sequence[Fix]) -> list[Traversal]:
     """Return the traversals of chronological `fixes`; none where they follow no road."""
     coordinates = [fix.coordinate for fix in fixes]
@@ -68,7 +95,8 @@ def match_fixes(engine: RoutingEngine, fixes: Sequence[Fix]) -> list[Traversal]:
                 "costing": "auto",
                 "costing_options": ANY_ROAD_COSTING_OPTIONS,
                 "filters": {"action": "include", "attributes": MATCH_ATTRIBUTES},
-            }
+            },
+            MatchTrace,
         )
     except EngineError:
         return []
@@ -76,7 +104,7 @@ def match_fixes(engine: RoutingEngine, fixes: Sequence[Fix]) -> list[Traversal]:
         traversal
         for points in _split_at_discontinuities(trace, fixes)
         if len(points) > 1
-        for traversal in _time_edges(engine, trace["edges"], points)
+        for traversal in _time_edges(engine, trace.edges, points)
     ]
 
 
@@ -108,30 +136,27 @@ class _MatchedPoint(NamedTuple):
 
 
 def _split_at_discontinuities(
-    trace: JsonObject, fixes: Sequence[Fix]
+    trace: MatchTrace, fixes: Sequence[Fix]
 ) -> Iterator[list[_MatchedPoint]]:
     """Yield each sequence of matched points that one connected path joins."""
-    edge_count = len(trace.get("edges", []))
     points: list[_MatchedPoint] = []
-    for match, fix in zip(trace["matched_points"], fixes, strict=True):
-        # Valhalla omits the index of an unmatched point, or sets it to the largest integer.
-        edge_index = match.get("edge_index", edge_count)
-        if (points[-1].edge_index if points else 0) <= edge_index < edge_count:
-            points.append(_MatchedPoint(edge_index, match["distance_along_edge"], fix.timestamp))
-        if match.get("begin_route_discontinuity"):
+    for match, fix in zip(trace.matched_points, fixes, strict=True):
+        if (points[-1].edge_index if points else 0) <= match.edge_index < len(trace.edges):
+            points.append(_MatchedPoint(match.edge_index, match.distance_along_edge, fix.timestamp))
+        if match.begin_route_discontinuity:
             yield points
             points = []
     yield points
 
 
 def _time_edges(
-    engine: RoutingEngine, trace_edges: list[JsonObject], points: list[_MatchedPoint]
+    engine: RoutingEngine, trace_edges: list[_MatchedEdge], points: list[_MatchedPoint]
 ) -> Iterator[Traversal]:
     """Assume a constant speed between consecutive `points`."""
     edge_indices, edge_fractions, timestamps = map(np.array, zip(*points, strict=True))
     edges = trace_edges[edge_indices[0] : edge_indices[-1] + 1]
     shape_reader = get_shape_reader(engine)
-    shapes = [shape_reader.get_shape(edge["id"]) for edge in edges]
+    shapes = [shape_reader.get_shape(edge.id) for edge in edges]
     node_offsets_m = np.cumsum([0, *(shape.length_m for shape in shapes)])
     point_offsets_m = np.maximum.accumulate(
         np.interp(
@@ -145,12 +170,12 @@ def _time_edges(
     ends_m = (covered_offsets_m[1:] - node_offsets_m[:-1]).tolist()
     for index, (edge, shape) in enumerate(zip(edges, shapes, strict=True)):
         yield Traversal(
-            edge_id=edge["id"],
+            edge_id=edge.id,
             shape=shape.polyline,
-            road_class=edge["road_class"],
-            engine_speed_kph=max(edge["speed"], 1),
+            road_class=edge.road_class,
+            engine_speed_kph=edge.speed_kph or MIN_SPEED_KPH,
             edge_length_m=shape.length_m,
-            transition_s=edge["end_node"]["transition_time"],
+            transition_s=edge.end_node.transition_s,
             start_m=starts_m[index],
             end_m=ends_m[index],
             start_timestamp=node_timestamps[index],

@@ -3,7 +3,10 @@
 from bisect import bisect_right
 from collections.abc import Sequence
 from contextlib import suppress
-from typing import NamedTuple, TypedDict
+from typing import Literal
+
+from msgspec import Struct, field
+from msgspec.structs import replace
 
 from clearway.services.engine.routing_engine import EngineError, JsonObject, RoutingEngine
 from clearway.services.geometry import Line
@@ -49,56 +52,77 @@ ROAD_CLASSES = (
 )
 LINK_USES = frozenset({"ramp", "turn_channel"})
 LENGTH_TOLERANCE_M = 1
+MIN_SPEED_KPH = 1
 # Appended to a polyline, it repeats the last point.
 _ZERO_DELTA = "??"
 
 
-class Branch(TypedDict, total=False):
+class Branch(Struct):
     """A road that meets a path at a junction."""
 
     begin_heading: int
-    driveability: str
-    """`forward` or `both` if a car may enter it."""
     road_class: str
     use: str
+    driveability: str = "none"
+    """`forward` or `both` if a car may enter it."""
 
 
-class PathEdge(NamedTuple):
-    """The part of one directed edge that a path covers."""
+class Junction(Struct):
+    transition_s: float = field(name="transition_time")
+    """The engine's delay between the edges before and after the junction."""
+    branches: list[Branch] = field(name="intersecting_edges", default_factory=list)
+
+
+class PathEdge(Struct):
+    """The part of one directed edge that a path covers. `name=` is the field in a trace."""
 
     id: int
     """Valid only for the tiles of one import."""
     way_id: int
-    start_m: float
-    end_m: float
-    start_fraction: float
-    """Where the path enters the edge; above 0 only at the start of a path."""
-    end_fraction: float
     road_class: str
     """One of `ROAD_CLASSES`."""
     use: str
     """Valhalla's use, such as `road`, `ramp`, `turn_channel` or `ferry`."""
-    speed_kph: int
-    transition_s: float
-    """The engine's delay at the junction between this edge and the next one."""
-    speed_limit_kph: int | None
-    names: list[str]
-    is_toll: bool
-    is_tunnel: bool
-    is_roundabout: bool
-    is_hov: bool
-    is_forward: bool
+    traversability: str
+    begin_shape_index: int
+    end_shape_index: int
+    speed_kph: int = field(name="speed")
+    is_toll: bool = field(name="toll")
+    is_tunnel: bool = field(name="tunnel")
+    is_roundabout: bool = field(name="roundabout")
+    is_forward: bool = field(name="forward")
     """True when the path follows the node order of the OpenStreetMap way."""
-    branches: list[Branch]
-    """The other roads at the end of the edge."""
+    end_junction: Junction = field(name="end_node")
+    speed_limit: int | Literal["unlimited"] | None = None
+    names: list[str] = field(default_factory=list)
+    start_fraction: float = field(name="source_percent_along", default=0)
+    """Where the path enters the edge; above 0 only at the start of a path."""
+    end_fraction: float = field(name="target_percent_along", default=1)
+    start_m: float = 0
+    """Offset along the path. A trace has only the shape indices, from which it is computed."""
+    end_m: float = 0
 
     @property
     def length_m(self) -> float:
         return self.end_m - self.start_m
 
     @property
+    def speed_limit_kph(self) -> int | None:
+        return None if self.speed_limit == "unlimited" else self.speed_limit
+
+    @property
     def is_link(self) -> bool:
         return self.use in LINK_USES
+
+    @property
+    def is_hov(self) -> bool:
+        # `hov_type` is set on ordinary edges too, but only HOV edges lack general car access.
+        return self.traversability == "none"
+
+
+class _PathTrace(Struct):
+    shape: str
+    edges: list[PathEdge]
 
 
 def get_edge_at(edges: Sequence[PathEdge], offset_m: float) -> PathEdge:
@@ -111,9 +135,9 @@ def trace_path_edges(engine: RoutingEngine, polyline: str) -> list[PathEdge]:
 
     Raises `EngineError` when no path matches.
     """
-    line = Line.from_polyline(polyline)
     # Valhalla refuses a shape in which every segment is longer than 2 km.
     edges = _trace_shape(engine, {"encoded_polyline": polyline + _ZERO_DELTA})
+    line = Line.from_polyline(polyline)
     if abs(edges[-1].end_m - line.length_m) > LENGTH_TOLERANCE_M:
         # Without headings, Valhalla may reverse a path's only edge, or a loop at one of its ends.
         with suppress(EngineError):
@@ -131,7 +155,7 @@ def _create_directed_shape(line: Line) -> list[JsonObject]:
 def _fit_to_length(edges: list[PathEdge], length_m: float) -> list[PathEdge]:
     """The trace projects both ends onto the graph again, which can move them by a few metres."""
     *leading_edges, last_edge = [edge for edge in edges if edge.start_m < length_m] or edges[:1]
-    return [*leading_edges, last_edge._replace(end_m=length_m)]
+    return [*leading_edges, replace(last_edge, end_m=length_m)]
 
 
 def _trace_shape(engine: RoutingEngine, shape_parameters: JsonObject) -> list[PathEdge]:
@@ -142,35 +166,12 @@ def _trace_shape(engine: RoutingEngine, shape_parameters: JsonObject) -> list[Pa
             "costing": "auto",
             "costing_options": ANY_ROAD_COSTING_OPTIONS,
             "filters": {"action": "include", "attributes": PATH_EDGE_ATTRIBUTES},
-        }
+        },
+        _PathTrace,
     )
-    return parse_path_edges(trace)
-
-
-def parse_path_edges(trace: JsonObject) -> list[PathEdge]:
-    """Convert a `trace_attributes` response that includes `PATH_EDGE_ATTRIBUTES`."""
-    offsets_m = Line.from_polyline(trace["shape"]).offsets_m.tolist()
-    return [
-        PathEdge(
-            id=edge["id"],
-            way_id=edge["way_id"],
-            start_m=offsets_m[edge["begin_shape_index"]],
-            end_m=offsets_m[edge["end_shape_index"]],
-            start_fraction=edge.get("source_percent_along", 0),
-            end_fraction=edge.get("target_percent_along", 1),
-            road_class=edge["road_class"],
-            use=edge["use"],
-            speed_kph=max(edge["speed"], 1),
-            transition_s=edge["end_node"]["transition_time"],
-            speed_limit_kph=None if (limit := edge.get("speed_limit")) == "unlimited" else limit,
-            names=edge.get("names", []),
-            is_toll=edge["toll"],
-            is_tunnel=edge["tunnel"],
-            is_roundabout=edge["roundabout"],
-            # `hov_type` is set on ordinary edges too, but only HOV edges lack general car access.
-            is_hov=edge["traversability"] == "none",
-            is_forward=edge["forward"],
-            branches=edge["end_node"].get("intersecting_edges", []),
-        )
-        for edge in trace["edges"]
-    ]
+    offsets_m = Line.from_polyline(trace.shape).offsets_m.tolist()
+    for edge in trace.edges:
+        edge.start_m = offsets_m[edge.begin_shape_index]
+        edge.end_m = offsets_m[edge.end_shape_index]
+        edge.speed_kph = edge.speed_kph or MIN_SPEED_KPH
+    return trace.edges

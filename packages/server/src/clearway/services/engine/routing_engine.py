@@ -7,7 +7,7 @@ from pathlib import Path
 from threading import BoundedSemaphore
 from typing import Any
 
-import orjson
+import msgspec
 from valhalla import Actor, ValhallaError
 
 from clearway.services.engine.config import TRAFFIC_ARCHIVE_FILE, write_engine_config
@@ -36,25 +36,26 @@ class RoutingEngine:
         self._semaphore = BoundedSemaphore(MAX_ACTOR_COUNT)
 
     def route(self, request: JsonObject) -> JsonObject:
-        response: JsonObject = orjson.loads(self._run_action(Actor.route, request))
-        return response
+        return self._run_action(Actor.route, request, dict[str, Any])
 
     def locate(self, request: JsonObject) -> list[JsonObject]:
         """Return one result for each of the request's locations."""
-        response: list[JsonObject] = orjson.loads(self._run_action(Actor.locate, request))
-        return response
+        return self._run_action(Actor.locate, request, list[dict[str, Any]])
 
-    def trace_attributes(self, request: JsonObject) -> JsonObject:
-        response: JsonObject = orjson.loads(self._run_action(Actor.trace_attributes, request))
-        return response
+    def trace_attributes[T](self, request: JsonObject, response_type: type[T]) -> T:
+        return self._run_action(Actor.trace_attributes, request, response_type)
 
-    def _run_action(self, action: Callable[[Actor, str], str], request: JsonObject) -> str:
-        request_json = orjson.dumps(request, option=orjson.OPT_SERIALIZE_NUMPY).decode()
+    def _run_action[T](
+        self, action: Callable[[Actor, str], str], request: JsonObject, response_type: type[T]
+    ) -> T:
+        # The hook converts NumPy scalars.
+        request_json = msgspec.json.encode(request, enc_hook=float).decode()
         with self._acquire_actor() as actor:
             try:
-                return action(actor, request_json)
+                response_json = action(actor, request_json)
             except ValhallaError as error:
                 raise EngineError(error.code, error.message) from error
+        return msgspec.json.decode(response_json, type=response_type)
 
     @contextmanager
     def _acquire_actor(self) -> Iterator[Actor]:

@@ -4,7 +4,7 @@ from datetime import UTC, date, datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.orm import Session
 
 from clearway.errors import ErrorCode, InvalidInputError, NotFoundError
@@ -19,6 +19,11 @@ from clearway.services.passes.pass_types import format_pass_type
 MAX_PASS_COUNT = 50
 EXPIRING_PERIOD = timedelta(days=7)
 RENEWAL_PERIOD = timedelta(days=365)
+
+_SELECT_VALID_PASSES = select(PassRow.kind, PassRow.region).where(
+    PassRow.user_id == bindparam("user_id"),
+    PassRow.valid_until.is_(None) | (PassRow.valid_until >= bindparam("day")),
+)
 
 
 def list_passes(session: Session, now: datetime, user: UserRow) -> list[Pass]:
@@ -61,10 +66,8 @@ def list_held_pass_types(session: Session, user: UserRow | None, day: date) -> s
     """Return the types of the user's passes that are valid on `day`."""
     if user is None:
         return set()
-    query = select(PassRow.kind, PassRow.region).where(
-        PassRow.user_id == user.id, PassRow.valid_until.is_(None) | (PassRow.valid_until >= day)
-    )
-    return {format_pass_type(kind, region) for kind, region in session.execute(query)}
+    rows = session.connection().execute(_SELECT_VALID_PASSES, {"user_id": user.id, "day": day})
+    return {format_pass_type(kind, region) for kind, region in rows}
 
 
 def delete_unrenewed_passes(session: Session, now: datetime) -> None:

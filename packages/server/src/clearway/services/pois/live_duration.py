@@ -1,5 +1,7 @@
 """Times a given geometry as the engine's route search would, so that the two are comparable."""
 
+from typing import Any
+
 import numpy as np
 
 from clearway.services.engine.routing_engine import JsonObject, RoutingEngine
@@ -22,7 +24,8 @@ def measure_live_duration_s(engine: RoutingEngine, line: Line) -> float:
             "costing_options": COSTING_OPTIONS,
             "date_time": {"type": 0},
             "filters": {"action": "include", "attributes": TIMING_ATTRIBUTES},
-        }
+        },
+        dict[str, Any],
     )
     return sum(map(_compute_edge_duration_s, trace["edges"]))
 

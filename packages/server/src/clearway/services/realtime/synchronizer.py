@@ -8,7 +8,7 @@ from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.orm import Session, sessionmaker
 
 from clearway.clock import Clock
-from clearway.services.auth.sessions import load_chosen_countries
+from clearway.services.auth.sessions import load_session_users
 from clearway.services.features import CountryRules, load_country_rules
 from clearway.services.realtime.client import CloseCode
 from clearway.services.realtime.hub import Hub
@@ -77,7 +77,8 @@ class HubSynchronizer:
 
     def _load_countries(self, session_ids: set[UUID]) -> dict[UUID, str | None]:
         with self._session_factory() as session:
-            return load_chosen_countries(session, self._clock(), session_ids)
+            users = load_session_users(session, self._clock(), session_ids)
+            return {session_id: user.country for session_id, user in users.items()}
 
     def _load_rules(self) -> CountryRules:
         with self._session_factory() as session:

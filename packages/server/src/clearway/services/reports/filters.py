@@ -35,7 +35,7 @@ def is_allowed(chosen_country: str | None) -> ColumnElement[bool]:
     )
 
 
-def is_reported_by(user_id: UUID) -> ColumnElement[bool]:
+def is_reported_by(user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
     return ReportRow.id.in_(
         select(ObservationRow.report_id).where(ObservationRow.user_id == user_id)
     )

@@ -6,7 +6,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-import orjson
+import msgspec
 from shapely import LineString
 from sqlalchemy import (
     ColumnElement,
@@ -44,6 +44,9 @@ SAMPLE_GRID_SIZE = 8
 VERTICES_PER_LINE_PART = 16
 
 _FIELD_ALIASES = [field.alias for field in Report.model_fields.values()]
+_SELECT_OWN_CLOSURES = select(ReportRow).where(
+    ReportRow.type == "closure", is_active(bindparam("now")), is_reported_by(bindparam("user_id"))
+)
 
 
 def list_reports_as_json(
@@ -60,7 +63,7 @@ def list_reports_as_json(
         sample = _fetch_area_rows(session, _build_sample_query(chosen_country), now, bbox)
         rows = list({row.id: row for row in rows[:MAX_LISTED_REPORTS] + sample}.values())
     reports = [dict(zip(_FIELD_ALIASES, row, strict=True)) for row in rows]
-    return orjson.dumps({"reports": reports, "isTruncated": is_truncated}, option=orjson.OPT_UTC_Z)
+    return msgspec.json.encode({"reports": reports, "isTruncated": is_truncated})
 
 
 def _fetch_area_rows(
@@ -142,11 +145,7 @@ def _build_line_query(chosen_country: str | None) -> Select[ReportRow]:
 
 def list_own_closures(session: Session, now: datetime, user_id: UUID) -> Sequence[ReportRow]:
     """Return the closures that the user reported and that are still active at `now`."""
-    return session.scalars(
-        select(ReportRow).where(
-            ReportRow.type == "closure", is_active(now), is_reported_by(user_id)
-        )
-    ).all()
+    return session.scalars(_SELECT_OWN_CLOSURES, {"now": now, "user_id": user_id}).all()
 
 
 def get_report(session: Session, report_id: UUID, chosen_country: str | None) -> ReportRow:

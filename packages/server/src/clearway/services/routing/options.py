@@ -5,7 +5,6 @@ from collections.abc import Sequence
 from uuid import UUID, uuid4
 
 from clearway.models.reports import ReportRow
-from clearway.models.routing import RouteRow
 from clearway.schemas.navigation.route_requests import RouteRequest
 from clearway.schemas.navigation.routes import Route, RouteOptions
 from clearway.services.routing.context import RoutingContext
@@ -30,29 +29,33 @@ def find_route_options(
     candidates = find_candidates(context, request)
     paths = [candidate.path for candidate in candidates]
     reports = load_nearby_reports(context, paths, candidates[0].schedule.depart_at)
-    routes = []
-    rows = []
-    for candidate, via in zip(candidates, _choose_via_names(candidates), strict=True):
-        row = RouteRow(
-            id=uuid4(),
-            user_id=context.user.id if context.user else None,
-            trip_id=trip_id,
-            leg_polylines=[leg.path.polyline for leg in candidate.legs],
-            avoid_tolls=request.avoid_tolls,
-            avoid_highways=request.avoid_highways,
-            uses_hov=any(edge.is_hov for edge in candidate.path.edges),
-            last_used_at=context.now,
-        )
-        rows.append(row)
-        routes.append(_build_route(context, candidate, row, via, reports))
-    store_routes(context.session, rows)
+    routes = [
+        _build_route(context, candidate, trip_id, via, reports)
+        for candidate, via in zip(candidates, _choose_via_names(candidates), strict=True)
+    ]
+    store_routes(
+        context.session,
+        [
+            {
+                "id": route.id,
+                "user_id": context.user.id if context.user else None,
+                "trip_id": trip_id,
+                "leg_polylines": [leg.path.polyline for leg in candidate.legs],
+                "avoid_tolls": request.avoid_tolls,
+                "avoid_highways": request.avoid_highways,
+                "uses_hov": any(edge.is_hov for edge in candidate.path.edges),
+                "last_used_at": context.now,
+            }
+            for route, candidate in zip(routes, candidates, strict=True)
+        ],
+    )
     return RouteOptions(routes=routes, warnings=list_warnings(context, request, candidates))
 
 
 def _build_route(
     context: RoutingContext,
     candidate: Candidate,
-    row: RouteRow,
+    trip_id: UUID | None,
     via: str,
     nearby_reports: Sequence[ReportRow],
 ) -> Route:
@@ -64,8 +67,8 @@ def _build_route(
     return Route(
         **dict(road_path),
         **dict(build_conditions(path, schedule, candidate.closed_edges, nearby_reports)),
-        id=row.id,
-        trip_id=row.trip_id,
+        id=uuid4(),
+        trip_id=trip_id,
         via=via,
         duration_s=schedule.duration_s,
         depart_at=schedule.depart_at,

@@ -6,6 +6,7 @@ from itertools import groupby
 from typing import NamedTuple
 
 import numpy as np
+from msgspec.structs import replace
 
 from clearway.services.engine.path_edges import PathEdge, trace_path_edges
 from clearway.services.engine.routing_engine import RoutingEngine
@@ -39,7 +40,7 @@ def join_legs(legs: Sequence[GraphPath]) -> GraphPath:
     line = Line(np.vstack([leg.line.coordinates for leg in legs]))
     start_indices = np.cumsum([0] + [len(leg.line.coordinates) for leg in legs[:-1]]).tolist()
     edges = [
-        edge._replace(start_m=leg_start_m + edge.start_m, end_m=leg_start_m + edge.end_m)
+        replace(edge, start_m=leg_start_m + edge.start_m, end_m=leg_start_m + edge.end_m)
         for leg, leg_start_m in zip(legs, line.offsets_m[start_indices].tolist(), strict=True)
         for edge in leg.edges
     ]

@@ -3,6 +3,8 @@
 from dataclasses import replace
 from uuid import UUID
 
+from msgspec import structs
+
 from clearway.errors import ErrorCode, InvalidInputError, NotFoundError
 from clearway.models.routing import RouteRow
 from clearway.schemas.navigation.route_requests import RouteRefreshRequest
@@ -60,4 +62,5 @@ def _drop_driven_edges(path: GraphPath, offset_m: float) -> GraphPath:
     """Keep the whole line, so that offsets still count from the route's origin."""
     edge = get_edge_at(path.edges, offset_m)
     onward_edges = path.edges[path.edges.index(edge) + 1 :]
-    return replace(path, edges=[edge._replace(start_m=min(offset_m, edge.end_m)), *onward_edges])
+    remainder = structs.replace(edge, start_m=min(offset_m, edge.end_m))
+    return replace(path, edges=[remainder, *onward_edges])

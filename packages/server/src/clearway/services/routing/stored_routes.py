@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import numpy as np
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, delete, insert, select, update
 from sqlalchemy.orm import Session
 
 from clearway.database import enable_asynchronous_commit
@@ -16,6 +16,8 @@ from clearway.services.geometry import Line, decode_polyline
 # Leaves the periodic jobs an hour of the 24 within which routes and trips must be deleted.
 RETENTION_PERIOD = timedelta(hours=23)
 
+_INSERT_ROUTE = insert(RouteRow)
+
 
 def is_accessible_by(table: type[RouteRow | TripRow], user: UserRow | None) -> ColumnElement[bool]:
     """A guest's row stays accessible to that guest after signing in during the drive."""
@@ -23,10 +25,11 @@ def is_accessible_by(table: type[RouteRow | TripRow], user: UserRow | None) -> C
     return is_guest_row | (table.user_id == user.id) if user else is_guest_row
 
 
-def store_routes(session: Session, routes: list[RouteRow]) -> None:
+def store_routes(session: Session, rows: list[dict[str, object]]) -> None:
+    """Insert `rows`, each of which has a value for every column of `RouteRow`."""
     # The app replaces a route that a crash loses.
     enable_asynchronous_commit(session)
-    session.add_all(routes)
+    session.connection().execute(_INSERT_ROUTE, rows)
 
 
 def get_stored_route(session: Session, route_id: UUID, user: UserRow | None) -> RouteRow:

@@ -8,7 +8,7 @@ from typing import NamedTuple
 
 from anyascii import anyascii
 from babel.numbers import is_currency
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -19,6 +19,13 @@ CURRENCY_BY_SYMBOL = {"€": "EUR", "£": "GBP"}
 CHARGE_PATTERN = re.compile(
     r"(?P<prefix>[A-Z]{3}|[€£$])? ?(?P<amount>\d{1,7}(?:\.\d{1,4}|,\d{1,2})?)"
     r" ?(?P<suffix>[A-Z]{3}|[€£$])?(?P<qualifiers>(?:/(?:motorcar|car|vehicle|km))*)"
+)
+
+_SELECT_TARIFFS = select(
+    TollTariffRow.facility, TollTariffRow.basis, TollTariffRow.amount, TollTariffRow.currency
+).where(
+    TollTariffRow.country == bindparam("country"),
+    TollTariffRow.facility.in_(bindparam("facilities", expanding=True)),
 )
 
 
@@ -56,13 +63,9 @@ def upsert_toll_tariffs(
 
 def load_tariffs(session: Session, country: str, facilities: set[str]) -> dict[str, Tariff]:
     """Return the stored tariffs among the normalized `facilities`."""
-    query = select(TollTariffRow).where(
-        TollTariffRow.country == country, TollTariffRow.facility.in_(facilities)
-    )
-    return {
-        row.facility: Tariff(row.facility, row.basis, row.amount, row.currency)
-        for row in session.scalars(query)
-    }
+    parameters = {"country": country, "facilities": list(facilities)}
+    rows = session.connection().execute(_SELECT_TARIFFS, parameters)
+    return {row.facility: Tariff._make(row) for row in rows}
 
 
 def parse_charge(charge: str | None, local_currency: str) -> Tariff | None:

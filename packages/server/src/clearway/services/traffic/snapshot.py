@@ -7,6 +7,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 import numpy as np
+from msgspec import Struct
 
 from clearway.schemas.community.reports import ReportType
 from clearway.schemas.community.traffic import TrafficLevel
@@ -23,7 +24,7 @@ LIVE_FADE_START_S = 1800
 LIVE_FADE_END_S = 5400
 
 
-class EdgeTiming(NamedTuple):
+class EdgeTiming(Struct):
     duration_s: float
     """Includes the transition to the next edge."""
     clear_duration_s: float
@@ -36,16 +37,10 @@ class EdgeTiming(NamedTuple):
 
 class PathTiming(NamedTuple):
     edges: list[EdgeTiming]
+    duration_s: float
+    clear_duration_s: float
     has_history: bool
     """False when nothing has been learned for the path at the time of travel."""
-
-    @property
-    def duration_s(self) -> float:
-        return sum(edge.duration_s for edge in self.edges)
-
-    @property
-    def clear_duration_s(self) -> float:
-        return sum(edge.clear_duration_s for edge in self.edges)
 
 
 class Closure(NamedTuple):
@@ -69,7 +64,7 @@ class TrafficSnapshot:
         """Time a trip that starts now (None), or a planned one, which ignores live speeds."""
         engine_s = np.array(
             [
-                compute_duration_s(edge.length_m, edge.speed_kph) + edge.transition_s
+                compute_duration_s(edge.length_m, edge.speed_kph) + edge.end_junction.transition_s
                 for edge in edges
             ]
         )
@@ -90,7 +85,10 @@ class TrafficSnapshot:
                 duration_s = _apply_condition(edge, condition, duration_s, elapsed_s)
             timings.append(EdgeTiming(duration_s, min(clear_s, duration_s), level, cause))
             elapsed_s += duration_s
-        return PathTiming(timings, has_history=bool(np.any(factors != 1)))
+        clear_duration_s = sum(timing.clear_duration_s for timing in timings)
+        return PathTiming(
+            timings, elapsed_s, clear_duration_s, has_history=bool(np.any(factors != 1))
+        )
 
     def list_closures(self, at: datetime) -> list[Closure]:
         """Return the closures that still block every driver at `at`."""
@@ -122,6 +120,6 @@ def _apply_condition(
     live_s = compute_duration_s(edge.length_m, condition.speed_kph)
     if not condition.is_measured:
         # A report never makes a road faster than it usually is.
-        live_s = max(live_s + edge.transition_s, learned_s)
+        live_s = max(live_s + edge.end_junction.transition_s, learned_s)
     fade = (elapsed_s - LIVE_FADE_START_S) / (LIVE_FADE_END_S - LIVE_FADE_START_S)
     return live_s + (learned_s - live_s) * min(max(fade, 0), 1)

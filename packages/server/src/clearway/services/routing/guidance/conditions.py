@@ -2,7 +2,9 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from itertools import accumulate
 
+import numpy as np
 import shapely
 
 from clearway.models.reports import ReportRow
@@ -44,14 +46,11 @@ def build_conditions(
 
 
 def _build_timeline(edges: Sequence[PathEdge], timing: PathTiming) -> list[tuple[float, float]]:
-    start_m = round(edges[0].start_m, 1)
+    offsets_m = np.round([edges[0].start_m, *(edge.end_m for edge in edges)], 1).tolist()
+    elapsed_times_s = accumulate((edge.duration_s for edge in timing.edges), initial=0.0)
     # Keyed by offset, so that offsets increase strictly even across a zero-length edge.
-    elapsed_by_offset = {start_m: 0.0}
-    elapsed_s = 0.0
-    for edge, edge_timing in zip(edges, timing.edges, strict=True):
-        elapsed_s += edge_timing.duration_s
-        elapsed_by_offset[round(edge.end_m, 1)] = elapsed_s
-    points = list((elapsed_by_offset | {start_m: 0.0}).items())
+    elapsed_by_offset = dict(zip(offsets_m, elapsed_times_s, strict=True)) | {offsets_m[0]: 0.0}
+    points = list(elapsed_by_offset.items())
     if len(points) > 2:
         curve = shapely.linestrings(points)
         simplified = shapely.simplify(curve, TIMELINE_TOLERANCE_S, preserve_topology=False)

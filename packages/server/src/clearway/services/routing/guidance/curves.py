@@ -77,7 +77,7 @@ def _is_sharp_curve(path: GraphPath, apex_m: float, angle_deg: float) -> bool:
     return not (
         any(edge.use != "road" or edge.is_roundabout for edge in edges)
         or any(start_m <= offset_m <= end_m for offset_m in stop_offsets_m)
-        or any(edge.branches and _turns_at(path, edge.end_m) for edge in edges[:-1])
+        or any(edge.end_junction.branches and _turns_at(path, edge.end_m) for edge in edges[:-1])
     )
 
 

@@ -116,11 +116,11 @@ def _is_minor_fork(
     bearing_deg = engine_maneuver["bearing_before"]
     turn_deg = measure_turn_deg(bearing_deg, engine_maneuver["bearing_after"])
     has_equal_branch = any(
-        branch.get("driveability") in ("forward", "both")
-        and branch["use"] not in LINK_USES
-        and ROAD_CLASSES.index(branch["road_class"]) <= ROAD_CLASSES.index(onward.road_class)
-        and abs(measure_turn_deg(bearing_deg, branch["begin_heading"])) <= MAX_FORK_BRANCH_DEG
-        for branch in approach.branches
+        branch.driveability in ("forward", "both")
+        and branch.use not in LINK_USES
+        and ROAD_CLASSES.index(branch.road_class) <= ROAD_CLASSES.index(onward.road_class)
+        and abs(measure_turn_deg(bearing_deg, branch.begin_heading)) <= MAX_FORK_BRANCH_DEG
+        for branch in approach.end_junction.branches
     )
     return (
         not set(approach.names).isdisjoint(onward.names)
@@ -147,7 +147,7 @@ def _build_lane_steps(
     for approach, onward in pairwise(path.edges):
         turn_lanes = context.map_features.turn_lanes.get((approach.way_id, approach.is_forward))
         onward_turn_lanes = context.map_features.turn_lanes.get((onward.way_id, onward.is_forward))
-        if turn_lanes in (None, onward_turn_lanes) or not approach.branches:
+        if turn_lanes in (None, onward_turn_lanes) or not approach.end_junction.branches:
             continue
         junction_m = onward.start_m
         clear_until_m = junction_m + onward.speed_kph / 3.6 * MIN_LANE_STEP_DURATION_S

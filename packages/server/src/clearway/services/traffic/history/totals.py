@@ -6,7 +6,7 @@ from itertools import batched
 from typing import NamedTuple
 from uuid import UUID
 
-import orjson
+import msgspec
 from sqlalchemy import func, select, text
 from sqlalchemy.orm import Session
 
@@ -77,7 +77,7 @@ def add_totals(
             {
                 "region_id": region_id,
                 "now": now,
-                "totals": orjson.dumps([total._asdict() for total in batch]).decode(),
+                "totals": msgspec.json.encode([total._asdict() for total in batch]).decode(),
                 "max_retained_count": MAX_RETAINED_TRAVERSAL_COUNT,
             },
         )

@@ -23,25 +23,30 @@ type Track = Sequence[Fix]
 
 
 def split_into_tracks(fixes: Iterable[Fix]) -> list[Track]:
-    """Sort `fixes` and split them at each gap and each impossible jump."""
+    """Sort `fixes`, split them at each gap and each impossible jump, and downsample them."""
     ordered = sorted({fix.timestamp: fix for fix in fixes}.values())
     if len(ordered) < 2:
         return []
     coordinates = np.array([fix.coordinate for fix in ordered])
-    intervals_s = np.diff([fix.timestamp for fix in ordered])
-    distances_m = measure_distances_m(coordinates[:-1], coordinates[1:])
-    speeds_kph = distances_m / intervals_s * KPH_PER_METER_PER_SECOND
-    is_too_long = np.diff(intervals_s.cumsum() // MAX_TRACK_DURATION_S, prepend=0) > 0
-    is_break = (intervals_s > MAX_FIX_INTERVAL_S) | (speeds_kph > MAX_SPEED_KPH) | is_too_long
-    boundaries = [0, *(np.flatnonzero(is_break) + 1).tolist(), len(ordered)]
-    return [ordered[start:end] for start, end in pairwise(boundaries) if end - start > 1]
+    distances_m = measure_distances_m(coordinates[:-1], coordinates[1:]).tolist()
+    tracks = [[ordered[0]]]
+    for (previous, fix), distance_m in zip(pairwise(ordered), distances_m, strict=True):
+        interval_s = fix.timestamp - previous.timestamp
+        if (
+            interval_s > MAX_FIX_INTERVAL_S
+            or distance_m / interval_s * KPH_PER_METER_PER_SECOND > MAX_SPEED_KPH
+            or fix.timestamp - tracks[-1][0].timestamp >= MAX_TRACK_DURATION_S
+        ):
+            tracks.append([])
+        tracks[-1].append(fix)
+    return [_downsample_track(track) for track in tracks if len(track) > 1]
 
 
 def match_tracks(engine: RoutingEngine, tracks: Iterable[Track]) -> list[Traversal]:
     return [
         traversal
         for track in tracks
-        for traversal in match_fixes(engine, _downsample_track(track))
+        for traversal in match_fixes(engine, track)
         if traversal.duration_s > 0 and measure_speed_kph(traversal) <= MAX_SPEED_KPH
     ]
 

@@ -1,10 +1,12 @@
 """Stores each driver's latest traversal of an edge."""
 
+from collections import defaultdict
 from collections.abc import Collection, Iterable
 from datetime import datetime
+from itertools import chain, zip_longest
 from uuid import UUID
 
-import orjson
+import msgspec
 from sqlalchemy import ARRAY, BigInteger, any_, delete, func, literal, select, text
 from sqlalchemy.orm import Session
 
@@ -28,25 +30,28 @@ _TRAVERSAL_COLUMNS = (
 )
 
 _UPSERT_TRAVERSALS = text("""
+    WITH uploaded AS (
+        SELECT * FROM json_to_recordset(CAST(:traversals AS json)) AS traversal (
+            driver_hash text, adjacent_hashes text[], edge_id bigint, shape text, road_class text,
+            engine_speed_kph smallint, edge_length_m float, transition_s float, start_m float,
+            end_m float, start_timestamp float, end_timestamp float
+        )
+    ),
     -- A row under the driver's hash of an adjacent interval would count as another driver.
-    WITH rotated AS (
-        DELETE FROM edge_traversals
-        WHERE region_id = :region_id
-            AND edge_id = ANY(CAST(:edge_ids AS bigint[]))
-            AND driver_hash IN (:previous_hash, :next_hash)
+    rotated AS (
+        DELETE FROM edge_traversals AS stored USING uploaded
+        WHERE stored.region_id = :region_id
+            AND stored.edge_id = uploaded.edge_id
+            AND stored.driver_hash = ANY(uploaded.adjacent_hashes)
     )
     INSERT INTO edge_traversals AS stored (
         region_id, driver_hash, edge_id, shape, road_class, engine_speed_kph, edge_length_m,
         transition_s, start_m, end_m, started_at, ended_at
     )
     SELECT
-        :region_id, :driver_hash, edge_id, shape, road_class, engine_speed_kph, edge_length_m,
+        :region_id, driver_hash, edge_id, shape, road_class, engine_speed_kph, edge_length_m,
         transition_s, start_m, end_m, to_timestamp(start_timestamp), to_timestamp(end_timestamp)
-    FROM json_to_recordset(CAST(:traversals AS json)) AS batch (
-        edge_id bigint, shape text, road_class text, engine_speed_kph smallint,
-        edge_length_m float, transition_s float, start_m float, end_m float,
-        start_timestamp float, end_timestamp float
-    )
+    FROM uploaded
     ON CONFLICT (region_id, edge_id, driver_hash) DO UPDATE SET
         -- A traversal that resumes an unfinished one extends it; any other replaces it.
         (start_m, started_at) = (
@@ -70,25 +75,38 @@ def store_traversals(
     session: Session,
     now: datetime,
     region_id: UUID,
-    hasher: DriverHasher,
-    traversals: Iterable[Traversal],
+    batches: Iterable[tuple[DriverHasher, Iterable[Traversal]]],
 ) -> None:
-    """Store the longest of `traversals` on each edge. Storing them again changes nothing."""
+    """Store each batch's longest traversal of each edge. Storing a batch again changes nothing."""
+    batches_by_driver = defaultdict(list)
+    for hasher, traversals in batches:
+        batches_by_driver[hasher].append(_build_rows(now, hasher, traversals))
+    # A statement cannot update a row twice, so it takes at most one batch of each driver.
+    for statement_batches in zip_longest(*batches_by_driver.values(), fillvalue=()):
+        session.execute(
+            _UPSERT_TRAVERSALS,
+            {
+                "region_id": region_id,
+                "traversals": msgspec.json.encode(list(chain(*statement_batches))).decode(),
+                "tolerance_m": MIN_MEASURED_DISTANCE_M,
+                "max_gap_s": MAX_FIX_INTERVAL_S,
+            },
+        )
+
+
+def _build_rows(
+    now: datetime, hasher: DriverHasher, traversals: Iterable[Traversal]
+) -> list[dict[str, object]]:
+    hashes = {
+        "driver_hash": hasher.hash_for_time(now),
+        # Includes the next one, because the clock of another worker may be ahead.
+        "adjacent_hashes": [
+            hasher.hash_for_time(now - ROTATION_INTERVAL),
+            hasher.hash_for_time(now + ROTATION_INTERVAL),
+        ],
+    }
     by_edge = {item.edge_id: item for item in sorted(traversals, key=lambda item: item.distance_m)}
-    session.execute(
-        _UPSERT_TRAVERSALS,
-        {
-            "region_id": region_id,
-            "edge_ids": list(by_edge),
-            "traversals": orjson.dumps([item._asdict() for item in by_edge.values()]).decode(),
-            "driver_hash": hasher.hash_for_time(now),
-            "previous_hash": hasher.hash_for_time(now - ROTATION_INTERVAL),
-            # The clock of another worker may be ahead of this one.
-            "next_hash": hasher.hash_for_time(now + ROTATION_INTERVAL),
-            "tolerance_m": MIN_MEASURED_DISTANCE_M,
-            "max_gap_s": MAX_FIX_INTERVAL_S,
-        },
-    )
+    return [item._asdict() | hashes for item in by_edge.values()]
 
 
 def list_traversals(
