@@ -26,10 +26,22 @@ beforeEach(() => {
   TextToSpeech.voices.mockResolvedValue([]);
 });
 
-test('a drive speaks, keeps the screen awake and starts the location service', async () => {
+test('a drive speaks', async () => {
   await startNativeDrive(await startNativeApp());
   expect(TextToSpeech.speak).toHaveBeenCalled();
-  expect(activateKeepAwake).toHaveBeenCalled();
+});
+
+test.each(['android', 'ios'] as const)(
+  'a drive keeps the screen awake on %s',
+  async platform => {
+    setPlatform(platform);
+    await startNativeDrive(await startNativeApp());
+    expect(activateKeepAwake).toHaveBeenCalled();
+  }
+);
+
+test('a drive starts the location service', async () => {
+  await startNativeDrive(await startNativeApp());
   expect(
     jest.mocked(notifee.displayNotification).mock.lastCall?.[0]
   ).toMatchObject({
@@ -81,7 +93,6 @@ test('the position watch continues while only the car’s display is visible', a
 test('iOS posts no notification for the next turn', async () => {
   setPlatform('ios');
   await startNativeDrive(await startNativeApp());
-  expect(activateKeepAwake).toHaveBeenCalled();
   expect(notifee.displayNotification).not.toHaveBeenCalled();
 });
 

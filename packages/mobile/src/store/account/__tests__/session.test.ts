@@ -74,16 +74,35 @@ describe('an unavailable keychain', () => {
   });
 });
 
-test('a 401 signs the user out with a notice', async () => {
-  const { store, server, adapters } = await startSignedInApp();
-  server.respondTo('GET /me/export', () => new Failure(401, 'session_expired'));
+describe('a 401', () => {
+  async function receiveUnauthorizedResponse() {
+    const app = await startSignedInApp();
+    app.server.respondTo(
+      'GET /me/export',
+      () => new Failure(401, 'session_expired')
+    );
+    await app.store.dispatch(api.endpoints.exportUserData.initiate());
+    await flushPromises();
+    return app;
+  }
 
-  void store.dispatch(api.endpoints.exportUserData.initiate());
-  await flushPromises();
+  test('signs the user out', async () => {
+    const { store } = await receiveUnauthorizedResponse();
 
-  expect(selectIsSignedIn(store.getState())).toBe(false);
-  expect(await adapters.secureStorage.readToken()).toBeNull();
-  expect(store.getState().toast.current?.text).toMatch(/session ended/);
+    expect(selectIsSignedIn(store.getState())).toBe(false);
+  });
+
+  test('removes the token from the keychain', async () => {
+    const { adapters } = await receiveUnauthorizedResponse();
+
+    expect(await adapters.secureStorage.readToken()).toBeNull();
+  });
+
+  test('shows a notice', async () => {
+    const { store } = await receiveUnauthorizedResponse();
+
+    expect(store.getState().toast.current?.text).toMatch(/session ended/);
+  });
 });
 
 test('the action that got the 401 names the ended session as its reason', async () => {

@@ -101,3 +101,11 @@ test('a driver outside the region is told where routes exist', async () => {
 
   expect(screen.getByText(/You’re outside Utrecht/)).toBeOnTheScreen();
 });
+
+test('with the system’s location setting off, the map says so', async () => {
+  const { device } = await renderApp();
+
+  act(() => device.isLocationEnabled.set(false));
+
+  expect(screen.getByText(/^Location is off/)).toBeOnTheScreen();
+});
