@@ -1,5 +1,7 @@
 """Runs the real application against a temporary PostgreSQL database."""
 
+import gc
+
 import pytest
 from fastapi.testclient import TestClient
 
@@ -8,6 +10,7 @@ from clearway.database import create_database_engine, migrate_database
 from clearway.jobs.job import run_job
 from clearway.jobs.scheduler import ALL_JOBS
 from clearway.models.base import Base
+from clearway.worker import GC_ALLOCATION_THRESHOLD
 from dev.databases import create_temporary_database
 from tests.support.clock import FakeClock
 from tests.support.settings import create_test_settings
@@ -16,6 +19,28 @@ pytest_plugins = ["tests.support.accounts", "tests.support.regions", "tests.supp
 
 # Migrations fill these tables, so they keep their rows between tests.
 REFERENCE_TABLES = {"feature_availability"}
+DELETE_ALL_ROWS = "; ".join(
+    f'DELETE FROM "{table.name}"'
+    for table in reversed(Base.metadata.sorted_tables)
+    if table.name not in REFERENCE_TABLES
+)
+# A concurrency test fills the pool, and all workers share PostgreSQL's `max_connections`.
+MAX_IDLE_CONNECTION_COUNT = 5
+# Their files start servers or import a city. Started last, one would leave the other workers idle.
+SLOW_DIRECTORIES = {"limits", "operation", "search"}
+
+
+def pytest_collection_modifyitems(items):
+    items.sort(key=lambda item: item.path.parent.name not in SLOW_DIRECTORIES)
+
+
+@pytest.fixture(scope="session", autouse=True)
+def freeze_imported_objects():
+    """As in a production worker, garbage collections skip the imported modules."""
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    yield
+    gc.unfreeze()
 
 
 @pytest.fixture(scope="session")
@@ -27,6 +52,8 @@ def database():
             connection.exec_driver_sql(
                 f"ALTER DATABASE {engine.url.database} SET synchronous_commit = off"
             )
+        # The setting applies only to new connections.
+        engine.dispose()
         yield engine
         engine.dispose()
 
@@ -37,9 +64,9 @@ def settings(database, tmp_path):
         database.url.render_as_string(hide_password=False), tmp_path / "data"
     )
     with database.begin() as connection:
-        for table in reversed(Base.metadata.sorted_tables):
-            if table.name not in REFERENCE_TABLES:
-                connection.execute(table.delete())
+        connection.exec_driver_sql(DELETE_ALL_ROWS)
+    if database.pool.checkedin() > MAX_IDLE_CONNECTION_COUNT:
+        database.pool.dispose()
 
 
 @pytest.fixture
@@ -48,7 +75,10 @@ def clock():
 
 
 @pytest.fixture
-def client(settings, clock, monkeypatch):
+def client(database, settings, clock, monkeypatch):
+    # A new engine would compile every statement again, and each new connection loads PostGIS.
+    monkeypatch.setattr("clearway.runtime.create_database_engine", lambda _url: database)
+    monkeypatch.setattr(database, "dispose", lambda: None)
     # The scheduler follows real time, so in a slow test it would run jobs between two steps.
     monkeypatch.setattr("clearway.jobs.scheduler.ALL_JOBS", ())
     with TestClient(create_app(settings, clock)) as test_client:
