@@ -53,7 +53,9 @@ def _import_fuel_prices(
         records = [record for file in files for record in read_fuel_file(file, now, region)]
         row_count = len(records)
     poi_ids = match_poi_ids(session, "fuel", (record.coordinate for record in records))
-    rows = [
+    matches = [record for record in records if record.coordinate in poi_ids]
+    # A generator, because the rows of a full file would take hundreds of MB at once.
+    rows = (
         FuelPriceRow(
             poi_id=poi_ids[record.coordinate],
             fuel_type=record.fuel_type,
@@ -61,10 +63,9 @@ def _import_fuel_prices(
             currency=region.currency,
             updated_at=record.updated_at,
         )
-        for record in records
-        if record.coordinate in poi_ids
-    ]
-    return _build_summary(row_count, len(rows), store_prices(session, FuelPriceRow, rows))
+        for record in matches
+    )
+    return _build_summary(row_count, len(matches), store_prices(session, FuelPriceRow, rows))
 
 
 def _import_parking_prices(
@@ -72,17 +73,17 @@ def _import_parking_prices(
 ) -> PriceImportSummary:
     records = [record for file in files for record in read_parking_file(file, now, region)]
     poi_ids = match_poi_ids(session, "parking", (record.coordinate for record in records))
-    rows = [
+    matches = [record for record in records if record.coordinate in poi_ids]
+    rows = (
         ParkingPriceRow(
             poi_id=poi_ids[record.coordinate],
             price=record.price,
             currency=region.currency,
             updated_at=record.updated_at,
         )
-        for record in records
-        if record.coordinate in poi_ids
-    ]
-    return _build_summary(len(records), len(rows), store_prices(session, ParkingPriceRow, rows))
+        for record in matches
+    )
+    return _build_summary(len(records), len(matches), store_prices(session, ParkingPriceRow, rows))
 
 
 def _import_toll_tariffs(

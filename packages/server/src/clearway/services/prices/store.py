@@ -1,7 +1,6 @@
 """Writes fuel and parking prices."""
 
 from collections.abc import Iterable
-from operator import attrgetter
 
 from sqlalchemy import inspect
 from sqlalchemy.dialects.postgresql import insert
@@ -15,10 +14,11 @@ def store_prices[Row: (FuelPriceRow, ParkingPriceRow)](
 ) -> int:
     """Store each row unless the same or a newer price exists, and return how many were stored."""
     mapper = inspect(table)
-    newest_by_key = {
-        tuple(mapper.primary_key_from_instance(row)): row
-        for row in sorted(rows, key=attrgetter("updated_at"))
-    }
+    newest_by_key: dict[tuple[str, ...], Row] = {}
+    for row in rows:
+        key = tuple(mapper.primary_key_from_instance(row))
+        if key not in newest_by_key or row.updated_at >= newest_by_key[key].updated_at:
+            newest_by_key[key] = row
     if not newest_by_key:
         return 0
     # Concurrent writers lock rows in key order, so they cannot deadlock.
