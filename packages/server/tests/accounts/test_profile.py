@@ -34,6 +34,14 @@ def test_a_new_account_shares_and_keeps_nothing(client, sign_in):
     assert user.items() >= expected.items()
 
 
+def test_a_new_account_has_a_speed_offset_of_10_percent(client, sign_in):
+    assert client.get("/me", headers=sign_in().headers).json()["speedOffsetPct"] == 10
+
+
+def test_the_speed_offset_can_be_20_percent(update_user):
+    assert update_user(speedOffsetPct=20)["speedOffsetPct"] == 20
+
+
 def test_an_update_changes_only_the_given_fields(update_user):
     before = update_user(units="imperial", country="UY", shareLocation=True)
 
@@ -64,7 +72,13 @@ def test_a_user_cannot_change_their_own_role(update_user):
 
 @pytest.mark.parametrize(
     "changes",
-    [{"speedOffsetPct": 21}, {"displayName": " "}, {"displayName": "a\0"}, {"country": "Uruguay"}],
+    [
+        {"speedOffsetPct": -1},
+        {"speedOffsetPct": 21},
+        {"displayName": " "},
+        {"displayName": "a\0"},
+        {"country": "Uruguay"},
+    ],
 )
 def test_an_invalid_value_is_refused(client, sign_in, changes):
     response = client.patch("/me", json=changes, headers=sign_in().headers)

@@ -38,6 +38,12 @@ def test_planned_time_must_lie_within_the_next_7_days(scenario, clock, field, of
     assert response.json().get("code") == expected
 
 
+def test_the_present_instant_is_not_a_planned_time(scenario, clock):
+    response = scenario.post_itinerary("AD", departAt=clock().isoformat())
+
+    assert response.json().get("code") == "planned_time_in_past"
+
+
 def test_departure_and_arrival_time_exclude_each_other(scenario, clock):
     time = (clock() + timedelta(days=1)).isoformat()
 
