@@ -40,7 +40,7 @@ test('6 s at 80 m off route bring a new route and a new ETA', async ({
   );
 });
 
-test('three drivers crawling ahead turn the road red and reroute a fourth', async ({
+test('three slow drivers ahead show as heavy traffic and reroute a fourth', async ({
   openPhone,
 }) => {
   const phone = await openPhone();
@@ -70,6 +70,10 @@ test('a confirmed closure ahead reroutes without waiting for a refresh', async (
   const { page } = phone;
   await startAirportDrive(phone);
   const pose = getPoseAt(await getActiveRoute(phone), 1800);
+  // The app repeats its request after 5 s of fixes, in case the socket has
+  // delivered the closure before routing applied it.
+  await phone.setSpeed(0);
+  await phone.resumeClock();
 
   await reportAsAnotherDriver(page, { type: 'closure', ...pose });
   await reportAsAnotherDriver(page, { type: 'closure', ...pose });

@@ -5,10 +5,12 @@ import { decodePath, getPointAt } from '../../src/guidance/geometry';
 import type { Route } from '../../src/services/api.generated';
 import { createEmail, createSession } from '../support/sessions';
 
-const CRAWL = { startM: 6600, speedMps: 2, intervalS: 5, fixCount: 120 };
+const SLOW_DRIVE = { startM: 6600, speedMps: 2, intervalS: 5, fixCount: 120 };
+/** Beyond the route's usual delay, which depends on the time of day. */
+const MIN_ADDED_DELAY_S = 300;
 
-/** A new driver uploads ten minutes at walking pace along `route`. */
-async function uploadCrawl(page: Page, route: Route): Promise<void> {
+/** A new driver uploads the fixes of `SLOW_DRIVE` along `route`. */
+async function uploadSlowDrive(page: Page, route: Route): Promise<void> {
   const { token } = await createSession(page.request, createEmail());
   const headers = { Authorization: `Bearer ${token}` };
   await page.request.patch('/api/me', {
@@ -17,7 +19,7 @@ async function uploadCrawl(page: Page, route: Route): Promise<void> {
   });
 
   const path = decodePath(route.geometry);
-  const { startM, speedMps, intervalS, fixCount } = CRAWL;
+  const { startM, speedMps, intervalS, fixCount } = SLOW_DRIVE;
   const fixes = Array.from({ length: fixCount }, (_, index) => ({
     ...getPointAt(path, startM + index * intervalS * speedMps),
     recordedAt: new Date(
@@ -29,9 +31,9 @@ async function uploadCrawl(page: Page, route: Route): Promise<void> {
   ).toBeOK();
 }
 
-/** Three drivers crawl along `route`. Resolves once routing knows of the jam. */
+/** Three drivers move slowly along `route`. Resolves once routing knows of the jam. */
 export async function createJam(page: Page, route: Route): Promise<void> {
-  await Promise.all([1, 2, 3].map(() => uploadCrawl(page, route)));
+  await Promise.all([1, 2, 3].map(() => uploadSlowDrive(page, route)));
   const { points } = decodePath(route.geometry);
   const data = { origin: points[0], destination: points.at(-1), offsetM: 0 };
   await expect
@@ -42,5 +44,5 @@ export async function createJam(page: Page, route: Route): Promise<void> {
       );
       return (await response.json()).current.trafficDelayS;
     })
-    .toBeGreaterThan(300);
+    .toBeGreaterThan(route.trafficDelayS + MIN_ADDED_DELAY_S);
 }

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { DEMO_POSES } from '../../dev/device/demoPoses';
 import type { LatLng } from '../../src/services/api.generated';
 import { expect, test } from '../support/fixtures';
-import { projectPosition } from '../support/mapSteps';
+import { listDrawnFeatures, projectPosition } from '../support/mapSteps';
 import { findButton, tapButton } from '../support/screenSteps';
 import { chooseFirstResult, openPreview } from './planningSteps';
 
@@ -39,4 +39,14 @@ test('without location permission, routes start at a manual point and Go is disa
 
   await expect(findButton(page, /^From Estadio Centenario/)).toBeVisible();
   await expect(findButton(page, 'Go')).toBeDisabled();
+});
+
+test.describe('with the demo basemap', () => {
+  test.use({ hasBlankBasemap: false });
+
+  test('the map draws the streets around the device', async ({ openPhone }) => {
+    const { page } = await openPhone();
+
+    await expect.poll(() => listDrawnFeatures(page, 'street')).not.toEqual([]);
+  });
 });

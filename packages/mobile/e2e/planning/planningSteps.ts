@@ -6,7 +6,7 @@ import { goBack, tapButton } from '../support/screenSteps';
 export const AIRPORT_QUERY = 'Aeropuerto de Carrasco';
 export const ZONE_DESTINATION_QUERY = 'Plaza Cagancha';
 
-export const getSearchResults = (page: Page): Locator =>
+const getSearchResults = (page: Page): Locator =>
   page.getByRole('group', { name: 'Results' });
 
 const getRouteList = (page: Page): Locator =>

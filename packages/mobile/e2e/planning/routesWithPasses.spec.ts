@@ -9,6 +9,7 @@ import {
   openMenuPage,
   tapButton,
 } from '../support/screenSteps';
+import { createEmail } from '../support/sessions';
 import {
   chooseDestination,
   getRouteCards,
@@ -19,10 +20,9 @@ import {
 
 const HOV_DESTINATION_QUERY = 'Fortaleza General Artigas';
 
-/** From the note on a hidden route, as a guest, back to Route Preview. */
+/** From the note on a hidden route, back to Route Preview. */
 async function addMissingPass(page: Page): Promise<void> {
   await tapButton(page, 'Add pass');
-  await completeSignIn(page);
   await tapButton(page, 'Save pass');
 }
 
@@ -36,7 +36,9 @@ test('an HOV route is selectable with a pass, and hidden once the pass is delete
   await expect(note).toBeVisible();
   await expect(hovCards).toHaveCount(0);
 
-  await addMissingPass(page);
+  await tapButton(page, 'Add pass');
+  await completeSignIn(page);
+  await tapButton(page, 'Save pass');
   await hovCards.first().click();
   await expect(hovCards.first()).toBeChecked();
   await expect(note).toBeHidden();
@@ -54,7 +56,10 @@ test('an HOV route is selectable with a pass, and hidden once the pass is delete
 test('a zone pass opens the routes into a restricted zone', async ({
   openPhone,
 }) => {
-  const { page } = await openPhone({ pose: DEMO_POSES.tresCruces });
+  const { page } = await openPhone({
+    pose: DEMO_POSES.tresCruces,
+    signedInAs: createEmail(),
+  });
   await chooseDestination(page, ZONE_DESTINATION_QUERY);
   await expect(findButton(page, 'Park at its edge')).toBeVisible();
   await expect(findButton(page, 'Go')).toBeDisabled();
@@ -71,6 +76,7 @@ test('a vignette opens its road, which then counts as toll-free', async ({
   const { page } = await openPhone({
     pose: { lat: -34.86, lng: -56.25, headingDeg: 0 },
     preferences: { useHov: false },
+    signedInAs: createEmail(),
   });
   await chooseDestination(page, '-34.816, -56.255');
   await expect(page.getByText(/needs: Ruta 5 .* vignette/)).toBeVisible();

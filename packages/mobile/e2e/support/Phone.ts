@@ -36,6 +36,11 @@ export class Phone {
     }, seconds);
   }
 
+  /** The device then emits one fix per real second. */
+  resumeClock(): Promise<void> {
+    return this.evaluate(({ car }) => car.timeRate.set(1));
+  }
+
   /** Null follows the speed limit on a route, and parks without one. */
   setSpeed(speedKph: number | null): Promise<void> {
     return this.evaluate(({ car }, value) => car.speedKph.set(value), speedKph);

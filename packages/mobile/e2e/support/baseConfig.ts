@@ -9,6 +9,10 @@ const PREVIEW_PORT = process.env.E2E_PREVIEW_PORT ?? '5174';
 const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 const MOBILE_DIRECTORY = path.resolve(__dirname, '../..');
 
+const API_COMMAND = 'poetry -C ../server run python -m dev --browser-tests';
+const PREVIEW_COMMAND =
+  'vite build --config dev/vite.config.mts --logLevel error && vite preview --config dev/vite.config.mts --logLevel silent';
+
 const DISABLED_CHROMIUM_FEATURES = [
   // Each of these starts an unused renderer process for every browser context.
   'SpareRendererForSitePerProcess',
@@ -53,24 +57,21 @@ export function createBaseConfig(
         ],
       },
     },
-    webServer: [
-      {
-        command: 'poetry run python -m dev --browser-tests',
-        cwd: path.join(MOBILE_DIRECTORY, '../server'),
-        env: { API_PORT, API_HOST: '127.0.0.1', ...serverEnvironment },
-        url: `http://127.0.0.1:${API_PORT}/ready`,
-        timeout: 300_000,
-        gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 },
-      },
-      {
-        command:
-          'vite build --config dev/vite.config.mts --logLevel error && vite preview --config dev/vite.config.mts --logLevel silent',
-        cwd: MOBILE_DIRECTORY,
+    webServer: {
+      // Playwright would start a list of servers one after the other.
+      command: `concurrently --kill-others --raw "${API_COMMAND}" "${PREVIEW_COMMAND}"`,
+      cwd: MOBILE_DIRECTORY,
+      env: {
+        API_HOST: '127.0.0.1',
+        API_PORT,
+        PREVIEW_PORT,
         // React reports its warnings only in a development build.
-        env: { API_PORT, PREVIEW_PORT, NODE_ENV: 'development' },
-        url: PREVIEW_URL,
-        timeout: 300_000,
+        NODE_ENV: 'development',
+        ...serverEnvironment,
       },
-    ],
+      url: `${PREVIEW_URL}/api/ready`,
+      timeout: 300_000,
+      gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 },
+    },
   };
 }
