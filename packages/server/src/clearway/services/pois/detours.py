@@ -8,20 +8,13 @@ from functools import reduce
 from operator import or_
 from typing import NamedTuple
 
-import shapely
 import structlog
 
 from clearway.models.routing import RouteRow
 from clearway.schemas.common import LatLng
 from clearway.schemas.navigation.route_requests import RouteRequest
 from clearway.services.engine.routing_engine import MAX_ACTOR_COUNT, EngineError, JsonObject
-from clearway.services.geometry import (
-    METERS_PER_DEGREE,
-    Coordinate,
-    Line,
-    Projection,
-    encode_polyline,
-)
+from clearway.services.geometry import Coordinate, Line, Projection, encode_polyline
 from clearway.services.passes.vignettes import list_vignette_schemes
 from clearway.services.pois.live_duration import measure_live_duration_s
 from clearway.services.reports.queries import list_own_closures
@@ -43,7 +36,6 @@ SECTION_MARGIN_M = 10_000
 SECTION_GRID_M = 2500
 BEARING_CHORD_M = 5
 SNAP_CUTOFF_M = 300
-ON_ROUTE_TOLERANCE_M = 1
 MAX_SEARCH_COUNT = 4
 THREAD_COUNT = MAX_ACTOR_COUNT - 1
 
@@ -162,19 +154,17 @@ class DetourTimer:
     def _list_needed_exclusions(self, trip: JsonObject, section_line: Line) -> list[Exclusions]:
         """Where the route's section violates a constraint, its detours may violate it too."""
         polylines = [leg["shape"] for leg in trip["legs"]]
-        violations = self._find_violations(
-            [polyline for polyline in polylines if self._needs_trace(polyline, section_line)]
-        )
+        violations = self._find_violations(list(filter(self._needs_trace, polylines)))
         if not violations:
             return []
         accepted = self._find_violations([encode_polyline(section_line.coordinates)])
         return [violations[constraint] for constraint in violations.keys() - accepted.keys()]
 
-    def _needs_trace(self, polyline: str, section_line: Line) -> bool:
-        """Traces cost more than the search, so only legs that can add a violation get one."""
-        leg = Line.from_polyline(polyline)
-        enters_zone = any(zone.area.intersects(leg.shape) for zone in self._zones)
-        return (enters_zone or self._has_road_constraints) and not _follows_line(leg, section_line)
+    def _needs_trace(self, polyline: str) -> bool:
+        """A trace is costly, so only a leg that can violate a constraint gets one."""
+        return self._has_road_constraints or any(
+            zone.area.intersects(Line.from_polyline(polyline).shape) for zone in self._zones
+        )
 
     def _find_violations(self, polylines: list[str]) -> dict[Constraint, Exclusions]:
         violations: dict[Constraint, Exclusions] = defaultdict(Exclusions)
@@ -194,12 +184,6 @@ def _has_road_constraints(context: RoutingContext, route: RouteRow) -> bool:
         or list_vignette_schemes(context.session, context.region.country)
         or (context.user and list_own_closures(context.session, context.now, context.user.id))
     )
-
-
-def _follows_line(leg: Line, line: Line) -> bool:
-    midpoints = shapely.points((leg.coordinates[:-1] + leg.coordinates[1:]) / 2)
-    tolerance_deg = ON_ROUTE_TOLERANCE_M / METERS_PER_DEGREE
-    return bool(shapely.dwithin(line.shape, midpoints, tolerance_deg).all())
 
 
 def _create_location(coordinate: Coordinate) -> JsonObject:
