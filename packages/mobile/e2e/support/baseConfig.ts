@@ -44,6 +44,8 @@ export function createBaseConfig(
       actionTimeout: 30_000,
       // Without a GPU, every animated frame of the map is drawn in software.
       contextOptions: { reducedMotion: 'reduce' },
+      // Vite would compress the whole bundle again for every page load.
+      extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
       screenshot: 'only-on-failure',
       launchOptions: {
         executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
