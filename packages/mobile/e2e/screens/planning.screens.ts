@@ -60,6 +60,14 @@ test('map and search @readme', async ({ openPhone }) => {
   await captureScreen(page, 'search-empty');
   await typeQuery(page, 'carrasco');
   await captureScreen(page, 'search-results');
+  await page
+    .getByRole('button', { name: /^Save / })
+    .first()
+    .click();
+  await page.getByRole('button', { name: /is saved/ }).click();
+  await captureScreen(page, 'search-delete-saved');
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByRole('button', { name: /is saved/ })).toBeHidden();
   await phone.setOnline(false);
   await typeQuery(page, 'carrasco hotel');
   await captureScreen(page, 'search-offline');

@@ -3,7 +3,9 @@
 import { DEMO_POSES } from '../../dev/device/demoPoses';
 import { driveToOffset, startAirportDrive } from '../driving/driveSteps';
 import {
+  AIRPORT_QUERY,
   chooseDestination,
+  openPreview,
   ZONE_DESTINATION_QUERY,
 } from '../planning/planningSteps';
 import {
@@ -40,6 +42,21 @@ test('along the route', async ({ openPhone }) => {
   await expect(getStopRows(page).first()).toContainText('kW');
   await findButton(page, 'Any plug').click();
   await captureScreen(page, 'stops-charging');
+});
+
+test('a trip with the maximum stop count', async ({ openPhone }) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await openPreview(page, AIRPORT_QUERY);
+  const { lat, lng } = STATION_POSE;
+  await phone.evaluate(
+    ({ store }, stops) =>
+      store.dispatch({ type: 'plan/stopsChanged', payload: stops }),
+    Array(8).fill({ lat, lng, name: 'Station', address: '', category: 'fuel' })
+  );
+  await findButton(page, 'Along your route').click();
+  await expect(getStopRows(page).first()).toBeVisible();
+  await captureScreen(page, 'stops-trip-full');
 });
 
 test('on a drive', async ({ openPhone }) => {

@@ -50,7 +50,10 @@ async function captureTheme(
   axe: AxeBuilder
 ): Promise<void> {
   await waitUntilDrawn(page);
-  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+  await page.screenshot({
+    path: path.join(OUTPUT_DIRECTORY, fileName),
+    animations: 'disabled',
+  });
   expect
     .soft(await listSeriousViolations(axe), `axe on ${fileName}`)
     .toEqual([]);
