@@ -2,6 +2,7 @@
 // them. Run it after changing a report type's icon or color.
 
 import path from 'node:path';
+import openApi from '../../server/openapi.json';
 import {
   getAlertAppearance,
   REPORT_TYPES,
@@ -18,13 +19,7 @@ import {
 import { writeImageModule } from './writeImageModule';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../src/assets/markers');
-const HAZARD_KINDS: HazardKind[] = [
-  'camera_speed',
-  'camera_redlight',
-  'speed_bump',
-  'railway_crossing',
-  'sharp_curve',
-];
+const HAZARD_KINDS = openApi.components.schemas.HazardKind.enum as HazardKind[];
 const { white, blue, red, ink } = palette;
 
 const drawSvg = (width: number, height: number, content: string): string => `
