@@ -167,6 +167,6 @@ def test_no_probe_causes_a_server_error(check_request, client, clock, sign_in, r
 
     with capture_logs() as log_entries:
         check_request("POST", "/traffic/probes", {"fixes": fixes})
-        client.app.state.upload_queue.flush_uploads()
+        client.portal.call(client.app.state.upload_queue.flush_uploads)
 
     assert "probe_ingestion_failed" not in [entry["event"] for entry in log_entries]

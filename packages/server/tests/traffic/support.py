@@ -57,7 +57,7 @@ class TrafficScenario:
     def upload_fixes(self, fixes, driver=None):
         headers = (driver or self.sign_in(share_location=True)).headers
         response = self.client.post("/traffic/probes", json={"fixes": fixes}, headers=headers)
-        self.client.app.state.upload_queue.flush_uploads()
+        self.client.portal.call(self.client.app.state.upload_queue.flush_uploads)
         return response
 
     def drive_along(self, nodes, speed_kph, driver_count=3, end_at=None):

@@ -7,16 +7,14 @@ import pytest
 from fastapi.testclient import TestClient
 
 from clearway.app import create_app
-from clearway.errors import UnavailableError
 from clearway.services.traffic.probes import upload_queue
-from clearway.services.traffic.probes.upload_queue import MAX_QUEUED_UPLOAD_COUNT, UploadQueue
 from tests.support.waiting import wait_until
 from tests.traffic.support import FREE_KPH, list_stored_traversals
 
 
 @pytest.fixture
-def manually_flushed_client(settings, clock, scenario, monkeypatch):
-    """A second worker, not yet started, whose periodic flush never comes."""
+def unflushed_client(settings, clock, scenario, monkeypatch):
+    """A second worker, not yet started, that flushes its queue only at shutdown."""
     monkeypatch.setattr(upload_queue, "FLUSH_INTERVAL_S", 3600)
     return TestClient(create_app(settings, clock))
 
@@ -33,10 +31,10 @@ def test_accepted_upload_is_stored_in_the_background(scenario, client, sign_in, 
     assert len(list_stored_traversals(runtime)) == 1
 
 
-def test_shutdown_stores_the_queued_uploads(scenario, manually_flushed_client, sign_in, runtime):
+def test_shutdown_stores_the_queued_uploads(scenario, unflushed_client, sign_in, runtime):
     fixes = scenario.create_fixes("13", FREE_KPH)
 
-    with manually_flushed_client as client:
+    with unflushed_client as client:
         for _ in range(2):
             post_fixes(client, fixes, sign_in(share_location=True))
 
@@ -44,11 +42,11 @@ def test_shutdown_stores_the_queued_uploads(scenario, manually_flushed_client, s
 
 
 def test_batches_of_one_driver_in_one_flush_are_joined(
-    scenario, manually_flushed_client, sign_in, runtime
+    scenario, unflushed_client, sign_in, runtime
 ):
     driver, fixes = sign_in(share_location=True), scenario.create_fixes("13", FREE_KPH)
 
-    with manually_flushed_client as client:
+    with unflushed_client as client:
         post_fixes(client, fixes[:7], driver)
         post_fixes(client, fixes[6:], driver)
 
@@ -66,13 +64,17 @@ def test_concurrent_uploads_are_each_authorized_as_their_own_driver(scenario, cl
     assert [response.status_code for response in responses] == [202, 403] * 8
 
 
-def test_full_queue_refuses_an_upload():
-    queue = UploadQueue(ingest_uploads=list)
-    for index in range(MAX_QUEUED_UPLOAD_COUNT):
-        queue.add_upload(index)
+def test_upload_is_refused_while_the_queue_stays_full(
+    scenario, unflushed_client, sign_in, monkeypatch
+):
+    monkeypatch.setattr(upload_queue, "MAX_QUEUED_UPLOAD_COUNT", 1)
+    monkeypatch.setattr(upload_queue, "FULL_QUEUE_TIMEOUT_S", 0.01)
+    driver, fixes = sign_in(share_location=True), scenario.create_fixes("13", FREE_KPH)
 
-    with pytest.raises(UnavailableError, match="500 probe batches"):
-        queue.add_upload("excess")
+    with unflushed_client as client:
+        responses = [post_fixes(client, fixes, driver) for _ in range(2)]
+
+    assert [response.status_code for response in responses] == [202, 503]
 
 
 def test_ingestion_continues_after_a_failed_flush(scenario, client, sign_in, monkeypatch):

@@ -47,4 +47,4 @@ async def upload_probes(body: ProbeBatch, request: Request, session_id: SessionI
     user = await user_loader.get_user(session_id)
     runtime.rate_limiter.consume(UPLOAD_LIMIT, str(user.id))
     upload = accept_fixes(runtime.clock(), state.settings.jwt_secret, user, body.fixes)
-    upload_queue.add_upload(upload)
+    await upload_queue.add_upload(upload)

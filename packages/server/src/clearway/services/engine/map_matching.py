@@ -2,6 +2,7 @@
 
 import sys
 from collections.abc import Iterator, Sequence
+from itertools import accumulate
 from typing import NamedTuple
 
 import numpy as np
@@ -153,21 +154,19 @@ def _time_edges(
     engine: RoutingEngine, trace_edges: list[_MatchedEdge], points: list[_MatchedPoint]
 ) -> Iterator[Traversal]:
     """Assume a constant speed between consecutive `points`."""
-    edge_indices, edge_fractions, timestamps = map(np.array, zip(*points, strict=True))
-    edges = trace_edges[edge_indices[0] : edge_indices[-1] + 1]
+    first_index = points[0].edge_index
+    edges = trace_edges[first_index : points[-1].edge_index + 1]
     shape_reader = get_shape_reader(engine)
     shapes = [shape_reader.get_shape(edge.id) for edge in edges]
-    node_offsets_m = np.cumsum([0, *(shape.length_m for shape in shapes)])
-    point_offsets_m = np.maximum.accumulate(
-        np.interp(
-            edge_indices - edge_indices[0] + edge_fractions, range(len(edges) + 1), node_offsets_m
-        )
-    )
+    node_offsets_m = [0.0, *accumulate(shape.length_m for shape in shapes)]
+    positions = [point.edge_index - first_index + point.edge_fraction for point in points]
+    offsets_m = np.interp(positions, range(len(node_offsets_m)), node_offsets_m).tolist()
+    # GPS noise can put a point behind the previous one.
+    point_offsets_m = list(accumulate(offsets_m, max))
+    timestamps = [point.timestamp for point in points]
     inner_timestamps = np.interp(node_offsets_m[1:-1], point_offsets_m, timestamps).tolist()
-    node_timestamps = [points[0].timestamp, *inner_timestamps, points[-1].timestamp]
-    covered_offsets_m = node_offsets_m.clip(point_offsets_m[0], point_offsets_m[-1])
-    starts_m = (covered_offsets_m[:-1] - node_offsets_m[:-1]).tolist()
-    ends_m = (covered_offsets_m[1:] - node_offsets_m[:-1]).tolist()
+    node_timestamps = [timestamps[0], *inner_timestamps, timestamps[-1]]
+    covered_offsets_m = [point_offsets_m[0], *node_offsets_m[1:-1], point_offsets_m[-1]]
     for index, (edge, shape) in enumerate(zip(edges, shapes, strict=True)):
         yield Traversal(
             edge_id=edge.id,
@@ -176,8 +175,8 @@ def _time_edges(
             engine_speed_kph=edge.speed_kph or MIN_SPEED_KPH,
             edge_length_m=shape.length_m,
             transition_s=edge.end_node.transition_s,
-            start_m=starts_m[index],
-            end_m=ends_m[index],
+            start_m=covered_offsets_m[index] - node_offsets_m[index],
+            end_m=covered_offsets_m[index + 1] - node_offsets_m[index],
             start_timestamp=node_timestamps[index],
             end_timestamp=node_timestamps[index + 1],
         )

@@ -38,11 +38,18 @@ _UPSERT_TRAVERSALS = text("""
         )
     ),
     -- A row under the driver's hash of an adjacent interval would count as another driver.
+    -- The subquery looks up primary keys. With stale statistics, a join scans the whole region.
     rotated AS (
-        DELETE FROM edge_traversals AS stored USING uploaded
-        WHERE stored.region_id = :region_id
-            AND stored.edge_id = uploaded.edge_id
-            AND stored.driver_hash = ANY(uploaded.adjacent_hashes)
+        DELETE FROM edge_traversals
+        WHERE ctid = ANY(ARRAY(
+            SELECT unnest(ARRAY(
+                SELECT ctid FROM edge_traversals
+                WHERE region_id = :region_id
+                    AND edge_id = uploaded.edge_id
+                    AND driver_hash = ANY(uploaded.adjacent_hashes)
+            ))
+            FROM uploaded
+        ))
     )
     INSERT INTO edge_traversals AS stored (
         region_id, driver_hash, edge_id, shape, road_class, engine_speed_kph, edge_length_m,
