@@ -1,22 +1,21 @@
 """Measures the time that a stop at a point would add to a route."""
 
-import math
 from collections import defaultdict
 from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
 from functools import reduce
 from operator import or_
-from typing import NamedTuple
 
 import structlog
 
 from clearway.models.routing import RouteRow
 from clearway.schemas.common import LatLng
 from clearway.schemas.navigation.route_requests import RouteRequest
+from clearway.services.engine.located_edges import create_exact_location
 from clearway.services.engine.routing_engine import MAX_ACTOR_COUNT, EngineError, JsonObject
 from clearway.services.geometry import Coordinate, Line, Projection, encode_polyline
 from clearway.services.passes.vignettes import list_vignette_schemes
-from clearway.services.pois.live_duration import measure_live_duration_s
+from clearway.services.pois.timeline import Section, Timeline, trace_timeline
 from clearway.services.reports.queries import list_own_closures
 from clearway.services.routing.context import RoutingContext
 from clearway.services.routing.path import trace_path
@@ -29,24 +28,17 @@ from clearway.services.routing.search.engine_search import (
     Exclusions,
 )
 
-# A detour may leave the route this far before the point and rejoin it as far after. The best path
-# through a point beside a motorway often takes other roads for several junctions.
-SECTION_MARGIN_M = 10_000
-# Sections start and end at multiples of this, so that neighboring points share one baseline.
-SECTION_GRID_M = 2500
+# A detour may leave the route this long before the point and rejoin it as long after. That spans
+# several junctions of a motorway, and keeps the search short in a city's dense streets.
+SECTION_MARGIN_S = 420
+# Applies in a jam.
+MIN_SECTION_MARGIN_M = 3000
 BEARING_CHORD_M = 5
 SNAP_CUTOFF_M = 300
 MAX_SEARCH_COUNT = 4
 THREAD_COUNT = MAX_ACTOR_COUNT - 1
 
 logger = structlog.get_logger()
-
-
-class Section(NamedTuple):
-    """The part of the route that a detour replaces."""
-
-    start_m: float
-    end_m: float
 
 
 class DetourTimer:
@@ -77,39 +69,38 @@ class DetourTimer:
 
     def measure_detours_s(self, points: list[tuple[Coordinate, Projection]]) -> list[int | None]:
         """Return the time that each point adds, or None where no permitted road reaches it."""
-        sections = [self._choose_section(projection) for _, projection in points]
+        legs = [self._find_leg(projection.offset_m) for _, projection in points]
+        timelines = {leg: self._trace_leg(leg) for leg in set(legs)}
         # Engine calls release the GIL, so the searches run in parallel.
         with ThreadPoolExecutor(THREAD_COUNT) as executor:
-            baselines = {
-                section: executor.submit(self._measure_baseline_s, section)
-                for section in set(sections)
-            }
-            stops = (coordinate for coordinate, _ in points)
-            durations_s = executor.map(self._measure_duration_s, sections, stops)
-        baselines_s = (baselines[section].result() for section in sections)
-        return [
-            None
-            if duration_s is None or baseline_s is None
-            else max(round(duration_s - baseline_s), 0)
-            for duration_s, baseline_s in zip(durations_s, baselines_s, strict=True)
-        ]
+            futures = [
+                executor.submit(self._measure_detour_s, stop, offset_m, leg, timelines[leg])
+                for (stop, (offset_m, _, _)), leg in zip(points, legs, strict=True)
+            ]
+        return [future.result() for future in futures]
 
-    def _choose_section(self, projection: Projection) -> Section:
-        """A section lies within one leg, so that no path through it can skip a stop."""
-        offset_m = projection.offset_m
-        start_m = math.floor((offset_m - SECTION_MARGIN_M) / SECTION_GRID_M) * SECTION_GRID_M
-        end_m = math.ceil((offset_m + SECTION_MARGIN_M) / SECTION_GRID_M) * SECTION_GRID_M
+    def _find_leg(self, offset_m: float) -> Section:
         earlier_m = [value_m for value_m in self._waypoint_offsets_m if value_m < offset_m]
         later_m = [value_m for value_m in self._waypoint_offsets_m if value_m >= offset_m]
-        return Section(max(start_m, 0, *earlier_m), min(end_m, self._line.length_m, *later_m))
+        return Section(max([0, *earlier_m]), min([self._line.length_m, *later_m]))
 
-    def _measure_baseline_s(self, section: Section) -> float | None:
-        """Time the route itself: a search between the section's ends may find another path."""
+    def _trace_leg(self, leg: Section) -> Timeline | None:
+        """Time the route itself: a search between two of its points may find another path."""
         try:
-            return measure_live_duration_s(self._engine, self._line.slice(*section))
+            return trace_timeline(self._engine, self._line, leg)
         except EngineError as error:
             logger.warning("detour_trace_failed", engine_code=error.code)
             return None
+
+    def _measure_detour_s(
+        self, stop: Coordinate, offset_m: float, leg: Section, timeline: Timeline | None
+    ) -> int | None:
+        if timeline is None:
+            return None
+        section = _choose_section(offset_m, leg, timeline)
+        duration_s = self._measure_duration_s(section, stop)
+        start_s, end_s = map(timeline.interpolate_time_s, section)
+        return None if duration_s is None else max(round(duration_s - (end_s - start_s)), 0)
 
     def _measure_duration_s(self, section: Section, stop: Coordinate) -> float | None:
         """Search again without the roads that violate a constraint, until a path has none."""
@@ -133,12 +124,13 @@ class DetourTimer:
         return None
 
     def _create_route_location(self, offset_m: float) -> JsonObject:
-        location = _create_location(self._line.interpolate(offset_m))
+        coordinate = self._line.interpolate(offset_m)
         # A car may reach and leave a stop or the destination in any direction.
-        if offset_m not in self._waypoint_offsets_m:
-            chord = (offset_m - BEARING_CHORD_M, offset_m + BEARING_CHORD_M)
-            location["heading"] = round(self._line.measure_bearing_deg(*chord))
-        return location
+        if offset_m in self._waypoint_offsets_m:
+            return _create_location(coordinate)
+        chord = (offset_m - BEARING_CHORD_M, offset_m + BEARING_CHORD_M)
+        heading_deg = round(self._line.measure_bearing_deg(*chord))
+        return create_exact_location(coordinate, heading_deg, SNAP_CUTOFF_M)
 
     def _find_trip(self, locations: list[JsonObject], exclusions: Exclusions) -> JsonObject | None:
         [request] = self._search.build_engine_requests(exclusions)
@@ -173,6 +165,17 @@ class DetourTimer:
             for constraint, exclusions in self._assessor.assess_path(path).violations.items():
                 violations[constraint] |= exclusions
         return violations
+
+
+def _choose_section(offset_m: float, leg: Section, timeline: Timeline) -> Section:
+    """Return the part that a detour replaces. It lies within `leg`, so no detour skips a stop."""
+    time_s = timeline.interpolate_time_s(offset_m)
+    start_m = timeline.interpolate_offset_m(time_s - SECTION_MARGIN_S)
+    end_m = timeline.interpolate_offset_m(time_s + SECTION_MARGIN_S)
+    return Section(
+        max(min(start_m, offset_m - MIN_SECTION_MARGIN_M), leg.start_m),
+        min(max(end_m, offset_m + MIN_SECTION_MARGIN_M), leg.end_m),
+    )
 
 
 def _has_road_constraints(context: RoutingContext, route: RouteRow) -> bool:
