@@ -22,6 +22,10 @@ describe('renewal', () => {
     );
   });
 
+  test('on the last valid day starts tomorrow', () => {
+    expect(computeRenewedExpiry(TODAY, TODAY, { days: 10 })).toBe('2027-01-20');
+  });
+
   test('of an expired pass counts today as its first day', () => {
     expect(computeRenewedExpiry('2026-03-01', TODAY, { days: 10 })).toBe(
       '2027-01-19'

@@ -1,5 +1,9 @@
 import { createFormatter } from '../../formatter';
-import { formatDayAndTime, validatePlannedTime } from '../plannedTime';
+import {
+  formatDayAndTime,
+  suggestTimeAfter,
+  validatePlannedTime,
+} from '../plannedTime';
 import { DAY_MS, HOUR_MS } from '../../units';
 
 const NOW_MS = new Date(2027, 0, 11, 22, 0).getTime();
@@ -28,4 +32,13 @@ test.each([
   expect(
     formatDayAndTime(NOW_MS + hourCount * HOUR_MS, NOW_MS, formatter)
   ).toBe(expectedText);
+});
+
+test.each([
+  ['08:00', '08:30'],
+  ['08:01', '09:00'],
+])('at %s the suggested time is %s', (time, expected) => {
+  expect(suggestTimeAfter(Date.parse(`2027-01-12T${time}Z`))).toBe(
+    Date.parse(`2027-01-12T${expected}Z`)
+  );
 });

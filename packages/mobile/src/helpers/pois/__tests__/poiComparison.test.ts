@@ -52,6 +52,22 @@ test('prices compare for the chosen fuel type', () => {
   );
 });
 
+describe('chargers', () => {
+  const chargers = [
+    buildPoi('unknown'),
+    buildPoi('slow', { connectors: [{ type: 'Type 2', kw: 49 }] }),
+    buildPoi('fast', { connectors: [{ type: 'CCS2', kw: 50 }] }),
+  ];
+
+  test.each<[Partial<PoiFilters>, string[]]>([
+    [{ connectorType: 'Type 2' }, ['slow']],
+    [{ isFastChargingOnly: true }, ['fast']],
+    [{ sortOrder: 'power' }, ['fast', 'slow', 'unknown']],
+  ])('with %j are listed as %j', (filters, expected) => {
+    expect(listNames(chargers, { kind: 'ev', ...filters })).toEqual(expected);
+  });
+});
+
 test('one connector has to meet both charger filters', () => {
   const pois = [
     buildPoi('slow CCS2', {
@@ -83,4 +99,24 @@ test('an outdated price is not called the cheapest', () => {
 
   expect(findCheapestId(pois, DEFAULT_FILTERS, HOUR_MS)).toBe('low');
   expect(findCheapestId(pois, DEFAULT_FILTERS, 73 * HOUR_MS)).toBeNull();
+});
+
+test('no stop is the cheapest when the known prices are equal', () => {
+  const pois = [
+    buildStation('first', '1.8'),
+    buildStation('second', '1.8'),
+    buildPoi('unknown'),
+  ];
+
+  expect(findCheapestId(pois, DEFAULT_FILTERS, HOUR_MS)).toBeNull();
+});
+
+test('parking for customers only is not called the cheapest', () => {
+  const pois = [
+    buildPoi('shop', { pricePerHour: '0', isCustomersOnly: true }),
+    buildPoi('high', { pricePerHour: '3' }),
+    buildPoi('low', { pricePerHour: '2' }),
+  ];
+
+  expect(findCheapestId(pois, DEFAULT_FILTERS, HOUR_MS)).toBe('low');
 });
