@@ -71,6 +71,46 @@ test('authenticates before it subscribes', async () => {
   ]);
 });
 
+test('sends a new subscription on the open socket', async () => {
+  await connectClient();
+  client.subscribeToArea('route', BBOX);
+  await once(events, 'subscribed');
+
+  expect(server.messagesByConnection[0]?.at(-1)).toEqual({
+    type: 'subscribe',
+    area: 'route',
+    bbox: BBOX,
+  });
+});
+
+test('defers a subscription until the handshake has finished', async () => {
+  client.connect(null);
+  client.subscribeToArea('route', BBOX);
+
+  expect(await readMessagesUntilPing(0)).toEqual([
+    { type: 'subscribe', area: 'route', bbox: BBOX },
+    { type: 'ping' },
+  ]);
+});
+
+test('reports a connection only for the first message of a socket', async () => {
+  await connectClient();
+  const onConnected = jest.fn();
+  events.on('connected', onConnected);
+  server.emitMessages({ type: 'pong' });
+  await once(events, 'pong');
+
+  expect(onConnected).not.toHaveBeenCalled();
+});
+
+test('closes the socket of the previous token', async () => {
+  await connectClient('session-token');
+  const close = jest.spyOn(openSocket.mock.results[0]!.value, 'close');
+  client.connect(null);
+
+  expect(close).toHaveBeenCalled();
+});
+
 test('renews the latest subscription after a reconnect', async () => {
   await connectClient();
   client.subscribeToArea('route', [0, 0, 1, 1]);
@@ -148,6 +188,14 @@ test('abandons a handshake that does not finish in time', () => {
   jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
 
   expect(onInterrupted).toHaveBeenCalledTimes(1);
+});
+
+test('closes a socket that timed out', () => {
+  client.connect(null);
+  const close = jest.spyOn(openSocket.mock.results[0]!.value, 'close');
+  jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
+
+  expect(close).toHaveBeenCalled();
 });
 
 test('reconnects as a guest after the server rejects the token', async () => {
