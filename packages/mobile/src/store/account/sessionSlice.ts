@@ -1,6 +1,6 @@
 // The signed-in user. The token is stored in the keychain only.
 
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import {
   api,
   type SessionCreated,
@@ -11,14 +11,19 @@ import { signedOut } from '../appEvents';
 interface SessionState {
   token: string | null;
   user: User | null;
+  /** Fields saved since the last `GET /me` was sent. Its response may predate them. */
+  savedFields: Partial<User>;
   hasAnsweredSharingConsent: boolean;
 }
 
 const initialState: SessionState = {
   token: null,
   user: null,
+  savedFields: {},
   hasAnsweredSharingConsent: false,
 };
+
+const { getUser, updateUser } = api.endpoints;
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -38,16 +43,24 @@ export const sessionSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(signedOut, () => initialState)
-      .addMatcher(
-        isAnyOf(
-          api.endpoints.getUser.matchFulfilled,
-          api.endpoints.updateUser.matchFulfilled
-        ),
-        (state, { payload }) => {
-          // A response can arrive after its user has signed out.
-          if (state.user?.id === payload.id) state.user = payload;
-        }
-      ),
+      .addMatcher(getUser.matchPending, state => {
+        state.savedFields = {};
+      })
+      .addMatcher(getUser.matchFulfilled, (state, { payload }) => {
+        // A response can arrive after its user has signed out.
+        if (state.user?.id !== payload.id) return;
+        state.user = { ...payload, ...state.savedFields };
+      })
+      .addMatcher(updateUser.matchFulfilled, (state, { payload, meta }) => {
+        if (state.user?.id !== payload.id) return;
+        // The response's other fields may predate a concurrent update.
+        const { userUpdate } = meta.arg.originalArgs;
+        const fields = Object.fromEntries(
+          Object.entries(payload).filter(([name]) => name in userUpdate)
+        );
+        Object.assign(state.user, fields);
+        Object.assign(state.savedFields, fields);
+      }),
   selectors: {
     selectUser: state => state.user,
     selectIsSignedIn: state => state.user !== null,
