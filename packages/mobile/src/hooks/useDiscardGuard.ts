@@ -7,6 +7,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { isDriveRedirect } from './map/useDriveRedirect';
 
 export function useDiscardGuard(hasChanges: boolean) {
   const navigation = useNavigation();
@@ -15,8 +16,9 @@ export function useDiscardGuard(hasChanges: boolean) {
   );
   const [isFinished, setIsFinished] = useState(false);
 
+  // A dialog would cover guidance, so the form stays open beneath Drive instead.
   usePreventRemove(hasChanges && !isFinished, ({ data }) =>
-    setBlockedAction(data.action)
+    setBlockedAction(isDriveRedirect(data.action) ? null : data.action)
   );
   useEffect(() => {
     if (isFinished) navigation.goBack();

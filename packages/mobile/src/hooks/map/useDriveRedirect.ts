@@ -5,10 +5,17 @@ import {
   StackActions,
   useNavigation,
   useNavigationState,
+  type NavigationAction,
 } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { selectIsDriving } from '../../store/driving/driveSlice';
 import { useAppSelector } from '../useStore';
+
+const closeScreensAction = StackActions.popToTop();
+
+/** Whether `action` closes a screen because Drive is about to open. */
+export const isDriveRedirect = (action: NavigationAction): boolean =>
+  action.type === closeScreensAction.type;
 
 /** Returns whether a drive is active. */
 export function useDriveRedirect(): boolean {
@@ -19,7 +26,7 @@ export function useDriveRedirect(): boolean {
   );
   useEffect(() => {
     if (!isDriving || isDriveOpen) return;
-    if (!navigation.isFocused()) navigation.dispatch(StackActions.popToTop());
+    if (!navigation.isFocused()) navigation.dispatch(closeScreensAction);
     navigation.navigate('Drive');
   }, [isDriving, isDriveOpen, navigation]);
   return isDriving;

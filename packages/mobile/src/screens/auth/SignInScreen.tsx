@@ -4,6 +4,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { CodeStep } from '../../components/account/signIn/CodeStep';
 import { EmailStep } from '../../components/account/signIn/EmailStep';
+import { isDriveRedirect } from '../../hooks/map/useDriveRedirect';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
 import { selectIsSignedIn } from '../../store/account/sessionSlice';
@@ -14,8 +15,11 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   const [recipient, setRecipient] = useState<string | null>(null);
   const showEmailStep = () => setRecipient(null);
 
-  // Going back from the code step returns to the email step.
-  usePreventRemove(recipient !== null && !isSignedIn, showEmailStep);
+  // Going back from the code step returns to the email step. A drive closes this
+  // modal, above which iOS would present Drive as a page sheet.
+  usePreventRemove(recipient !== null && !isSignedIn, ({ data: { action } }) =>
+    isDriveRedirect(action) ? navigation.dispatch(action) : showEmailStep()
+  );
   useEffect(() => {
     if (isSignedIn) navigation.goBack();
   }, [isSignedIn, navigation]);
