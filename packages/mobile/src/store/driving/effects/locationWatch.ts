@@ -4,7 +4,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { MAX_ACCURACY_M } from '../../../guidance/tracking';
 import { SECOND_MS } from '../../../helpers/units';
 import type { Unsubscribe } from '../../../platform/types';
-import { appStarted, appStopped } from '../../appEvents';
+import { appStarted, appStopped, storedDataCleared } from '../../appEvents';
 import {
   foregroundChanged,
   selectIsForeground,
@@ -18,6 +18,9 @@ import {
   selectLocationPermission,
 } from '../locationSlice';
 import { checkGpsSignal } from './guidance';
+
+/** After these actions the location slice has its defaults, not the device's values. */
+const isStartAction = isAnyOf(appStarted, storedDataCleared);
 
 const selectNeedsLocation = (state: RootState): boolean =>
   selectLocationPermission(state) === 'granted' &&
@@ -46,7 +49,7 @@ const watchLocation =
 
 export function addLocationListeners(startListening: StartListening): void {
   startListening({
-    matcher: isAnyOf(appStarted, foregroundChanged, appStopped),
+    matcher: isAnyOf(isStartAction, foregroundChanged, appStopped),
     async effect(action, { cancelActiveListeners, dispatch, extra, pause }) {
       cancelActiveListeners();
       if (appStopped.match(action)) return;
@@ -56,12 +59,12 @@ export function addLocationListeners(startListening: StartListening): void {
   });
 
   startListening({
-    actionCreator: appStarted,
+    matcher: isStartAction,
     async effect(_, { dispatch, extra, take }) {
       const stopWatching = extra.adapters.location.watchEnabled(isEnabled =>
         dispatch(locationEnabledChanged(isEnabled))
       );
-      await take(appStopped.match);
+      await take(isAnyOf(appStopped, storedDataCleared));
       stopWatching();
     },
   });
