@@ -7,7 +7,7 @@ const listWords = (text: string): string[] =>
     .normalize('NFD')
     .replace(COMBINING_MARKS, '')
     .toLowerCase()
-    .split(/[\s,]+/);
+    .split(/[\s,()-]+/);
 
 /** Whether each word of `query` starts a word of `text`, ignoring case and accents. */
 export function matchesQuery(text: string, query: string): boolean {

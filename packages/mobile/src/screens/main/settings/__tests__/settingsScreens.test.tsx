@@ -58,6 +58,24 @@ test('choosing a country that bans camera alerts hides their setting', async () 
   expect(screen.queryByText('Camera alerts')).toBeNull();
 });
 
+test.each([
+  ['bissau', 'Guinea-Bissau'],
+  ['burma', 'Myanmar (Burma)'],
+])('the country search "%s" finds %s', async (query, name) => {
+  app.server.respondTo('GET /countries', () => ({
+    countries: [
+      { code: 'GW', name: 'Guinea-Bissau' },
+      { code: 'MM', name: 'Myanmar (Burma)' },
+    ],
+  }));
+  await pressText('Country');
+  await advanceSeconds(1);
+
+  await fillField('Search countries', query);
+
+  expect(screen.getByText(name)).toBeOnTheScreen();
+});
+
 test('the language changes at once', async () => {
   await pressText('Language');
 
