@@ -54,6 +54,8 @@ export const lightColors = {
   card: '#FFFFFF',
   /** Background of a control that lies on a card or on a surface. */
   control: '#E9E9EF',
+  /** Lighter than `control` in both themes, so that it looks raised. */
+  selectedSegment: '#FFFFFF',
   text: '#1C1C1E',
   secondaryText: '#66666C',
   border: '#E5E5E5',
@@ -84,6 +86,7 @@ export const darkColors: Colors = {
   surface: '#2C2C2E',
   card: '#2C2C2E',
   control: '#3A3A3C',
+  selectedSegment: '#636366',
   text: '#FFFFFF',
   secondaryText: '#A6A6AD',
   border: '#48484A',

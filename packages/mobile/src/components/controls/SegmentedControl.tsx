@@ -37,7 +37,7 @@ export function SegmentedControl<Value extends string>({
               styles.segment,
               isSelected && [
                 shadows.raised,
-                { backgroundColor: colors.background },
+                { backgroundColor: colors.selectedSegment },
               ],
             ]}
           >
