@@ -125,3 +125,12 @@ def test_failed_requests_release_their_search_slot(draw_bypass):
         scenario.post_itinerary("AD", destination={"lat": 0, "lng": 0})
 
     assert scenario.post_itinerary("AD").status_code == 200
+
+
+@pytest.mark.parametrize(("stop_count", "expected_status"), [(8, 200), (9, 422)])
+def test_a_trip_has_at_most_eight_stops(draw_map, stop_count, expected_status):
+    scenario = draw_map("A123456789B", {"AB": {}})
+
+    response = scenario.post_itinerary(f"A{'123456789'[:stop_count]}B")
+
+    assert response.status_code == expected_status

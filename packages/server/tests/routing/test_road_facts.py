@@ -39,6 +39,12 @@ def test_equal_limits_merge_and_an_unknown_limit_leaves_a_gap(draw_map):
     assert [(limit["value"], limit["unit"]) for limit in limits] == [(50, "kph"), (80, "kph")]
 
 
+def test_a_road_without_a_maximum_speed_has_no_limit(draw_map):
+    ways = {"AB": {"highway": "motorway", "maxspeed": "none"}}
+
+    assert draw_map("A---B", ways).find_route("AB")["speedLimits"] == []
+
+
 def test_limits_in_mph_keep_the_value_on_the_sign(draw_map):
     values = range(15, 90, 5)
     nodes = ascii_uppercase[: len(values) + 1]

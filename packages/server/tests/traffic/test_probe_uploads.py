@@ -1,6 +1,7 @@
 """Who may upload probes, which fixes count, and what is stored."""
 
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 
@@ -69,6 +70,16 @@ def test_fixes_outside_the_region_are_accepted_and_not_stored(scenario, runtime)
 
     assert scenario.upload_fixes(fixes).status_code == 202
     assert list_stored_traversals(runtime) == []
+
+
+def test_fixes_far_from_the_region_do_not_reach_the_engine(scenario, runtime, monkeypatch):
+    trace_attributes = Mock()
+    monkeypatch.setattr(runtime.regions.get_active().engine, "trace_attributes", trace_attributes)
+    fixes = [fix | {"lat": fix["lat"] + 1} for fix in scenario.create_fixes("13", 40)]
+
+    scenario.upload_fixes(fixes).raise_for_status()
+
+    trace_attributes.assert_not_called()
 
 
 def test_oversized_batch_is_rejected(scenario):

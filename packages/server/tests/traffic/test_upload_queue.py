@@ -1,13 +1,14 @@
 """Probe uploads wait in a queue, and are ingested together."""
 
 from concurrent.futures import ThreadPoolExecutor
-from unittest.mock import Mock
+from unittest.mock import DEFAULT, Mock
 
 import pytest
 from fastapi.testclient import TestClient
+from sqlalchemy import text
 
 from clearway.app import create_app
-from clearway.services.traffic.probes import upload_queue
+from clearway.services.traffic.probes import ingestion, upload_queue
 from tests.support.waiting import wait_until
 from tests.traffic.support import FREE_KPH, list_stored_traversals
 
@@ -75,6 +76,31 @@ def test_upload_is_refused_while_the_queue_stays_full(
         responses = [post_fixes(client, fixes, driver) for _ in range(2)]
 
     assert [response.status_code for response in responses] == [202, 503]
+
+
+def test_failure_to_match_one_upload_keeps_the_others(
+    scenario, unflushed_client, sign_in, runtime, monkeypatch
+):
+    fail_once = Mock(wraps=ingestion.match_tracks, side_effect=[ValueError, DEFAULT])
+    monkeypatch.setattr(ingestion, "match_tracks", fail_once)
+
+    with unflushed_client as client:
+        for _ in range(2):
+            post_fixes(client, scenario.create_fixes("13", FREE_KPH), sign_in(share_location=True))
+
+    assert len(list_stored_traversals(runtime)) == 1
+
+
+def test_shutdown_drops_the_uploads_when_their_table_stays_locked(
+    scenario, unflushed_client, sign_in, runtime, monkeypatch
+):
+    monkeypatch.setattr(ingestion, "LOCK_TIMEOUT_S", 0.01)
+
+    with runtime.session_factory.begin() as session, unflushed_client as client:
+        session.execute(text("LOCK edge_traversals IN EXCLUSIVE MODE"))
+        post_fixes(client, scenario.create_fixes("13", FREE_KPH), sign_in(share_location=True))
+
+    assert list_stored_traversals(runtime) == []
 
 
 def test_ingestion_continues_after_a_failed_flush(scenario, client, sign_in, monkeypatch):

@@ -17,6 +17,7 @@ from clearway.schemas.common import BoundingBox, DrivingSide, LatLng
 from clearway.services.countries import get_currency, get_driving_side
 from clearway.services.engine.config import TILE_ARCHIVE_FILE
 from clearway.services.engine.routing_engine import RoutingEngine
+from clearway.services.geometry import Coordinate
 from clearway.services.regions.directories import get_region_directory
 
 # Waiting threads may hold every pooled connection, and the reloading thread needs one. After
@@ -38,6 +39,10 @@ class ActiveRegion:
     center: LatLng
     directory: Path
     engine: RoutingEngine
+
+    def contains_coordinate(self, coordinate: Coordinate, margin_deg: float = 0) -> bool:
+        (lng, lat), (west, south, east, north) = coordinate, self.bbox
+        return max(west - lng, lng - east, south - lat, lat - north) <= margin_deg
 
 
 class RegionManager:

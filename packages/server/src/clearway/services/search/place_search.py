@@ -42,8 +42,7 @@ def search_region(
 
 
 def _choose_focus(region: ActiveRegion, position: Coordinate | None) -> Coordinate:
-    west, south, east, north = region.bbox
-    if position and west <= position[0] <= east and south <= position[1] <= north:
+    if position and region.contains_coordinate(position):
         return position
     return region.center.lng, region.center.lat
 

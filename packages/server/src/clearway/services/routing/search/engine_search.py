@@ -171,8 +171,7 @@ class EngineSearch:
         return f"{planned_at.astimezone(self._region.time_zone):%Y-%m-%dT%H:%M}"
 
     def _create_location(self, waypoint: LatLng) -> JsonObject:
-        west, south, east, north = self._region.bbox
-        is_inside = west <= waypoint.lng <= east and south <= waypoint.lat <= north
+        is_inside = self._region.contains_coordinate((waypoint.lng, waypoint.lat))
         cutoff_m = SNAP_CUTOFF_INSIDE_REGION_M if is_inside else SNAP_CUTOFF_OUTSIDE_REGION_M
         return {"lon": waypoint.lng, "lat": waypoint.lat, "search_cutoff": cutoff_m}
 

@@ -65,7 +65,7 @@ def import_traces(
             if session.get(ImportedTraceRow, fingerprint):
                 summary.duplicate_count += 1
                 continue
-            traversals = match_tracks(region.engine, split_into_tracks(fixes))
+            traversals = match_tracks(region, split_into_tracks(fixes))
             if totals := list(convert_to_totals(traversals, region.time_zone)):
                 session.add(ImportedTraceRow(fingerprint=fingerprint, imported_at=now))
                 summary.learned_count += 1

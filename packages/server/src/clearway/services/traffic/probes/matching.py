@@ -6,8 +6,8 @@ from itertools import pairwise
 import numpy as np
 
 from clearway.services.engine.map_matching import Fix, Traversal, match_fixes
-from clearway.services.engine.routing_engine import RoutingEngine
 from clearway.services.geometry import measure_distances_m
+from clearway.services.regions.manager import ActiveRegion
 
 KPH_PER_METER_PER_SECOND = 3.6
 MAX_SPEED_KPH = 220
@@ -17,6 +17,7 @@ MIN_FIX_INTERVAL_S = 5
 # At MAX_SPEED_KPH, this stays below Valhalla's limit of 200 km for one trace.
 MAX_TRACK_DURATION_S = 3000
 MIN_MEASURED_DISTANCE_M = 30
+REGION_MARGIN_DEG = 0.01
 
 type Track = Sequence[Fix]
 """At least two chronological fixes that a car can have driven through without interruption."""
@@ -42,11 +43,13 @@ def split_into_tracks(fixes: Iterable[Fix]) -> list[Track]:
     return [_downsample_track(track) for track in tracks if len(track) > 1]
 
 
-def match_tracks(engine: RoutingEngine, tracks: Iterable[Track]) -> list[Traversal]:
+def match_tracks(region: ActiveRegion, tracks: Iterable[Track]) -> list[Traversal]:
     return [
         traversal
         for track in tracks
-        for traversal in match_fixes(engine, track)
+        # The engine can spend seconds on a track that is far from every road.
+        if any(region.contains_coordinate(fix.coordinate, REGION_MARGIN_DEG) for fix in track)
+        for traversal in match_fixes(region.engine, track)
         if traversal.duration_s > 0 and measure_speed_kph(traversal) <= MAX_SPEED_KPH
     ]
 

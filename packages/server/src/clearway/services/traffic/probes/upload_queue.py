@@ -43,14 +43,17 @@ class UploadQueue:
         """Flush until the block ends, and once more then."""
         async with run_in_background(self._flush_forever()):
             yield
-            await self.flush_uploads()
+            await self._flush_and_log_failure()
 
     async def _flush_forever(self) -> None:
         while True:
             if not self._uploads.full():
                 await asyncio.sleep(FLUSH_INTERVAL_S)
-            try:
-                await self.flush_uploads()
-            except Exception:
-                # The uploads are not retried, because their drivers send newer ones within 30 s.
-                logger.exception("probe_ingestion_failed")
+            await self._flush_and_log_failure()
+
+    async def _flush_and_log_failure(self) -> None:
+        try:
+            await self.flush_uploads()
+        except Exception:
+            # The uploads are not retried, because their drivers send newer ones within 30 s.
+            logger.exception("probe_ingestion_failed")

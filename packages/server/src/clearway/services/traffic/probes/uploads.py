@@ -20,7 +20,7 @@ from clearway.services.traffic.probes.matching import (
 )
 from clearway.services.traffic.probes.speeds import LIVE_WINDOW
 
-# A batch every 15 s is 20 per window. The rest allows a phone to send its backlog.
+# Ten times what the app sends.
 UPLOAD_LIMIT = RateLimit("probe_uploads", max_requests=100, window=timedelta(minutes=5))
 MAX_CLOCK_SKEW = timedelta(minutes=2)
 
