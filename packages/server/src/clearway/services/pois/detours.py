@@ -31,8 +31,13 @@ from clearway.services.routing.search.engine_search import (
 # A detour may leave the route this long before the point and rejoin it as long after. That spans
 # several junctions of a motorway, and keeps the search short in a city's dense streets.
 SECTION_MARGIN_S = 420
+# The best path through a distant point leaves the route earlier.
+SECTION_MARGIN_S_PER_M = 0.1
 # Applies in a jam.
 MIN_SECTION_MARGIN_M = 3000
+# A section that would end this near a waypoint ends there. The last stretch can be a track, to
+# the middle of which the engine takes a much longer path.
+LEG_END_TOLERANCE_M = 1000
 BEARING_CHORD_M = 5
 SNAP_CUTOFF_M = 300
 MAX_SEARCH_COUNT = 4
@@ -74,8 +79,8 @@ class DetourTimer:
         # Engine calls release the GIL, so the searches run in parallel.
         with ThreadPoolExecutor(THREAD_COUNT) as executor:
             futures = [
-                executor.submit(self._measure_detour_s, stop, offset_m, leg, timelines[leg])
-                for (stop, (offset_m, _, _)), leg in zip(points, legs, strict=True)
+                executor.submit(self._measure_detour_s, stop, projection, leg, timelines[leg])
+                for (stop, projection), leg in zip(points, legs, strict=True)
             ]
         return [future.result() for future in futures]
 
@@ -93,11 +98,11 @@ class DetourTimer:
             return None
 
     def _measure_detour_s(
-        self, stop: Coordinate, offset_m: float, leg: Section, timeline: Timeline | None
+        self, stop: Coordinate, projection: Projection, leg: Section, timeline: Timeline | None
     ) -> int | None:
         if timeline is None:
             return None
-        section = _choose_section(offset_m, leg, timeline)
+        section = _choose_section(projection, leg, timeline)
         duration_s = self._measure_duration_s(section, stop)
         start_s, end_s = map(timeline.interpolate_time_s, section)
         return None if duration_s is None else max(round(duration_s - (end_s - start_s)), 0)
@@ -167,14 +172,16 @@ class DetourTimer:
         return violations
 
 
-def _choose_section(offset_m: float, leg: Section, timeline: Timeline) -> Section:
+def _choose_section(projection: Projection, leg: Section, timeline: Timeline) -> Section:
     """Return the part that a detour replaces. It lies within `leg`, so no detour skips a stop."""
+    offset_m, distance_m, _ = projection
+    margin_s = SECTION_MARGIN_S + SECTION_MARGIN_S_PER_M * distance_m
     time_s = timeline.interpolate_time_s(offset_m)
-    start_m = timeline.interpolate_offset_m(time_s - SECTION_MARGIN_S)
-    end_m = timeline.interpolate_offset_m(time_s + SECTION_MARGIN_S)
+    start_m = min(timeline.interpolate_offset_m(time_s - margin_s), offset_m - MIN_SECTION_MARGIN_M)
+    end_m = max(timeline.interpolate_offset_m(time_s + margin_s), offset_m + MIN_SECTION_MARGIN_M)
     return Section(
-        max(min(start_m, offset_m - MIN_SECTION_MARGIN_M), leg.start_m),
-        min(max(end_m, offset_m + MIN_SECTION_MARGIN_M), leg.end_m),
+        leg.start_m if start_m < leg.start_m + LEG_END_TOLERANCE_M else start_m,
+        leg.end_m if end_m > leg.end_m - LEG_END_TOLERANCE_M else end_m,
     )
 
 
