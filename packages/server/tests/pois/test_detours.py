@@ -93,6 +93,17 @@ def test_a_jam_on_the_route_adds_nothing_to_a_detour(town, client, sign_in):
     assert town.list_pois()["3"]["detourDurationS"] == pytest.approx(expected_s, rel=0.1)
 
 
+def test_a_station_in_a_jam_half_an_hour_ahead_has_no_detour(draw_pois, report_api):
+    ways = dict.fromkeys(["AB", "BC", "CD"], ROAD)
+    scenario = draw_pois(pois="1", grid=f"A{'-' * 35}B1CD", ways=ways, grid_size_m=1000)
+    clear_duration_s = scenario.create_route()["durationS"]
+
+    report_api.create_report(type="traffic_jam", headingDeg=90, **scenario.map["1"])
+
+    wait_until(lambda: scenario.create_route()["durationS"] > clear_duration_s + 30)
+    assert scenario.list_pois()["1"]["detourDurationS"] <= 1
+
+
 def test_stations_are_listed_for_a_car_on_a_closed_road(draw_pois, client, report_api):
     grid = """
         E-x-A-B----C----D

@@ -135,14 +135,18 @@ def trace_path_edges(engine: RoutingEngine, polyline: str) -> list[PathEdge]:
 
     Raises `EngineError` when no path matches.
     """
-    # Valhalla refuses a shape in which every segment is longer than 2 km.
-    edges = _trace_shape(engine, {"encoded_polyline": polyline + _ZERO_DELTA})
+    edges = _trace_shape(engine, create_shape_parameters(polyline))
     line = Line.from_polyline(polyline)
     if abs(edges[-1].end_m - line.length_m) > LENGTH_TOLERANCE_M:
         # Without headings, Valhalla may reverse a path's only edge, or a loop at one of its ends.
         with suppress(EngineError):
             edges = _trace_shape(engine, {"shape": _create_directed_shape(line)})
     return _fit_to_length(edges, line.length_m)
+
+
+def create_shape_parameters(polyline: str) -> JsonObject:
+    # Valhalla refuses a shape in which every segment is longer than 2 km.
+    return {"encoded_polyline": polyline + _ZERO_DELTA}
 
 
 def _create_directed_shape(line: Line) -> list[JsonObject]:

@@ -69,8 +69,9 @@ class DetourTimer:
         self._line = line
         self._waypoint_offsets_m = [*stop_offsets_m, line.length_m]
         self._assessor = PathAssessor(context, request)
-        penalizes_tolls = route.avoid_tolls and not self._assessor.holds_vignette
-        self._search = EngineSearch(context.region, request, penalizes_tolls=penalizes_tolls)
+        self._search = EngineSearch(
+            context.region, request, penalizes_tolls=self._assessor.penalizes_tolls
+        )
 
     def measure_detours_s(self, points: list[tuple[Coordinate, Projection]]) -> list[int | None]:
         """Return the time that each point adds, or None where no permitted road reaches it."""

@@ -4,6 +4,7 @@ from typing import Any, NamedTuple
 
 import numpy as np
 
+from clearway.services.engine.path_edges import MIN_SPEED_KPH, create_shape_parameters
 from clearway.services.engine.routing_engine import JsonObject, RoutingEngine
 from clearway.services.geometry import FloatArray, Line, encode_polyline
 from clearway.services.traffic.probes.matching import compute_duration_s
@@ -34,12 +35,10 @@ class Timeline(NamedTuple):
 
 def trace_timeline(engine: RoutingEngine, line: Line, section: Section) -> Timeline:
     """Raises `EngineError` when no path matches that `section` of `line`."""
-    coordinates = line.slice(*section).coordinates
-    # The engine refuses a shape in which every segment is longer than 2 km.
-    coordinates = np.vstack((coordinates, coordinates[-1]))
+    polyline = encode_polyline(line.slice(*section).coordinates)
     trace = engine.trace_attributes(
         {
-            "encoded_polyline": encode_polyline(coordinates),
+            **create_shape_parameters(polyline),
             "shape_match": "walk_or_snap",
             "costing": "auto",
             "costing_options": COSTING_OPTIONS,
@@ -58,6 +57,7 @@ def trace_timeline(engine: RoutingEngine, line: Line, section: Section) -> Timel
 
 def _compute_edge_duration_s(edge: JsonObject) -> float:
     # A trace fades live speeds into normal ones along the path, and a route search does not.
-    speed_kph = edge.get("speeds_non_faded", {}).get("current_flow") or max(edge["speed"], 1)
+    live_speed_kph = edge.get("speeds_non_faded", {}).get("current_flow")
+    speed_kph = live_speed_kph or edge["speed"] or MIN_SPEED_KPH
     transition_s: float = edge["end_node"]["transition_time"]
     return compute_duration_s(edge["length"] * 1000, speed_kph) + transition_s

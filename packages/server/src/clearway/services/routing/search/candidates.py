@@ -68,9 +68,10 @@ class PathAssessor:
         self._held_pass_types = list_held_pass_types(context.session, context.user, travel_date)
         self._vignettes = list_vignette_schemes(context.session, context.region.country)
         # Vignette roads are tagged as toll roads, so the engine's toll options would avoid them.
-        self.holds_vignette = any(
+        self._holds_vignette = any(
             vignette.pass_type in self._held_pass_types for vignette in self._vignettes
         )
+        self.penalizes_tolls = request.avoid_tolls and not self._holds_vignette
 
     def assess_path(self, engine_path: EnginePath) -> Candidate:
         context, request, path = self._context, self._request, engine_path.path
@@ -129,7 +130,7 @@ class PathAssessor:
 
     def _exclude_tolls(self, path: GraphPath, sections: list[TollSection]) -> Exclusions:
         edges = [edge for section in sections for edge in section.edges]
-        if self.holds_vignette:
+        if self._holds_vignette:
             return _exclude_edges(path, edges)
         # The engine's exclusion misses a booth on a way without a toll tag.
         untagged_edges = [edge for edge in edges if not edge.is_toll]

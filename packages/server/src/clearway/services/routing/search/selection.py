@@ -47,8 +47,7 @@ def filter_least_violating(candidates: list[Candidate]) -> list[Candidate]:
 def _search_candidates(context: RoutingContext, request: RouteRequest) -> list[Candidate]:
     """Search without exclusions, then exclude the roads behind one violation at a time."""
     assessor = PathAssessor(context, request)
-    penalizes_tolls = request.avoid_tolls and not assessor.holds_vignette
-    search = EngineSearch(context.region, request, penalizes_tolls=penalizes_tolls)
+    search = EngineSearch(context.region, request, penalizes_tolls=assessor.penalizes_tolls)
     unavoidable = _find_zones_of_waypoints(context, request)
     exclusions = Exclusions()
     latest = [assessor.assess_path(path) for path in search.find_paths(exclusions)]
