@@ -1,6 +1,8 @@
 import { toPosition, toPositions } from '../../../dev/fixtures/drawnRoutes';
 import {
   createPath,
+  decodePath,
+  getBearingAt,
   getPointAt,
   measureAngleDeg,
   measureDistanceM,
@@ -16,8 +18,29 @@ test('a degree of latitude measures 111,195 m', () => {
   ).toBeCloseTo(111_195, 0);
 });
 
-test('the angle between two bearings wraps around north', () => {
-  expect(measureAngleDeg(355, 5)).toBe(10);
+test.each([
+  [355, 5, 10],
+  [175, 5, 170],
+])(
+  'the angle between the bearings %d and %d is %d',
+  (firstDeg, secondDeg, expected) => {
+    expect(measureAngleDeg(firstDeg, secondDeg)).toBe(expected);
+  }
+);
+
+test('a geometry has six decimal places', () => {
+  expect(decodePath('AC').points[0]).toEqual({ lat: 0.000001, lng: 0.000002 });
+});
+
+test('a repeated last point keeps the bearing of its road', () => {
+  const eastbound = createPath(toPositions('0,0 100,0 100,0'));
+  expect(getBearingAt(eastbound, eastbound.lengthM)).toBeCloseTo(90);
+});
+
+test('an offset outside the path gives its nearer end', () => {
+  expect([getPointAt(path, -10), getPointAt(path, 210)]).toEqual(
+    toPositions('0,0 100,100')
+  );
 });
 
 test('a position projects on the nearest segment', () => {

@@ -65,8 +65,57 @@ test('an outlier in a tunnel keeps the dead-reckoned offset', () => {
   expect(replay.state.offsetM).toBeCloseTo(1100, 0);
 });
 
-test('fixes with a constant 35 m bias join the route', () => {
-  const replay = new GuidanceReplay(buildRoute('0,0 0,3000'));
-  replay.feedFixes(listFixesAlong('35,0 35,150'));
-  expect(replay.state.tracking.status).toBe('onPath');
+test('a car that has left the route is not dead-reckoned into its tunnel', () => {
+  const replay = startNorthbound()
+    .feedFixes(listFixesAlong('80,510 80,560'))
+    .skipFixes(30);
+  expect(replay.state.offsetM).toBeCloseTo(500, 0);
 });
+
+test('GPS is lost after 5 s without a first fix', () => {
+  const replay = new GuidanceReplay(buildRoute('0,0 0,3000')).skipFixes(6);
+  expect(replay.state.isGpsLost).toBe(true);
+});
+
+test.each([
+  { accuracyM: 100, expectedM: 600 },
+  { accuracyM: 101, expectedM: 500 },
+])(
+  'fixes with an accuracy of $accuracyM m move the car to $expectedM m',
+  ({ accuracyM, expectedM }) => {
+    const fixes = listFixesAlong('0,510 0,600').map(fix => ({
+      ...fix,
+      accuracyM,
+    }));
+    const replay = startNorthbound().feedFixes(fixes);
+    expect(replay.state.offsetM).toBeCloseTo(expectedM, 0);
+  }
+);
+
+test.each([
+  { name: 'without a speed', fields: { speedMps: null } },
+  { name: 'without a heading', fields: { headingDeg: null } },
+  {
+    name: 'with a reversed heading at 2 m/s',
+    fields: { headingDeg: 0, speedMps: 2 },
+  },
+])('fixes $name follow the route', ({ fields }) => {
+  const fixes = listFixesAlong('0,0 0,-100').map(fix => ({
+    ...fix,
+    ...fields,
+  }));
+  const replay = new GuidanceReplay(buildRoute('0,0 0,-3000')).feedFixes(fixes);
+  expect(replay.state.offsetM).toBeCloseTo(100, 0);
+});
+
+test.each([
+  { distanceM: 50, expected: 'approaching' },
+  { distanceM: 150, expected: 'onPath' },
+])(
+  'after $distanceM m of fixes with a constant 35 m bias, the status is $expected',
+  ({ distanceM, expected }) => {
+    const replay = new GuidanceReplay(buildRoute('0,0 0,3000'));
+    replay.feedFixes(listFixesAlong(`35,0 35,${distanceM}`));
+    expect(replay.state.tracking.status).toBe(expected);
+  }
+);

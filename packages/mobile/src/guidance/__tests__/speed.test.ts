@@ -63,8 +63,26 @@ describe('the speed warning', () => {
     }
   );
 
+  test('counts its 3 s from the first fix above the threshold', () => {
+    const replay = driveAt(10, [buildLimit(50)]);
+    replay.feedFixes(listFixesAlong('0,110 0,150', 20));
+    expect(replay.state.isSpeeding).toBe(false);
+  });
+
   test('stays off where the limit is unknown', () => {
-    expect(driveAt(40, []).state.isSpeeding).toBe(false);
+    const limits = [buildLimit(50, { startM: 1000 })];
+    expect(driveAt(40, limits).state.isSpeeding).toBe(false);
+  });
+
+  test('ends when the car leaves the route', () => {
+    const replay = driveAt(20, [buildLimit(50)]);
+    replay.feedFixes(listFixesAlong('80,200 80,300', 20));
+    expect(replay.state.isSpeeding).toBe(false);
+  });
+
+  test('ends when GPS is lost', () => {
+    const replay = driveAt(20, [buildLimit(50)]).skipFixes(5);
+    expect(replay.state.isSpeeding).toBe(false);
   });
 
   test('is announced once while it lasts', () => {
@@ -81,12 +99,20 @@ describe('the speed warning', () => {
     expect(replay.listEvents('speeding')).toHaveLength(1);
   });
 
-  test('is announced again after 30 s within the limit', () => {
-    const replay = driveAt(20, [buildLimit(50)], { fixCount: 6 })
-      .feedFixes(listFixesAlong('0,110 0,400'))
-      .feedFixes(listFixesAlong('0,420 0,600', 20));
-    expect(replay.listEvents('speeding')).toHaveLength(2);
-  });
+  test.each([
+    { pauseS: 29, expectedCount: 1 },
+    { pauseS: 30, expectedCount: 2 },
+  ])(
+    'is announced $expectedCount times if it returns after $pauseS s',
+    ({ pauseS, expectedCount }) => {
+      // The last 4 fixes of the pause are above the threshold.
+      const slowEndM = 100 + 10 * (pauseS - 4);
+      const replay = driveAt(20, [buildLimit(50)], { fixCount: 6 })
+        .feedFixes(listFixesAlong(`0,110 0,${slowEndM}`))
+        .feedFixes(listFixesAlong(`0,${slowEndM + 20} 0,600`, 20));
+      expect(replay.listEvents('speeding')).toHaveLength(expectedCount);
+    }
+  );
 });
 
 describe('the notice of a limit change', () => {
@@ -100,8 +126,16 @@ describe('the notice of a limit change', () => {
     expect(findLimitChange(limits, 900, 15)).toBe(limits[2]);
   });
 
-  test('comes earlier at a higher speed', () => {
-    expect(findLimitChange(limits, 700, 15)).toBeNull();
-    expect(findLimitChange(limits, 700, 30)).toBe(limits[2]);
+  test.each([
+    { lead: '150 m', speedMps: 5, distanceM: 150 },
+    { lead: '12 s', speedMps: 30, distanceM: 360 },
+  ])('comes $lead ahead at $speedMps m/s', ({ speedMps, distanceM }) => {
+    const offsetM = 1000 - distanceM;
+    expect(findLimitChange(limits, offsetM - 1, speedMps)).toBeNull();
+    expect(findLimitChange(limits, offsetM, speedMps)).toBe(limits[2]);
+  });
+
+  test('is absent while the present limit is unknown', () => {
+    expect(findLimitChange(limits.slice(2), 900, 15)).toBeNull();
   });
 });

@@ -21,6 +21,27 @@ describe('snapping', () => {
     expect(replay.state.offsetM).toBeCloseTo(980, 0);
   });
 
+  test.each([
+    { gapS: 14, expectedM: 250 },
+    { gapS: 44, expectedM: 550 },
+  ])(
+    'chooses the pass at $expectedM m of a loop after a gap of $gapS s',
+    ({ gapS, expectedM }) => {
+      const route = buildRoute('0,0 0,300 50,300 50,200 0,200 0,900');
+      const replay = new GuidanceReplay(route)
+        .feedFixes(listFixesAlong('0,0 0,100'))
+        .skipFixes(gapS)
+        .feedFixes(listFixesAlong('0,250 0,251'));
+      expect(replay.state.offsetM).toBeCloseTo(expectedM, 0);
+    }
+  );
+
+  test('ignores a nearby stretch that the car cannot have reached', () => {
+    const replay = new GuidanceReplay(buildRoute('0,0 0,2000 100,2000 100,0'));
+    replay.feedFixes(listFixesAlong('0,0 0,500 100,500 100,400'));
+    expect(replay.state.offsetM).toBeCloseTo(500, 0);
+  });
+
   test('jumps forward after a gap in the fixes, without a reroute', () => {
     const replay = startNorthbound()
       .feedFixes(listFixesAlong('0,520 0,600', 20))
@@ -43,9 +64,44 @@ describe('snapping', () => {
     expect(replay.state.offsetM).toBeCloseTo(500, 0);
   });
 
+  test('accepts a jump ahead that a second fix confirms', () => {
+    const replay = startNorthbound().feedFixes(listFixesAlong('0,600 0,610'));
+    expect(replay.state.offsetM).toBeCloseTo(610, 0);
+  });
+
+  test.each([
+    { northM: 520, expectedM: 520 },
+    { northM: 650, expectedM: 500 },
+  ])(
+    'gives $expectedM m for a fix at $northM m right after an outlier',
+    ({ northM, expectedM }) => {
+      const replay = startNorthbound()
+        .feedFixes(listFixesAlong('200,510 200,511'))
+        .feedFixes(listFixesAlong(`0,${northM} 0,${northM + 1}`));
+      expect(replay.state.offsetM).toBeCloseTo(expectedM, 0);
+    }
+  );
+
+  test.each([
+    { fixCount: 1, expected: true },
+    { fixCount: 2, expected: false },
+  ])('is $expected after $fixCount distant fixes', ({ fixCount, expected }) => {
+    const replay = startNorthbound().feedFixes(
+      listParkedFixes('80,500', fixCount)
+    );
+    expect(replay.state.tracking.isSnapped).toBe(expected);
+  });
+
   test('holds a waiting car in place while its fixes drift', () => {
     const replay = startNorthbound().feedFixes(listParkedFixes('0,515', 10));
     expect(replay.state.offsetM).toBeCloseTo(500, 0);
+  });
+
+  test('follows a queue that advances at less than 1 m/s', () => {
+    const replay = startNorthbound().feedFixes(
+      listFixesAlong('0,500 0,560', 0.8)
+    );
+    expect(replay.state.offsetM).toBeGreaterThan(535);
   });
 
   test('keeps the last known speed when a fix has none', () => {
@@ -82,15 +138,27 @@ describe('leaving the route', () => {
     }
   );
 
-  test('does not reroute on fixes within twice their accuracy of the route', () => {
-    const fixes = listFixesAlong('90,510 90,560').map(fix => ({
-      ...fix,
-      accuracyM: 46,
-    }));
-    expect(startNorthbound().feedFixes(fixes).listEvents('offRoute')).toEqual(
-      []
+  test('reroutes at 2 m/s too', () => {
+    const replay = startNorthbound().feedFixes(
+      listFixesAlong('0,500 70,500', 2)
     );
+    expect(replay.listEvents('offRoute')).toHaveLength(1);
   });
+
+  test.each([
+    { accuracyM: 46, expectedCount: 0 },
+    { accuracyM: 44, expectedCount: 1 },
+  ])(
+    'at 90 m with an accuracy of $accuracyM m reroutes $expectedCount times',
+    ({ accuracyM, expectedCount }) => {
+      const replay = new GuidanceReplay(buildRoute('0,0 0,200 -900,200'))
+        .feedFixes(listFixesAlong('0,0 0,100'))
+        .feedFixes(
+          listFixesAlong('90,110 90,160').map(fix => ({ ...fix, accuracyM }))
+        );
+      expect(replay.listEvents('offRoute')).toHaveLength(expectedCount);
+    }
+  );
 
   test('does not reroute on two outliers around a gap', () => {
     const replay = startNorthbound()
@@ -113,6 +181,13 @@ describe('leaving the route', () => {
     }
   );
 
+  test('does not reroute on one reversed heading after a gap', () => {
+    const replay = startNorthbound()
+      .skipFixes(10)
+      .feedFixes(listFixesAlong('0,610 0,609'));
+    expect(replay.listEvents('offRoute')).toEqual([]);
+  });
+
   test('does not reroute while approaching from a parking lot', () => {
     const replay = new GuidanceReplay(buildRoute('0,0 0,3000'));
     replay.feedFixes(listFixesAlong('120,0 0,0 0,50', 2));
@@ -120,10 +195,25 @@ describe('leaving the route', () => {
     expect(replay.state.tracking.status).toBe('onPath');
   });
 
-  test('reroutes when the car leaves the parking lot away from the route', () => {
-    const replay = new GuidanceReplay(buildRoute('0,0 0,3000'));
-    replay.feedFixes(listFixesAlong('120,0 200,0', 5));
-    expect(replay.listEvents('offRoute')).toHaveLength(1);
+  test.each([
+    { distanceM: 29, expectedCount: 0 },
+    { distanceM: 31, expectedCount: 1 },
+  ])(
+    'moving $distanceM m away before joining reroutes $expectedCount times',
+    ({ distanceM, expectedCount }) => {
+      const replay = new GuidanceReplay(buildRoute('0,0 0,3000'))
+        .feedFixes(listParkedFixes('120,0', 1))
+        .feedFixes(listParkedFixes(`${120 + distanceM},0`, 6));
+      expect(replay.listEvents('offRoute')).toHaveLength(expectedCount);
+    }
+  );
+
+  test('does not reroute a parked car after one outlier toward the route', () => {
+    const replay = new GuidanceReplay(buildRoute('0,0 0,3000'))
+      .feedFixes(listParkedFixes('200,0', 1))
+      .feedFixes(listParkedFixes('60,0', 1))
+      .feedFixes(listParkedFixes('200,0', 10));
+    expect(replay.listEvents('offRoute')).toEqual([]);
   });
 
   test('reroutes when the car sets off on a parallel street', () => {

@@ -37,6 +37,18 @@ describe('a stop with a zero-length step', () => {
   });
 });
 
+test.each([
+  { remainingM: 21, expectedCount: 0 },
+  { remainingM: 19, expectedCount: 1 },
+])(
+  'driving to $remainingM m before the end arrives $expectedCount times',
+  ({ remainingM, expectedCount }) => {
+    const replay = new GuidanceReplay(buildRoute(`0,0 0,${100 + remainingM}`));
+    replay.feedFixes(listFixesAlong('0,0 0,100'));
+    expect(replay.listEvents('arrived')).toHaveLength(expectedCount);
+  }
+);
+
 test('parking at the pin 70 m from the end of the route arrives without a reroute', () => {
   const replay = new GuidanceReplay(buildRoute('0,0 0,500'), {
     pins: toPositions('65,474'),
@@ -57,6 +69,46 @@ test.each([
       .feedFixes(listFixesAlong('0,0 0,460'))
       .feedFixes(listParkedFixes('0,460', durationS + 1));
     expect(replay.listEvents('arrived')).toHaveLength(expectedCount);
+  }
+);
+
+describe('with the pin 200 m from the end of the route', () => {
+  const driveLine = (line: string) =>
+    new GuidanceReplay(buildRoute('0,0 0,300'), {
+      pins: toPositions('200,300'),
+    }).feedFixes(listFixesAlong(line));
+
+  test.each([
+    { target: 'the end', distanceM: 49, line: '0,1 0,251', expectedCount: 1 },
+    { target: 'the end', distanceM: 51, line: '0,9 0,249', expectedCount: 0 },
+    { target: 'the pin', distanceM: 49, line: '0,0 200,251', expectedCount: 1 },
+    { target: 'the pin', distanceM: 51, line: '0,0 200,249', expectedCount: 0 },
+  ])(
+    'parking $distanceM m from $target arrives $expectedCount times',
+    ({ line, expectedCount }) => {
+      const endPoint = line.split(' ')[1]!;
+      const replay = driveLine(line).feedFixes(listParkedFixes(endPoint, 10));
+      expect(replay.listEvents('arrived')).toHaveLength(expectedCount);
+    }
+  );
+
+  test('passing the pin off the route does not arrive', () => {
+    expect(driveLine('0,0 400,600').listEvents('arrived')).toEqual([]);
+  });
+});
+
+test.each([
+  { speedKph: 10, expectedCount: 0 },
+  { speedKph: 30, expectedCount: 1 },
+])(
+  'passing a pin 80 m off the route at $speedKph km/h reroutes $expectedCount times',
+  ({ speedKph, expectedCount }) => {
+    const replay = new GuidanceReplay(buildRoute('0,0 0,300'), {
+      pins: toPositions('80,140'),
+    })
+      .feedFixes(listFixesAlong('0,0 0,100'))
+      .feedFixes(listFixesAlong('80,110 80,170', speedKph / 3.6));
+    expect(replay.listEvents('offRoute')).toHaveLength(expectedCount);
   }
 );
 
@@ -81,6 +133,19 @@ describe('beside the pin, early in a route that returns to it', () => {
         .listEvents('arrived')
     ).toEqual([]);
   });
+});
+
+test('a stop that the car passed during a gap in the fixes is reached', () => {
+  const route = buildRoute('0,0 0,1000', {
+    steps: [buildStep('arrive_stop', 200)],
+  });
+  const replay = new GuidanceReplay(route, {
+    pins: toPositions('0,200 0,1000'),
+  })
+    .feedFixes(listFixesAlong('0,0 0,100'))
+    .skipFixes(39)
+    .feedFixes(listFixesAlong('0,500 0,510'));
+  expect(replay.listEvents('stopReached')).toHaveLength(1);
 });
 
 test('a destination 5 m after a turn arrives exactly once', () => {

@@ -42,10 +42,12 @@ const describeReport = (report: Report, options: UtteranceOptions) =>
   );
 
 test.each<[number, Units, string]>([
+  [10, 'metric', 'In 50 meters'],
   [243, 'metric', 'In 250 meters'],
   [780, 'metric', 'In 800 meters'],
   [960, 'metric', 'In one kilometer'],
   [2330, 'metric', 'In 2.5 kilometers'],
+  [70, 'imperial', 'In 250 feet'],
   [150, 'imperial', 'In 500 feet'],
   [400, 'imperial', 'In a quarter mile'],
   [820, 'imperial', 'In half a mile'],
@@ -68,6 +70,16 @@ test('the last prompt has no distance and names the maneuver that follows', () =
   expect(
     toText(describePrompt({ ...prompt, stage: 'now', followUp }, 50, ENGLISH))
   ).toBe('Turn left. Then Turn right.');
+});
+
+test.each([
+  buildStep('roundabout', 0, {
+    roundabout: { exitNumber: 2, turnDeg: 0, exitM: 60 },
+  }),
+  buildStep('arrive', 0),
+])('no recorded clip replaces the prompt for $maneuver', step => {
+  const utterance = describePrompt({ ...prompt, step }, 300, ENGLISH);
+  expect(utterance.filter(({ clipKey }) => clipKey)).toEqual([]);
 });
 
 test('an alert is worded differently in each of the eight languages', () => {
