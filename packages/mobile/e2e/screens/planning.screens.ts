@@ -68,6 +68,7 @@ test('map and search @readme', async ({ openPhone }) => {
   await captureScreen(page, 'search-delete-saved');
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(page.getByRole('button', { name: /is saved/ })).toBeHidden();
+  await expect(page.getByText(/ deleted$/)).toBeHidden();
   await phone.setOnline(false);
   await typeQuery(page, 'carrasco hotel');
   await captureScreen(page, 'search-offline');

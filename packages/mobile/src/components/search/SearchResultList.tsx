@@ -17,12 +17,15 @@ const SKELETON_ROW_COUNT = 5;
 
 interface SearchResultListProps {
   query: string;
+  /** Separates the results from a section above them. */
+  hasHeading: boolean;
   canSave: boolean;
   onChoose(place: SearchResult): void;
 }
 
 export function SearchResultList({
   query,
+  hasHeading,
   canSave,
   onChoose,
 }: SearchResultListProps) {
@@ -50,7 +53,12 @@ export function SearchResultList({
         aria-label={t('search.results')}
         aria-busy={isSearching}
       >
-        <ListSection variant="plain">
+        <ListSection
+          title={
+            hasHeading && results?.length ? t('search.results') : undefined
+          }
+          variant="plain"
+        >
           {results?.map(place => (
             <PlaceRow
               key={getPlaceKey(place)}

@@ -24,9 +24,8 @@ import {
 import { SearchField } from '../../../components/search/SearchField';
 import { SearchResultList } from '../../../components/search/SearchResultList';
 import { useTheme } from '../../../context/ThemeContext';
-import { matchesQuery } from '../../../helpers/planning/placeMatching';
-import { useSavedPlaces } from '../../../hooks/account/useSavedPlaces';
 import { useChoosePlace } from '../../../hooks/planning/useChoosePlace';
+import { useMatchingSavedPlaces } from '../../../hooks/planning/useMatchingSavedPlaces';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import type { ScreenProps } from '../../../navigation/types';
 import type { SearchResult } from '../../../services/api.generated';
@@ -47,10 +46,8 @@ export function SearchScreen({ route: { params } }: ScreenProps<'Search'>) {
 
   const isSavingPlace = params.purpose === 'savedPlace';
   const recentPlaces = useAppSelector(selectRecentPlaces);
-  const savedPlaces = useSavedPlaces().places.filter(
-    ({ label, address }) =>
-      !isSavingPlace && matchesQuery(`${label} ${address}`, query)
-  );
+  const matchingPlaces = useMatchingSavedPlaces(query);
+  const savedPlaces = isSavingPlace ? [] : matchingPlaces;
 
   function changeText(changedText: string) {
     setText(changedText);
@@ -106,6 +103,7 @@ export function SearchScreen({ route: { params } }: ScreenProps<'Search'>) {
           {query ? (
             <SearchResultList
               query={query}
+              hasHeading={savedPlaces.length > 0}
               canSave={!isSavingPlace}
               onChoose={chooseResult}
             />

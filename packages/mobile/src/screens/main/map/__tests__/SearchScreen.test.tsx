@@ -16,6 +16,12 @@ import {
 import { spacing } from '../../../../theme';
 
 const BAKERY = buildPlace('Bakery', '0,500');
+const SAVED_BAKERY = {
+  ...BAKERY,
+  id: 'place-1',
+  kind: 'custom',
+  label: 'Bakery',
+};
 
 async function searchForBakery(savedPlaces: object[] = []): Promise<TestApp> {
   const app = await renderApp();
@@ -48,7 +54,7 @@ test('a failed search keeps the last results, with an error line', async () => {
 
 test('the star of a saved result deletes that place', async () => {
   const { server } = await searchForBakery([
-    { ...BAKERY, id: 'place-1', kind: 'custom', label: 'Bread' },
+    { ...SAVED_BAKERY, label: 'Bread' },
   ]);
   server.respondTo('DELETE /places/*', () => null);
 
@@ -56,6 +62,24 @@ test('the star of a saved result deletes that place', async () => {
   await pressText('Delete');
 
   expect(server.listRequests('DELETE /places/place-1')).toHaveLength(1);
+});
+
+test('results below a matching saved place have their own heading', async () => {
+  await searchForBakery([SAVED_BAKERY]);
+
+  expect(screen.getByText('Saved places')).toBeOnTheScreen();
+  expect(screen.getByText('Results')).toBeOnTheScreen();
+});
+
+test('saving a result inserts no row above the results', async () => {
+  const { server } = await searchForBakery();
+  server.respondTo('POST /places', () => SAVED_BAKERY);
+  server.respondTo('GET /places', () => ({ places: [SAVED_BAKERY] }));
+
+  await pressLabel('Save Bakery');
+
+  expect(await screen.findByLabelText(/^Bakery is saved/)).toBeOnTheScreen();
+  expect(screen.queryByText('Saved places')).not.toBeOnTheScreen();
 });
 
 test('the toast of a failed save is above the keyboard', async () => {
