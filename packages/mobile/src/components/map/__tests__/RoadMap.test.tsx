@@ -1,7 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import type { LineString } from 'geojson';
 import { buildRoute, toPosition } from '../../../../dev/fixtures/drawnRoutes';
-import region from '../../../../dev/fixtures/region.json';
+import region from '../../../../dev/fixtures/responses/region.json';
 import { buildReport } from '../../../../dev/fixtures/reports';
 import { FixedJsonServer } from '../../../../dev/testing/FixedJsonServer';
 import {

@@ -5,7 +5,7 @@ import {
   buildPlace,
   toPosition,
 } from '../../../../../dev/fixtures/drawnRoutes';
-import region from '../../../../../dev/fixtures/region.json';
+import region from '../../../../../dev/fixtures/responses/region.json';
 import { FixedJsonServer } from '../../../../../dev/testing/FixedJsonServer';
 import {
   advanceTimers,

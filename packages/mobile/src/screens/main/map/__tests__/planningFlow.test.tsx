@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildPlace } from '../../../../../dev/fixtures/drawnRoutes';
-import fixedOptions from '../../../../../dev/fixtures/routes.json';
+import fixedOptions from '../../../../../dev/fixtures/responses/routes.json';
 import { startNorthboundDrive } from '../../../../../dev/testing/alertActions';
 import { Failure } from '../../../../../dev/testing/FixedJsonServer';
 import {
