@@ -59,6 +59,10 @@ test('Report Sheet @readme', async ({ openPhone }) => {
   await captureScreen(page, 'report-queued');
   await openReportSheet(page);
   await captureScreen(page, 'report-cooldown');
+  await phone.evaluate(({ store }) =>
+    store.dispatch({ type: 'toast/toastDismissed' })
+  );
+  await expect(page.getByText(/^Report saved/)).toBeHidden();
   await phone.setSpeed(60);
   await phone.driveFor(1);
   await captureScreen(page, 'report-locked');

@@ -1,8 +1,10 @@
 // Fills the Report Sheet with the reason that reporting is unavailable.
 
-import type { PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useToastArea } from '../../../context/ToastAreaContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { sizes, spacing } from '../../../theme';
 import { reportSizes } from '../../../theme/reports';
@@ -27,6 +29,11 @@ export function SheetMessage({
   children,
 }: PropsWithChildren<SheetMessageProps>) {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [buttonsHeight, setButtonsHeight] = useState(0);
+  useToastArea({
+    bottom: insets.bottom + spacing.lg + buttonsHeight + spacing.md,
+  });
   useAnnouncement(title);
   return (
     <>
@@ -40,7 +47,12 @@ export function SheetMessage({
         </AppText>
       </View>
       {children}
-      <View style={styles.buttons}>
+      <View
+        onLayout={({ nativeEvent }) =>
+          setButtonsHeight(nativeEvent.layout.height)
+        }
+        style={styles.buttons}
+      >
         {action && <Button {...action} style={styles.button} />}
         <Button
           label={t('common.close')}
