@@ -58,6 +58,8 @@ test('map and search @readme', async ({ openPhone }) => {
   );
   await typeQuery(page, 'zzzzqq');
   await captureScreen(page, 'search-empty');
+  await typeQuery(page, 'portones');
+  await captureScreen(page, 'search-saved-and-results');
   await typeQuery(page, 'carrasco');
   await captureScreen(page, 'search-results');
   await page
@@ -107,12 +109,17 @@ test('route preview @readme', async ({ openPhone }) => {
   await captureScreen(page, 'preview-stops-offline');
 });
 
-test('routes that need a pass', async ({ openPhone }) => {
+// The capture can outlast the request's timeout, so no step awaits the response.
+test('routes that are loading', async ({ openPhone }) => {
   const { page } = await openPhone({ pose: DEMO_POSES.plazaIndependencia });
   await captureLoading(page, 'preview-loading', /api\/routes/, () =>
     chooseDestination(page, 'Fortaleza General Artigas')
   );
-  await waitForRoutes(page);
+});
+
+test('routes that need a pass', async ({ openPhone }) => {
+  const { page } = await openPhone({ pose: DEMO_POSES.plazaIndependencia });
+  await openPreview(page, 'Fortaleza General Artigas');
   await captureScreen(page, 'preview-hidden-route');
   await returnToMap(page);
   await chooseDestination(page, 'Plaza Cagancha');
