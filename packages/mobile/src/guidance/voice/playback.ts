@@ -40,7 +40,11 @@ function chooseInstalledVoice(
 export async function playUtterance(
   utterance: Utterance,
   voice: Voice,
-  { clips, speech, system }: DeviceAdapters,
+  {
+    clips,
+    speech,
+    system,
+  }: Pick<DeviceAdapters, 'clips' | 'speech' | 'system'>,
   signal: AbortSignal
 ): Promise<void> {
   signal.addEventListener('abort', () => {
