@@ -29,7 +29,7 @@ export class BrowserPuck {
     this.marker
       .setRotationAlignment(puck.headingDeg === null ? 'viewport' : 'map')
       .setRotation(puck.headingDeg ?? 0);
-    this.glideTo(puck);
+    this.animatePosition(puck);
   }
 
   hide(): void {
@@ -37,7 +37,7 @@ export class BrowserPuck {
     this.marker.remove();
   }
 
-  private glideTo({ position, durationMs }: AnimatedMarker): void {
+  private animatePosition({ position, durationMs }: AnimatedMarker): void {
     const start = this.marker.getLngLat();
     const startMs = performance.now();
     const drawFrame = () => {

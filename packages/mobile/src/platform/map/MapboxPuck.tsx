@@ -1,4 +1,4 @@
-// The driver's marker. The library's Annotation also glides, but it always
+// The driver's marker. The library's Annotation also animates, but it always
 // listens for presses, and so intercepts those on a pin under it.
 
 import { Animated, AnimatedPoint, SymbolLayer } from '@rnmapbox/maps';

@@ -157,7 +157,7 @@ describe('the puck', () => {
     );
   });
 
-  test('glides to a new position', async () => {
+  test('animates to a new position', async () => {
     const updateMap = await renderMap('pk.test', {
       puck: { position: CENTER, variant: 'dot' },
     });
