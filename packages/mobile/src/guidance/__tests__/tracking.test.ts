@@ -222,6 +222,13 @@ describe('leaving the route', () => {
     expect(replay.listEvents('offRoute')).toHaveLength(1);
   });
 
+  test('does not resume on a parallel street 40 m away', () => {
+    const replay = startNorthbound().feedFixes(
+      listFixesAlong('0,500 120,500 40,600 40,700')
+    );
+    expect(replay.state.tracking.status).toBe('offPath');
+  });
+
   test('resumes further on when the car returns to the route', () => {
     const replay = startNorthbound().feedFixes(
       listFixesAlong('0,500 200,500 200,1500 0,1500 0,1600')

@@ -72,6 +72,15 @@ test.each([
   }
 );
 
+test('parking on the route beside the pin, 100 m before the end, arrives', () => {
+  const replay = new GuidanceReplay(buildRoute('0,0 0,200'), {
+    pins: toPositions('10,100'),
+  })
+    .feedFixes(listFixesAlong('0,0 0,100'))
+    .feedFixes(listParkedFixes('0,100', 10));
+  expect(replay.listEvents('arrived')).toHaveLength(1);
+});
+
 describe('with the pin 200 m from the end of the route', () => {
   const driveLine = (line: string) =>
     new GuidanceReplay(buildRoute('0,0 0,300'), {
