@@ -21,6 +21,13 @@ describe('in the background', () => {
     });
   });
 
+  test('the ongoing notification withdraws the turn off the route', async () => {
+    const app = await startTestDrive();
+    app.device.isOnline.set(false);
+    await driveAlong(app, '0,0 110,0');
+    expect(app.device.driveNotification?.title).toBe('Off route');
+  });
+
   test.each([
     ['arrival', (app: TestApp) => driveAlong(app, '0,0 0,200')],
     ['End', async (app: TestApp) => app.store.dispatch(endDrive())],
@@ -48,4 +55,12 @@ describe('in the background', () => {
       expect(listRunning()).toEqual([false, false, false]);
     }
   );
+});
+
+test('a second drive starts the service again', async () => {
+  const app = await startTestDrive();
+  app.store.dispatch(endDrive());
+  const start = jest.spyOn(app.adapters.backgroundDrive, 'start');
+  await startTestDrive({ app });
+  expect(start).toHaveBeenCalledTimes(1);
 });

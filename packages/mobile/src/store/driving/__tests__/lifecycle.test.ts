@@ -107,3 +107,10 @@ test.each([
     expect(selectIsDriving(store.getState())).toBe(expected);
   }
 );
+
+test('an expired session keeps the progress of the drive', async () => {
+  const app = await startTestDrive();
+  await driveAlong(app, '0,0 0,100');
+  app.store.dispatch(signedOut({ reason: 'expired' }));
+  expect(selectRouteOffsetM(app.store.getState())).toBeCloseTo(100, 0);
+});

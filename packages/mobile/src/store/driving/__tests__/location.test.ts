@@ -21,6 +21,14 @@ describe('the location watch', () => {
     expect(watcherCounts).toEqual([0, 1]);
   });
 
+  test('keeps its last fix when the app returns to the foreground', async () => {
+    const { device, store } = await startTestDrive();
+    device.isForeground.set(false);
+    device.isForeground.set(true);
+    await flushPromises();
+    expect(selectFix(store.getState())).toMatchObject(toPosition('0,0'));
+  });
+
   test('stops when the permission is withdrawn in Settings', async () => {
     const { device } = await startTestDrive();
     device.changeLocationPermission('denied');

@@ -1,4 +1,8 @@
-import { buildRoute, toPosition } from '../../../../dev/fixtures/drawnRoutes';
+import {
+  buildPlace,
+  buildRoute,
+  toPosition,
+} from '../../../../dev/fixtures/drawnRoutes';
 import { buildReport } from '../../../../dev/fixtures/reports';
 import {
   buildTurnRoute,
@@ -17,6 +21,7 @@ import {
 import type { Report } from '../../../services/api.generated';
 import { reportReceived } from '../../alerts/live/reportsSlice';
 import { selectActiveRoute } from '../driveSlice';
+import { changeDriveItinerary } from '../driveThunks';
 import { selectRouteNotice } from '../rerouting/reroutingSlice';
 import { undoFasterRoute } from '../rerouting/reroutingThunks';
 import { selectRemainingDurationS } from '../selectors';
@@ -90,6 +95,11 @@ describe('a saving of 180 s', () => {
     });
   });
 
+  test('is spoken', async () => {
+    const { device } = await switchRoute();
+    expect(device.spokenTexts.at(-1)).toMatch(/faster route/i);
+  });
+
   test('does not switch back when the first route clears', async () => {
     const app = await switchRoute();
     respondToRefresh(
@@ -148,6 +158,18 @@ describe('after the driver chose a route 5 minutes slower', () => {
     await waitAtOrigin(app);
     expect(getRouteId(app)).toBe(switches ? offered.id : route.id);
   });
+
+  test('a new destination clears the declined routes', async () => {
+    const declined = buildSouthernRoute(300);
+    const app = await startTestDrive({ route, alternatives: [declined] });
+    respondWithRoutes(app, route);
+    await app.store.dispatch(
+      changeDriveItinerary({ destination: buildPlace('Gym', '5000,1010') })
+    );
+    respondToRefresh(app, { remainingDurationS: 600 }, declined);
+    await waitAtOrigin(app);
+    expect(getRouteId(app)).toBe(declined.id);
+  });
 });
 
 describe('a closure', () => {
@@ -166,6 +188,21 @@ describe('a closure', () => {
     const app = await startTestDrive();
     respondToRefresh(app, { isClosed: true }, detour);
     await receiveReport(app, closure);
+    expect(getRouteId(app)).toBe(detour.id);
+  });
+
+  test('is spoken when its detour is taken', async () => {
+    const app = await startTestDrive();
+    respondToRefresh(app, { isClosed: true }, detour);
+    await receiveReport(app, closure);
+    expect(app.device.spokenTexts.at(-1)).toMatch(/closed/);
+  });
+
+  test('is checked again in the next drive', async () => {
+    const app = await startTestDrive();
+    await receiveReport(app, closure);
+    respondToRefresh(app, { isClosed: true }, detour);
+    await startTestDrive({ app });
     expect(getRouteId(app)).toBe(detour.id);
   });
 

@@ -20,7 +20,7 @@ import { preferencesChanged } from '../../preferencesSlice';
 import { selectActiveRoute, selectDriveItinerary } from '../driveSlice';
 import { changeDriveItinerary, endDrive } from '../driveThunks';
 import { selectRerouteFailure } from '../rerouting/reroutingSlice';
-import { selectIsOffRoute } from '../selectors';
+import { selectIsOffRoute, selectRouteOffsetM } from '../selectors';
 
 const detour = buildRoute('110,100 5000,100 5000,1000');
 
@@ -51,6 +51,13 @@ describe('off route', () => {
     respondWithRoutes(app, detour);
     await leaveEastward(app);
     expect(getRouteId(app)).toBe(detour.id);
+  });
+
+  test('progress starts again from 0 on the new route', async () => {
+    const app = await startTestDrive();
+    respondWithRoutes(app, detour);
+    await leaveEastward(app);
+    expect(selectRouteOffsetM(app.store.getState())).toBeCloseTo(0, 0);
   });
 
   test('the request carries the heading', async () => {
@@ -152,6 +159,18 @@ describe('off route and offline for 60 s', () => {
 });
 
 describe('a late response', () => {
+  test('for a new destination is applied after the car has moved on', async () => {
+    const app = await startTestDrive();
+    const responders = holdRouteResponses(app);
+    const route = buildRoute('0,0 0,900');
+    void app.store.dispatch(
+      changeDriveItinerary({ destination: buildPlace('Gym', '0,900') })
+    );
+    await driveAlong(app, '0,0 0,50');
+    await responders[0]!(route);
+    expect(getRouteId(app)).toBe(route.id);
+  });
+
   test('is ignored after a newer one', async () => {
     const app = await startTestDrive();
     const responders = holdRouteResponses(app);
@@ -197,4 +216,13 @@ test('a stop without a route leaves the drive as it was, with an error', async (
   expect(isChanged).toBe(false);
   expect(selectDriveItinerary(store.getState())?.stops).toEqual([]);
   expect(store.getState().toast.current?.tone).toBe('error');
+});
+
+test('a stop that needs a missing pass is refused with that reason', async () => {
+  const app = await startTestDrive();
+  respondWithRoutes(app, { ...detour, missingPassTypes: ['zone:UY'] });
+  await app.store.dispatch(
+    changeDriveItinerary({ stops: [buildPlace('Old Town', '500,500')] })
+  );
+  expect(app.store.getState().toast.current?.text).toMatch(/pass/);
 });

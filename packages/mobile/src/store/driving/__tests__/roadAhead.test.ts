@@ -4,6 +4,7 @@ import {
   emitFixes,
   startTestDrive,
 } from '../../../../dev/testing/driveActions';
+import { Failure } from '../../../../dev/testing/FixedJsonServer';
 import { listParkedFixes } from '../../../../dev/fixtures/drawnFixes';
 import {
   flushPromises,
@@ -90,6 +91,31 @@ test('a parked car loads its road once', async () => {
   const app = await startOnRoad();
   await emitFixes(app, listParkedFixes('0,0', 60));
   expect(app.server.listRequests('GET /roads/current')).toHaveLength(1);
+});
+
+test('a failed request for the road is retried after 15 s', async () => {
+  const app = await startTestApp();
+  app.server.respondTo('GET /roads/current', () => new Failure(503));
+  const requestCounts = [];
+  for (const fixCount of [1, 14, 1]) {
+    await emitFixes(app, listParkedFixes('0,0', fixCount));
+    requestCounts.push(app.server.listRequests('GET /roads/current').length);
+  }
+  expect(requestCounts).toEqual([1, 1, 2]);
+});
+
+test('the road is not loaded again during a drive', async () => {
+  const app = await startTestDrive({ app: await startOnRoad() });
+  await driveAlong(app, '0,0 0,400', 20);
+  expect(app.server.listRequests('GET /roads/current')).toHaveLength(1);
+});
+
+test('a loss of GPS is not spoken without a route', async () => {
+  const app = await startOnRoad();
+  app.store.dispatch(checkGpsSignal(30_000));
+  await flushPromises();
+  expect(selectIsGpsLost(app.store.getState())).toBe(true);
+  expect(app.device.spokenTexts).toEqual([]);
 });
 
 test('turning off loads the new road with the new heading', async () => {

@@ -38,6 +38,15 @@ test('Go creates a Trip', async () => {
   ]);
 });
 
+test('the ETA of a Trip is the time of Go plus the route’s duration', async () => {
+  const { device, server } = await startTestDrive({
+    app: await startAppWithTrips(),
+  });
+  expect(server.listRequests('POST /trips')).toMatchObject([
+    { body: { etaAt: new Date(device.timeMs + 600_000).toISOString() } },
+  ]);
+});
+
 test('Go activates a planned Trip instead of creating one', async () => {
   const app = await startTestDrive({
     app: await startAppWithTrips(),

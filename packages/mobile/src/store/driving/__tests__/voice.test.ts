@@ -132,6 +132,12 @@ test('a stop is followed by the direction in which to leave it', async () => {
   );
 });
 
+test('the arrival is spoken', async () => {
+  const app = await startTestDrive({ route: buildRoute('0,0 0,100') });
+  await driveAlong(app, '0,0 0,100');
+  expect(app.device.spokenTexts.at(-1)).toMatch(/^You have arrived/);
+});
+
 test('End stops the utterance that is playing', async () => {
   const app = await startHazardDrive();
   const stop = jest.spyOn(app.adapters.speech, 'stop');
@@ -155,6 +161,11 @@ test.each<{ name: string; overrides: VoiceChoice; expected: object }>([
     name: 'the accent of the phone by default',
     overrides: {},
     expected: { language: 'en-GB', voiceId: null },
+  },
+  {
+    name: 'the normal rate and pitch by default',
+    overrides: {},
+    expected: { rate: 1, pitch: 1 },
   },
   {
     name: 'the chosen accent',
@@ -220,6 +231,16 @@ describe('a recorded pack', () => {
     app.device.downloadedClips.clear();
     await driveAlong(app, '0,0 0,800');
     expect(app.device.spokenTexts.at(-1)).toBe('Turn right.');
+  });
+
+  test('downloads its clips from the server', async () => {
+    const { adapters, store } = await startTestApp();
+    const download = jest.spyOn(adapters.clips, 'download');
+    await store.dispatch(downloadVoicePack(pack));
+    expect(download.mock.calls.map(([url]) => url)).toEqual([
+      'http://localhost/clips/1.mp3',
+      'http://localhost/clips/2.mp3',
+    ]);
   });
 
   test('leaves nothing on the phone when its download fails', async () => {

@@ -1,10 +1,14 @@
-import { buildHazard } from '../../../../dev/fixtures/drawnRoutes';
+import { listParkedFixes } from '../../../../dev/fixtures/drawnFixes';
+import { buildHazard, toPosition } from '../../../../dev/fixtures/drawnRoutes';
+import { buildReport } from '../../../../dev/fixtures/reports';
 import {
   buildTurnRoute,
   driveAlong,
+  emitFixes,
   startTestDrive,
 } from '../../../../dev/testing/driveActions';
 import { endDrive } from '../driveThunks';
+import { selectPassedReport } from '../guidanceSlice';
 
 test.each([
   { isForeground: false, expected: ['Speed bump in 500 m'] },
@@ -41,3 +45,29 @@ test('an alert vibrates the phone', async () => {
   });
   expect(device.haptics).toEqual(['warning']);
 });
+
+test('speeding vibrates the phone', async () => {
+  const app = await startTestDrive({
+    route: buildTurnRoute({
+      speedLimits: [{ startM: 0, endM: 1000, value: 50, unit: 'kph' }],
+    }),
+  });
+  await driveAlong(app, '0,0 0,100', 20);
+  expect(app.device.haptics).toEqual(['warning']);
+});
+
+test.each([
+  { elapsedS: 30, expectedId: 'report-1' },
+  { elapsedS: 31, expectedId: undefined },
+])(
+  '$elapsedS s after passing a report, "Still there?" asks about $expectedId',
+  async ({ elapsedS, expectedId }) => {
+    const report = buildReport({ ...toPosition('0,45'), headingDeg: 0 });
+    const app = await startTestDrive({
+      route: buildTurnRoute({ reports: [report] }),
+    });
+    await driveAlong(app, '0,0 0,50');
+    await emitFixes(app, listParkedFixes('0,50', elapsedS));
+    expect(selectPassedReport(app.store.getState())?.id).toBe(expectedId);
+  }
+);
