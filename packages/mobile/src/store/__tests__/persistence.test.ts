@@ -71,7 +71,7 @@ test.each(['null', '{}', '7'])(
     const device = await storeDarkAppearance();
     device.storedItems.set(
       'persist:preferences',
-      JSON.stringify({ disabledAlertTypes: value })
+      JSON.stringify({ appearance: '"dark"', disabledAlertTypes: value })
     );
 
     const { store } = await startTestApp({ device });

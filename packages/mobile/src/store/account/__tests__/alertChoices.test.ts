@@ -13,3 +13,14 @@ test('enabling one camera type leaves the other one off', async () => {
     disabledAlertTypes: ['camera_redlight'],
   });
 });
+
+test('disabling one camera type leaves the other one on', async () => {
+  const { store } = await startTestApp();
+
+  store.dispatch(setAlertTypeEnabled('camera_speed', false));
+
+  expect(store.getState().preferences).toMatchObject({
+    cameraAlerts: true,
+    disabledAlertTypes: ['camera_speed'],
+  });
+});

@@ -117,6 +117,16 @@ test('the action that got the 401 names the ended session as its reason', async 
   expect(store.getState().toast.current?.text).toMatch(/Sign in again/);
 });
 
+test('returning to the foreground reloads the saved places', async () => {
+  const { device, server } = await startSignedInApp();
+  device.isForeground.set(false);
+
+  device.isForeground.set(true);
+  await flushPromises();
+
+  expect(server.listRequests('GET /places')).toHaveLength(2);
+});
+
 test('a 403 keeps the session', async () => {
   const { store, server } = await startSignedInApp();
   server.respondTo('GET /me/export', () => new Failure(403));

@@ -25,6 +25,24 @@ test('a new language drops the previous language’s accent', async () => {
   });
 });
 
+test('a new language keeps a character', async () => {
+  const { store } = await startTestApp();
+  store.dispatch(preferencesChanged({ voicePackId: 'captain' }));
+
+  store.dispatch(chooseVoiceLanguage('fr-FR'));
+
+  expect(store.getState().preferences.voicePackId).toBe('captain');
+});
+
+test('a recorded pack in another language drops the accent', async () => {
+  const { store } = await startTestApp();
+  store.dispatch(preferencesChanged({ voiceId: 'voice-en-AU' }));
+
+  await store.dispatch(chooseRecordedPack(PACK));
+
+  expect(store.getState().preferences.voiceId).toBeNull();
+});
+
 test('a recorded pack is downloaded and sets the language', async () => {
   const { store, device } = await startTestApp();
 

@@ -57,6 +57,12 @@ test('an accepted report appears without waiting for its event', async () => {
   expect(listVisibleReportIds(app)).toEqual(['report-1']);
 });
 
+test('the driver is told that a report was accepted', async () => {
+  await sendReport();
+
+  expect(getToastText()).toMatch(/^Report sent: Police/);
+});
+
 test('an offline driver is told that the report is saved', async () => {
   await queueOffline();
 
@@ -177,12 +183,21 @@ test('a refused report does not block the next one', async () => {
   ]);
 });
 
-test('a queued report starts the one-minute wait', async () => {
-  await queueOffline();
+test('the latest queued report starts the one-minute wait', async () => {
+  await queueOffline('police');
+  await advanceClock(app, 2 * MINUTE_MS);
+  await sendReport('accident');
 
   expect(selectNextReportTimeMs(app.store.getState())).toBe(
     app.device.timeMs + MINUTE_MS
   );
+});
+
+test('the wait does not carry over to another account', async () => {
+  await sendReport();
+  await signInAs(app, 'bruno');
+
+  expect(selectNextReportTimeMs(app.store.getState())).toBe(0);
 });
 
 test('a refused report starts no wait', async () => {
@@ -197,6 +212,12 @@ describe('after a 401', () => {
     failReports(new Failure(401, 'session_expired'));
     await sendReport();
     acceptReports();
+  });
+
+  test('the report is not retried before a sign-in', async () => {
+    await advanceClock(app, MINUTE_MS);
+
+    expect(listPostedReports()).toHaveLength(1);
   });
 
   test('the report is posted when the same account signs in', async () => {

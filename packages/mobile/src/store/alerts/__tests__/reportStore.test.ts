@@ -90,6 +90,14 @@ describe('stored reports', () => {
     expect(listVisibleReportIds(app)).toEqual(['permanent']);
   });
 
+  test('a report stays until its expiry', async () => {
+    const expiresAt = new Date(app.device.timeMs + MINUTE_MS).toISOString();
+    loadArea(MONTEVIDEO, [buildReport({ expiresAt })]);
+    await advanceClock(app, MINUTE_MS - 1);
+
+    expect(listVisibleReportIds(app)).toEqual(['report-1']);
+  });
+
   test('the reports of the route are back after an offline restart', async () => {
     startNorthboundDrive(app, [buildReport()]);
     await app.stop();

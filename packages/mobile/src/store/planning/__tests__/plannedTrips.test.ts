@@ -1,6 +1,7 @@
 import { Failure } from '../../../../dev/testing/FixedJsonServer';
 import {
   dispatchAndFlush,
+  MUSEUM,
   serveRoutes,
   startWithPlan,
 } from '../../../../dev/testing/planningActions';
@@ -12,12 +13,20 @@ import {
 import { roundToMinute } from '../../../helpers/planning/plannedTime';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../helpers/units';
 import { signedOut } from '../../appEvents';
-import { cancelPlannedTrip, savePlannedTrip } from '../plannedTrips';
+import {
+  cancelPlannedTrip,
+  openSavedPlan,
+  savePlannedTrip,
+} from '../plannedTrips';
 import {
   selectPlannedTrips,
   selectUnsentCancellations,
 } from '../plannedTripsSlice';
-import { plannedTimeChosen } from '../planSlice';
+import {
+  destinationChosen,
+  plannedTimeChosen,
+  selectPlannedTime,
+} from '../planSlice';
 
 const DURATION_MS = 30 * MINUTE_MS;
 
@@ -80,6 +89,49 @@ test('saving another time replaces the earlier trip', async () => {
   expect(app.server.listRequests('PATCH /trips/trip1')).toMatchObject([
     { body: { status: 'cancelled' } },
   ]);
+});
+
+test('trips are listed in the order of their departures', async () => {
+  const app = await startWithTripServer();
+  await saveTrip(app, 2 * DAY_MS);
+  await dispatchAndFlush(app, destinationChosen(MUSEUM));
+
+  await saveTrip(app, DAY_MS);
+
+  expect(selectPlannedTrips(app.store.getState())).toMatchObject([
+    { id: 'trip2' },
+    { id: 'trip1' },
+  ]);
+});
+
+test.each([
+  { elapsedMs: -1, expected: false },
+  { elapsedMs: 0, expected: true },
+])(
+  'a trip opened $elapsedMs ms after its departure leaves now: $expected',
+  async ({ elapsedMs, expected }) => {
+    const app = await startWithTripServer();
+    await saveTrip(app);
+    const { id, itinerary, plannedTime, departAtMs } = selectPlannedTrips(
+      app.store.getState()
+    )[0]!;
+    app.device.timeMs = departAtMs + elapsedMs;
+
+    app.store.dispatch(
+      openSavedPlan({ itinerary, plannedTime, tripId: id }, departAtMs)
+    );
+
+    expect(selectPlannedTime(app.store.getState()) === null).toBe(expected);
+  }
+);
+
+test('cancelling a trip detaches it from the open plan', async () => {
+  const app = await startWithTripServer();
+  await saveTrip(app);
+
+  app.store.dispatch(cancelPlannedTrip('trip1'));
+
+  expect(app.store.getState().plan.tripId).toBeNull();
 });
 
 test('a trip that the server refuses gets no reminder', async () => {

@@ -2,17 +2,22 @@ import { buildPlace, toPosition } from '../../../../dev/fixtures/drawnRoutes';
 import { Failure } from '../../../../dev/testing/FixedJsonServer';
 import {
   dispatchAndFlush,
+  MUSEUM,
   serveRoutes,
   startWithPlan,
 } from '../../../../dev/testing/planningActions';
 import {
   flushPromises,
+  startTestApp,
   type TestApp,
 } from '../../../../dev/testing/startTestApp';
 import { MINUTE_MS } from '../../../helpers/units';
 import { api } from '../../../services/api.generated';
+import { manualPositionSet } from '../../driving/locationSlice';
 import { preferencesChanged } from '../../preferencesSlice';
 import {
+  destinationChosen,
+  originChosen,
   planClosed,
   routeSelected,
   selectItinerary,
@@ -137,6 +142,29 @@ test('a refresh keeps the road that the driver selected', async () => {
   });
 });
 
+test('a refresh after 2 minutes starts from the car’s new position', async () => {
+  const app = await startWithPlan();
+  app.device.emitFix(toPosition('0,500'));
+
+  await jest.advanceTimersByTimeAsync(2 * MINUTE_MS);
+
+  expect(listRequestBodies(app)).toMatchObject([
+    { origin: toPosition('0,0') },
+    { origin: toPosition('0,500') },
+  ]);
+});
+
+test('without a fix, routes start from the manual start point', async () => {
+  const app = await startTestApp();
+  await dispatchAndFlush(app, destinationChosen(MUSEUM));
+
+  await dispatchAndFlush(app, manualPositionSet(buildPlace('Hotel', '0,500')));
+
+  expect(listRequestBodies(app)).toMatchObject([
+    { origin: toPosition('0,500') },
+  ]);
+});
+
 test('a closed plan is not refreshed', async () => {
   const app = await startWithPlan();
 
@@ -166,4 +194,13 @@ test.each([
 
   const request = listRequestBodies(app).at(-1) as { headingDeg?: number };
   expect(request.headingDeg).toBe(expected);
+});
+
+test('a request from a chosen origin omits the car’s heading', async () => {
+  const app = await startWithPlan();
+  app.device.emitFix({ ...toPosition('0,0'), speedMps: 10, headingDeg: 90 });
+
+  await dispatchAndFlush(app, originChosen(buildPlace('Harbor', '4000,0')));
+
+  expect(listRequestBodies(app).at(-1)).not.toHaveProperty('headingDeg');
 });

@@ -22,6 +22,7 @@ import {
   addPoiAsStop,
   driveToParking,
   selectTripItinerary,
+  selectTripOffsetM,
   setPoiAsDestination,
 } from '../tripChanges';
 
@@ -47,14 +48,25 @@ test('a stop is inserted where the route passes it', async () => {
   ]);
 });
 
-test('a POI replaces the destination of a drive', async () => {
-  const { store } = await startTestDrive();
+test.each([
+  { trip: 'a drive', startApp: startTestDrive },
+  { trip: 'a plan', startApp: startWithPlan },
+])('a POI replaces the destination of $trip', async ({ startApp }) => {
+  const { store } = await startApp();
 
   await store.dispatch(setPoiAsDestination(STATION));
 
   expect(selectTripItinerary(store.getState()).destination?.name).toBe(
     'Station'
   );
+});
+
+test('during a drive, POIs are searched from the car’s offset', async () => {
+  const app = await startTestDrive();
+
+  await driveAlong(app, '0,0 0,100');
+
+  expect(selectTripOffsetM(app.store.getState())).toBeCloseTo(100, 0);
 });
 
 test('a drive keeps its stops when no route to the new one arrives', async () => {
