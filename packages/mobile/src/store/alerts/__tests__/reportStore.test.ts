@@ -1,4 +1,7 @@
-import { buildReport } from '../../../../dev/fixtures/reports';
+import {
+  buildReport,
+  buildReportDetail,
+} from '../../../../dev/fixtures/reports';
 import { movePoint } from '../../../../dev/fixtures/movePoint';
 import {
   advanceClock,
@@ -19,6 +22,7 @@ import {
   MAX_STORED_REPORTS,
   reportReceived,
 } from '../live/reportsSlice';
+import { sendQuickVote } from '../reporting/sendQuickVote';
 import { selectVisibleReports } from '../selectors';
 
 const MONTEVIDEO: BoundingBox = [-56.25, -35, -56, -34.75];
@@ -75,6 +79,16 @@ describe('stored reports', () => {
   test('a late response does not restore a removed report', () => {
     app.store.dispatch(reportReceived(buildReport({ status: 'removed' })));
     app.store.dispatch(reportReceived(buildReport()));
+
+    expect(listVisibleReportIds(app)).toEqual([]);
+  });
+
+  test('the driver’s own vote applies without an event', async () => {
+    loadArea(MONTEVIDEO, [buildReport()]);
+    app.server.respondTo('POST /reports/*/votes', () =>
+      buildReportDetail({ status: 'removed' })
+    );
+    await app.store.dispatch(sendQuickVote('report-1', 'down'));
 
     expect(listVisibleReportIds(app)).toEqual([]);
   });

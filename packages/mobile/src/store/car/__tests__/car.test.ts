@@ -157,6 +157,13 @@ test('with the car display off, the car gets no content and no alert', async () 
   expect(car).toMatchObject({ content: null, alerts: [] });
 });
 
+test('End in the car ends the drive', async () => {
+  const { app, car } = await startConnectedApp();
+  await startTestDrive({ app });
+  car.emitEvent({ type: 'endRequested' });
+  expect(selectActiveRoute(app.store.getState())).toBeNull();
+});
+
 test('a disconnected car is no longer updated', async () => {
   const { app, car } = await startConnectedApp();
   car.emitEvent({ type: 'disconnected' });

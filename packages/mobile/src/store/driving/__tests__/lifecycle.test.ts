@@ -6,6 +6,8 @@ import {
 import {
   buildTurnRoute,
   driveAlong,
+  respondToRefresh,
+  respondWithRoutes,
   startTestDrive,
 } from '../../../../dev/testing/driveActions';
 import {
@@ -51,6 +53,15 @@ describe('after the app is killed and opened offline', () => {
     }
   );
 
+  test('a drive that was refreshed in its fourth hour resumes', async () => {
+    const killedApp = await startTestDrive();
+    respondToRefresh(killedApp, {});
+    killedApp.device.timeMs += 3.5 * HOUR_MS;
+    await driveAlong(killedApp, '0,0 0,10');
+    const { store } = await restartOffline(killedApp);
+    expect(selectIsDriving(store.getState())).toBe(true);
+  });
+
   test('a reached stop stays reached', async () => {
     const route = buildTurnRoute({ steps: [buildStep('arrive_stop', 100)] });
     const killedApp = await startTestDrive({
@@ -63,6 +74,14 @@ describe('after the app is killed and opened offline', () => {
     expect(selectDriveItinerary(app.store.getState())?.stops).toEqual([]);
     expect(selectRouteOffsetM(app.store.getState())).toBeCloseTo(710, 0);
   });
+});
+
+test('the first fix after a restart refreshes the route', async () => {
+  const { device, stop } = await startTestDrive();
+  await stop();
+  const app = await startTestApp({ device });
+  await driveAlong(app, '0,0 0,10');
+  expect(app.server.listRequests('POST /routes/*/refresh')).toHaveLength(1);
 });
 
 describe('while timers are paused', () => {
@@ -113,4 +132,14 @@ test('an expired session keeps the progress of the drive', async () => {
   await driveAlong(app, '0,0 0,100');
   app.store.dispatch(signedOut({ reason: 'expired' }));
   expect(selectRouteOffsetM(app.store.getState())).toBeCloseTo(100, 0);
+});
+
+test('the summary includes the distance driven before a reroute', async () => {
+  const app = await startTestDrive();
+  respondWithRoutes(app, buildRoute('110,100 310,100'));
+  await driveAlong(app, '0,0 0,100 310,100');
+  expect(selectTripSummary(app.store.getState())?.distanceM).toBeCloseTo(
+    300,
+    0
+  );
 });

@@ -36,6 +36,12 @@ describe('the location watch', () => {
     expect(device.positionWatchers.size).toBe(0);
   });
 
+  test('accepts an inaccurate position outside a drive', async () => {
+    const { device, store } = await startTestApp();
+    device.emitFix({ ...toPosition('0,0'), accuracyM: 1400 });
+    expect(selectFix(store.getState())).toMatchObject(toPosition('0,0'));
+  });
+
   test('holds the last speed and heading when a fix has none', async () => {
     const app = await startTestApp();
     await driveAlong(app, '0,0 17,0', 17);

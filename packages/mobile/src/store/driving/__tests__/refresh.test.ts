@@ -58,6 +58,13 @@ test('a refresh updates the remaining duration', async () => {
   expect(selectRemainingDurationS(app.store.getState())).toBe(750);
 });
 
+test('a failed refresh keeps the route', async () => {
+  const app = await startTestDrive({ route });
+  app.server.respondTo('POST /routes/*/refresh', () => new Failure(503));
+  await waitAtOrigin(app);
+  expect(getRouteId(app)).toBe(route.id);
+});
+
 test('a saving of 179 s keeps the route', async () => {
   const app = await startTestDrive({ route });
   respondToRefresh(app, { remainingDurationS: 779 }, buildSouthernRoute(600));

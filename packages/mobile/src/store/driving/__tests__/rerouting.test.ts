@@ -119,6 +119,13 @@ describe('off route', () => {
     expect(selectRerouteFailure(app.store.getState())).toBe(expected);
   });
 
+  test('no second request is sent while one is pending', async () => {
+    const app = await startTestDrive();
+    holdRouteResponses(app);
+    await driveAlong(app, '0,0 0,100 250,100');
+    expect(app.server.listRequests('POST /routes')).toHaveLength(1);
+  });
+
   test('a failed request is retried every 10 s', async () => {
     const app = await startTestDrive();
     app.server.respondTo('POST /routes', () => new Failure(503));

@@ -16,6 +16,7 @@ import {
   selectCurrentRoadName,
   selectIsGpsLost,
   selectIsSpeeding,
+  selectRouteOffsetM,
   selectSpeedLimit,
 } from '../selectors';
 
@@ -116,6 +117,16 @@ test('a loss of GPS is not spoken without a route', async () => {
   await flushPromises();
   expect(selectIsGpsLost(app.store.getState())).toBe(true);
   expect(app.device.spokenTexts).toEqual([]);
+});
+
+test('progress starts again from 0 on a reloaded road', async () => {
+  const app = await startOnRoad();
+  const { geometry } = buildRoute('0,300 0,1800');
+  app.server.respondTo('GET /roads/current', () => ({
+    road: { ...road, geometry },
+  }));
+  await driveAlong(app, '0,0 0,400', 20);
+  expect(selectRouteOffsetM(app.store.getState())).toBeCloseTo(100, 0);
 });
 
 test('turning off loads the new road with the new heading', async () => {

@@ -1,10 +1,16 @@
-import { buildRoute, buildStep } from '../../../../dev/fixtures/drawnRoutes';
+import {
+  buildHazard,
+  buildRoute,
+  buildStep,
+} from '../../../../dev/fixtures/drawnRoutes';
 import {
   driveAlong,
   startTestDrive,
 } from '../../../../dev/testing/driveActions';
 import type { Route } from '../../../services/api.generated';
 import {
+  selectAlertAhead,
+  selectCurrentRoadName,
   selectFollowUp,
   selectLimitChange,
   selectManeuverDistanceM,
@@ -30,6 +36,21 @@ async function getStateAfter(line: string, overrides: Partial<Route> = {}) {
 test('the remaining distance decreases along the route', async () => {
   const state = await getStateAfter('0,0 0,100');
   expect(selectRemainingDistanceM(state)).toBeCloseTo(900, 0);
+});
+
+test('the road name is that of the step that the car is on', async () => {
+  const steps = [buildStep('straight', 50, { roadName: 'Rambla' })];
+  const state = await getStateAfter('0,0 0,100', { steps });
+  expect(selectCurrentRoadName(state)).toBe('Rambla');
+});
+
+test('the alert ahead is the nearest one that the car has not passed', async () => {
+  const hazards = [
+    buildHazard('speed_bump', 50),
+    buildHazard('railway_crossing', 300),
+  ];
+  const state = await getStateAfter('0,0 0,100', { hazards });
+  expect(selectAlertAhead(state)?.kind).toBe('railway_crossing');
 });
 
 test('a limit change ahead is selected', async () => {

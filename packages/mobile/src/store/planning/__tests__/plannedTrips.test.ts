@@ -134,6 +134,17 @@ test('cancelling a trip detaches it from the open plan', async () => {
   expect(app.store.getState().plan.tripId).toBeNull();
 });
 
+test('a plan is not saved with the route of its previous time', async () => {
+  const { device, server, store } = await startWithTripServer();
+  store.dispatch(
+    plannedTimeChosen({ kind: 'departAt', timeMs: device.timeMs + DAY_MS })
+  );
+
+  await store.dispatch(savePlannedTrip());
+
+  expect(server.listRequests('POST /trips')).toEqual([]);
+});
+
 test('a trip that the server refuses gets no reminder', async () => {
   const app = await startWithPlan();
   app.server.respondTo('POST /trips', () => new Failure(422, 'limit_reached'));
