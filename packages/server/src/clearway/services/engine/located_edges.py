@@ -4,7 +4,7 @@ from typing import NamedTuple
 
 from clearway.services.engine.path_edges import ANY_ROAD_COSTING_OPTIONS
 from clearway.services.engine.routing_engine import JsonObject, RoutingEngine
-from clearway.services.geometry import Coordinate, Line, decode_polyline
+from clearway.services.geometry import Coordinate, Line, decode_polyline, measure_turn_deg
 
 HEADING_TOLERANCE_DEG = 45
 
@@ -47,6 +47,13 @@ def locate_edges(
         }
     )
     edges = [_parse_edge(edge) for edge in result["edges"] or []]
+    if heading_deg is not None:
+        # An edge with a null heading passes Valhalla's own filter in both directions.
+        edges = [
+            edge
+            for edge in edges
+            if abs(measure_turn_deg(heading_deg, edge.heading_deg)) <= HEADING_TOLERANCE_DEG
+        ]
     return sorted(edges, key=lambda edge: edge.distance_m)
 
 
@@ -79,8 +86,17 @@ def _parse_edge(edge: JsonObject) -> LocatedEdge:
         speed_kph=max(edge["edge"]["speeds"]["default"], 1),
         coordinate=(edge["correlated_lon"], edge["correlated_lat"]),
         distance_m=edge["distance"],
-        heading_deg=round(edge["heading"]) % 360,
+        heading_deg=round(_find_heading_deg(edge)) % 360,
         fraction=edge["percent_along"],
         way_polyline=edge["edge_info"]["shape"],
         is_forward=edge["edge"]["forward"],
     )
+
+
+def _find_heading_deg(edge: JsonObject) -> float:
+    """Within centimeters of a vertex, rounding errors can make Valhalla's heading null."""
+    if edge["heading"] is not None:
+        return float(edge["heading"])
+    way_line = Line.from_polyline(edge["edge_info"]["shape"])
+    bearing_deg = way_line.project((edge["correlated_lon"], edge["correlated_lat"])).bearing_deg
+    return bearing_deg if edge["edge"]["forward"] else bearing_deg + 180
