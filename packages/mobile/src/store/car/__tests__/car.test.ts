@@ -1,5 +1,10 @@
 import { createSimulatedCarDisplay } from '../../../../dev/device/simulatedCarDisplay';
-import { buildHazard, buildPlace } from '../../../../dev/fixtures/drawnRoutes';
+import {
+  buildHazard,
+  buildPlace,
+  buildRoute,
+  buildStep,
+} from '../../../../dev/fixtures/drawnRoutes';
 import {
   buildTurnRoute,
   driveAlong,
@@ -194,4 +199,21 @@ test('with the location setting off, the maneuver card says so', async () => {
   await startTestDrive({ app });
   app.device.isLocationEnabled.set(false);
   expect(car.content?.drive?.guidance).toEqual({ status: 'locationOff' });
+});
+
+test('a maneuver right after the next one is shown with it', async () => {
+  const { app, car } = await startConnectedApp();
+  const steps = [buildStep('right', 1000), buildStep('left', 1050)];
+  await startTestDrive({ app, route: buildTurnRoute({ steps }) });
+  await driveAlong(app, '0,0 0,100');
+  expect(car.content?.drive?.guidance).toMatchObject({
+    followUp: { step: { maneuver: 'left' } },
+  });
+});
+
+test('the arrival shows an alert that names the destination', async () => {
+  const { app, car } = await startConnectedApp();
+  await startTestDrive({ app, route: buildRoute('0,0 0,500') });
+  await driveAlong(app, '0,0 0,500');
+  expect(car.alerts).toEqual([{ title: 'You’ve arrived', body: 'Office' }]);
 });

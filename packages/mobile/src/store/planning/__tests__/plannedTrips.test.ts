@@ -12,9 +12,11 @@ import {
 } from '../../../../dev/testing/startTestApp';
 import { roundToMinute } from '../../../helpers/planning/plannedTime';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../helpers/units';
+import type { Trip } from '../../../services/api.generated';
 import { signedOut } from '../../appEvents';
 import {
   cancelPlannedTrip,
+  openPlannedTrip,
   openSavedPlan,
   savePlannedTrip,
 } from '../plannedTrips';
@@ -226,5 +228,33 @@ test.each([
     const { store } = await startTestApp({ device: app.device });
 
     expect(selectPlannedTrips(store.getState())).toHaveLength(expectedCount);
+  }
+);
+
+test.each(['departAt', 'arriveBy'])(
+  'a trip from another phone opens with its %s and places',
+  async kind => {
+    const { device, store } = await startTestApp();
+    const timeMs = roundToMinute(device.timeMs + DAY_MS);
+    const trip = {
+      id: 'trip1',
+      status: 'planned',
+      destination: { lat: 1, lng: 2 },
+      destinationName: 'Museum',
+      stops: [{ lat: 3, lng: 4 }],
+    } as Trip;
+
+    store.dispatch(
+      openPlannedTrip({ ...trip, [kind]: new Date(timeMs).toISOString() })
+    );
+
+    expect(store.getState().plan).toMatchObject({
+      tripId: 'trip1',
+      plannedTime: { kind, timeMs },
+      itinerary: {
+        destination: { name: 'Museum', lat: 1 },
+        stops: [{ name: 'Stop 1', lat: 3 }],
+      },
+    });
   }
 );
