@@ -3,7 +3,7 @@ from itertools import pairwise
 import pytest
 
 from clearway.routers.navigation import dependencies
-from clearway.services.geometry import Line
+from clearway.services.geometry import Line, decode_polyline, encode_polyline
 
 THREE_ROADS = """
        E-----------------------------F
@@ -134,3 +134,21 @@ def test_a_trip_has_at_most_eight_stops(draw_map, stop_count, expected_status):
     response = scenario.post_itinerary(f"A{'123456789'[:stop_count]}B")
 
     assert response.status_code == expected_status
+
+
+def test_a_leg_with_one_point_is_a_route_of_zero_length(draw_map, runtime, monkeypatch):
+    scenario = draw_map("A--1--B", {"AB": {}})
+    engine = runtime.regions.get_active().engine
+    find_route = engine.route
+
+    def find_route_with_one_point(request):
+        response = find_route(request)
+        [leg] = response["trip"]["legs"]
+        leg["shape"] = encode_polyline(decode_polyline(leg["shape"])[:1])
+        for maneuver in leg["maneuvers"]:
+            maneuver.update(begin_shape_index=0, end_shape_index=0)
+        return response
+
+    monkeypatch.setattr(engine, "route", find_route_with_one_point)
+
+    assert scenario.find_route("11")["distanceM"] == 0

@@ -54,7 +54,7 @@ LINK_USES = frozenset({"ramp", "turn_channel"})
 LENGTH_TOLERANCE_M = 1
 MIN_SPEED_KPH = 1
 # Appended to a polyline, it repeats the last point.
-_ZERO_DELTA = "??"
+ZERO_DELTA = "??"
 
 
 class Branch(Struct):
@@ -146,7 +146,7 @@ def trace_path_edges(engine: RoutingEngine, polyline: str) -> list[PathEdge]:
 
 def create_shape_parameters(polyline: str) -> JsonObject:
     # Valhalla refuses a shape in which every segment is longer than 2 km.
-    return {"encoded_polyline": polyline + _ZERO_DELTA}
+    return {"encoded_polyline": polyline + ZERO_DELTA}
 
 
 def _create_directed_shape(line: Line) -> list[JsonObject]:

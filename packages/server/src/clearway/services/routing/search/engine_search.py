@@ -12,7 +12,7 @@ from clearway.errors import ErrorCode, InvalidInputError
 from clearway.schemas.common import LatLng
 from clearway.schemas.navigation.route_requests import RouteRequest
 from clearway.services.engine.located_edges import create_exact_location, locate_edges
-from clearway.services.engine.path_edges import TRAFFIC_FREE_SPEED_TYPES
+from clearway.services.engine.path_edges import TRAFFIC_FREE_SPEED_TYPES, ZERO_DELTA
 from clearway.services.engine.routing_engine import MAX_ACTOR_COUNT, EngineError, JsonObject
 from clearway.services.passes.zones import Zone
 from clearway.services.point_index import DirectedPoint
@@ -134,7 +134,7 @@ class EngineSearch:
                 ) from error
             raise
         legs = [option["trip"]["legs"][0] for option in (response, *response.get("alternates", ()))]
-        paths = _trace_executor.map(self._trace_leg, [leg["shape"] for leg in legs])
+        paths = _trace_executor.map(self._trace_leg, map(_get_leg_polyline, legs))
         return [Leg(path, leg["maneuvers"]) for path, leg in zip(paths, legs, strict=True) if path]
 
     def _trace_leg(self, polyline: str) -> GraphPath | None:
@@ -190,3 +190,10 @@ class EngineSearch:
             location["heading"] = heading_deg
         # A car that is already on a closed road has to start there.
         return location | {"search_filter": {"exclude_closures": False}}
+
+
+def _get_leg_polyline(leg: JsonObject) -> str:
+    """A line needs two points, but a leg whose ends snap to the same node can have only one."""
+    polyline: str = leg["shape"]
+    has_one_point = leg["maneuvers"][-1]["end_shape_index"] == 0
+    return polyline + ZERO_DELTA if has_one_point else polyline
