@@ -2,7 +2,7 @@
 
 from typing import NamedTuple
 
-from clearway.services.engine.path_edges import ANY_ROAD_COSTING_OPTIONS
+from clearway.services.engine.path_edges import ANY_ROAD_COSTING_OPTIONS, MIN_SPEED_KPH
 from clearway.services.engine.routing_engine import JsonObject, RoutingEngine
 from clearway.services.geometry import Coordinate, Line, decode_polyline, measure_turn_deg
 
@@ -83,7 +83,7 @@ def _parse_edge(edge: JsonObject) -> LocatedEdge:
         road_class=classification["classification"],
         is_link=classification["link"],
         length_m=edge["edge"]["geo_attributes"]["length"],
-        speed_kph=max(edge["edge"]["speeds"]["default"], 1),
+        speed_kph=edge["edge"]["speeds"]["default"] or MIN_SPEED_KPH,
         coordinate=(edge["correlated_lon"], edge["correlated_lat"]),
         distance_m=edge["distance"],
         heading_deg=round(_find_heading_deg(edge)) % 360,
